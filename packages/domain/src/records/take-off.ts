@@ -1,0 +1,39 @@
+import { type } from '../arktype';
+import {
+  decimal,
+  MAX_LINE_COUNT,
+  optionalRecordId,
+  plainDate,
+  recordId,
+  shortText,
+} from './field-types';
+import type { RecordDefinition, StoredRecord } from './record-definition';
+
+const takeOffLine = type({
+  id: recordId,
+  type: "'area' | 'length' | 'piece' | 'deduction'",
+  room: shortText,
+  label: shortText,
+  a: decimal.or('null'),
+  b: decimal.or('null'),
+  count: 'number.integer >= 0',
+  catalogItemId: optionalRecordId,
+  /** The id of the area line that a deduction reduces. An index would shift when lines move. */
+  parentId: optionalRecordId,
+});
+
+export const takeOffFields = type({
+  projectId: recordId,
+  title: shortText,
+  date: plainDate,
+  lines: takeOffLine.array().atMostLength(MAX_LINE_COUNT),
+});
+
+export type TakeOffLine = typeof takeOffLine.infer;
+export type TakeOffFields = typeof takeOffFields.infer;
+export type TakeOff = StoredRecord<TakeOffFields>;
+
+export const takeOffDefinition: RecordDefinition<TakeOffFields> = {
+  fields: takeOffFields,
+  groups: {},
+};

@@ -1,0 +1,59 @@
+import {
+  currency,
+  decimal,
+  entryFields,
+  longText,
+  MAX_LINE_COUNT,
+  optionalRecordId,
+  plainDate,
+  recordId,
+  shortText,
+  SIGNATURE_FIELDS,
+  signatureFields,
+  unit,
+} from './field-types';
+import { letterhead } from './letterhead';
+import type { RecordDefinition, StoredRecord } from './record-definition';
+
+const timeEntry = entryFields.merge({
+  workerId: optionalRecordId,
+  worker: shortText,
+  hours: decimal,
+  rate: decimal,
+});
+
+const materialEntry = entryFields.merge({
+  description: longText,
+  qty: decimal,
+  unit,
+  unitPrice: decimal,
+  vatRate: decimal,
+});
+
+export const workReportFields = signatureFields.merge({
+  projectId: recordId,
+  date: plainDate,
+  description: longText,
+  timeEntries: timeEntry.array().atMostLength(MAX_LINE_COUNT),
+  materials: materialEntry.array().atMostLength(MAX_LINE_COUNT),
+  photoIds: recordId.array().atMostLength(MAX_LINE_COUNT),
+  isExtraWork: 'boolean',
+  showsPrices: 'boolean',
+  currency,
+  locked: 'boolean',
+  snapshot: letterhead.or('null'),
+  /** Marks the second of two versions that devices signed concurrently. It counts in no sum. */
+  conflictOfId: optionalRecordId,
+});
+
+export type TimeEntry = typeof timeEntry.infer;
+export type MaterialEntry = typeof materialEntry.infer;
+export type WorkReportFields = typeof workReportFields.infer;
+export type WorkReport = StoredRecord<WorkReportFields>;
+
+export const workReportDefinition: RecordDefinition<WorkReportFields> = {
+  fields: workReportFields,
+  groups: { signature: [...SIGNATURE_FIELDS, 'locked', 'snapshot'] },
+  entryLists: ['timeEntries', 'materials'],
+  isGroupLocked: (report, group) => report.locked && group !== 'conflictOfId',
+};

@@ -1,0 +1,33 @@
+import { DateTime } from 'luxon';
+
+/** Plain dates are calculated in UTC, where every day has 24 hours. */
+export function parsePlainDate(date: string): DateTime<true> {
+  const dateTime = DateTime.fromISO(date, { zone: 'utc' });
+  if (!dateTime.isValid) throw new RangeError(`date is not an ISO 8601 date: ${date}`);
+  return dateTime;
+}
+
+function convertToLocalTime(epochMs: number): DateTime<true> {
+  const dateTime = DateTime.fromMillis(epochMs);
+  if (!dateTime.isValid) throw new RangeError(`epochMs is out of range: ${epochMs}`);
+  return dateTime;
+}
+
+/** Returns the calendar day of `epochMs` in the device's time zone. */
+export function getLocalDate(epochMs: number): string {
+  return convertToLocalTime(epochMs).toISODate();
+}
+
+/** Returns `epochMs` as an ISO 8601 instant with the device's UTC offset. */
+export function getLocalInstant(epochMs: number): string {
+  return convertToLocalTime(epochMs).toISO();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return parsePlainDate(date).plus({ days: dayCount }).toISODate();
+}
+
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return parsePlainDate(endDate).diff(parsePlainDate(startDate), 'days').days;
+}

@@ -1,0 +1,39 @@
+import type { Problem } from '@craftsman/domain/result';
+import { createInstance } from 'i18next';
+import { findLanguage, type TextDirection } from './languages';
+import type { MessageKey } from './message-key';
+
+/** A numeric `count` parameter selects the plural form. The result is plain, unescaped text. */
+export type Translate = (key: MessageKey, params?: Record<string, string | number>) => string;
+
+export interface Translator {
+  language: string;
+  direction: TextDirection;
+  t: Translate;
+  translateProblem: (problem: Problem) => string;
+}
+
+export async function loadTranslator(languageTag: string): Promise<Translator> {
+  const { code, direction, loadCatalog } = findLanguage(languageTag);
+  const catalog = await loadCatalog();
+  const translate = await createInstance().init({
+    lng: code,
+    fallbackLng: false,
+    resources: { [code]: { translation: catalog.default } },
+    interpolation: { escapeValue: false },
+  });
+
+  // `replace` keeps parameter names such as `context` from being read as i18next options.
+  const translateKey = (key: string, params: Problem['params'] = {}): string =>
+    translate(key, {
+      replace: params,
+      count: typeof params.count === 'number' ? params.count : undefined,
+    });
+
+  return {
+    language: code,
+    direction,
+    t: translateKey,
+    translateProblem: (problem) => translateKey(`problems.${problem.code}`, problem.params),
+  };
+}
