@@ -1,0 +1,22 @@
+import { formatAddressLine, getCustomerName } from '@craftsman/domain/customers/customer-text';
+import type { Customer } from '@craftsman/domain/records/customer';
+import { foldText } from '@craftsman/domain/text/fold-text';
+import type { IndexDefinition } from '../store/index-definition';
+
+function getNameKey(customer: Customer): string[] {
+  return [foldText(getCustomerName(customer))];
+}
+
+export const customerIndexes = {
+  indexes: { byName: getNameKey },
+  getSearchEntry: (customer) => ({
+    texts: [
+      customer.name,
+      customer.company,
+      formatAddressLine(customer),
+      customer.email,
+      customer.phone,
+    ],
+    sortKey: getNameKey(customer),
+  }),
+} satisfies IndexDefinition<Customer>;

@@ -1,0 +1,23 @@
+import { checkCustomerDeletion } from '@craftsman/domain/customers/customer-deletion';
+import type { Customer } from '@craftsman/domain/records/customer';
+import { unwrapResult } from '@craftsman/domain/result';
+import { deleteRecord } from '../store/record-commands';
+import type { Store, StoreReader } from '../store/store';
+
+export function listCustomers(
+  store: StoreReader,
+  search: string,
+  limit: number,
+): Promise<Customer[]> {
+  return search === ''
+    ? store.list('customers', 'byName', { limit })
+    : store.search('customers', search, { limit });
+}
+
+export async function deleteCustomer(store: Store, customerId: string): Promise<void> {
+  const invoiceCount = await store.count('documents', 'byCustomer', {
+    prefix: [customerId, 'invoice'],
+  });
+  unwrapResult(checkCustomerDeletion(invoiceCount));
+  await deleteRecord(store, 'customers', customerId);
+}

@@ -1,0 +1,49 @@
+import { expect, it } from 'vitest';
+import { openSeededStore } from '../../../test/open-test-store';
+import { createAutosaver } from './create-autosaver';
+
+async function createFixture({ draft = {}, saveError } = {}) {
+  const { store, customer } = await openSeededStore();
+  const storage = { draft };
+  const autosaver = createAutosaver(customer, {
+    saveEdit: (edit) =>
+      saveError ? Promise.reject(saveError) : store.update('customers', customer.id, edit),
+    readDraft: () => storage.draft,
+    writeDraft: (changes) => (storage.draft = changes),
+  });
+  return { store, customer, storage, autosaver };
+}
+
+it('applies an edit to a version that was stored after the edit was made', async () => {
+  const { store, customer, autosaver } = await createFixture();
+  autosaver.editRecord((record) => ({ notes: `${record.notes}B` }));
+  await store.update('customers', customer.id, { notes: 'A' });
+  await autosaver.flushEdits();
+  expect((await store.get('customers', customer.id)).notes).toBe('AB');
+});
+
+it('ignores a query result that a save has superseded', async () => {
+  const { customer, autosaver } = await createFixture();
+  autosaver.editRecord({ notes: 'Saved' });
+  await autosaver.flushEdits();
+  autosaver.setStoredRecord(customer);
+  expect(autosaver.getState().record.notes).toBe('Saved');
+});
+
+it('keeps the edit as a draft when the disk is full', async () => {
+  const { storage, autosaver } = await createFixture({
+    saveError: new DOMException('', 'QuotaExceededError'),
+  });
+  autosaver.editRecord({ notes: 'Unsaved' });
+  await autosaver.flushEdits();
+  expect([autosaver.getState().saveProblems, storage.draft]).toEqual([
+    [{ code: 'storageFull' }],
+    { notes: 'Unsaved' },
+  ]);
+});
+
+it('saves a draft that was left by a reload', async () => {
+  const { store, customer, autosaver } = await createFixture({ draft: { notes: 'Restored' } });
+  await autosaver.flushEdits();
+  expect((await store.get('customers', customer.id)).notes).toBe('Restored');
+});

@@ -1,0 +1,110 @@
+import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
+import type { Problem } from '@craftsman/domain/result';
+import { createLockManager } from '../../platform/create-lock-manager';
+import { listProblems } from './list-problems';
+
+const SAVE_DELAY_MS = 400;
+
+/** Must be pure: it runs again on each newer version of the record until it is saved. */
+export type Edit<Value> = (record: Value) => Partial<Value>;
+
+interface AutosaverState<Value> {
+  record: Value;
+  saveProblems: Problem[];
+}
+
+interface AutosaverDependencies<Value> {
+  saveEdit: (edit: Edit<Value>) => Promise<Value>;
+  readDraft: () => Partial<Value>;
+  writeDraft: (changes: Partial<Value>) => void;
+}
+
+interface Autosaver<Value> {
+  getState: () => AutosaverState<Value>;
+  subscribe: (listener: () => void) => () => void;
+  editRecord: (edit: Partial<Value> | Edit<Value>) => void;
+  flushEdits: () => Promise<boolean>;
+  setStoredRecord: (record: Value) => void;
+}
+
+function combineEdits<Value>(edits: Edit<Value>[]): Edit<Value> {
+  return (record) =>
+    edits.reduce<Partial<Value>>(
+      (changes, edit) => ({ ...changes, ...edit({ ...record, ...changes }) }),
+      {},
+    );
+}
+
+/**
+ * Queues edits as functions and applies them to the stored record when saving, so that a change
+ * which arrives by sync in the meantime is not overwritten.
+ */
+export function createAutosaver<Value extends RecordMetadata>(
+  initialRecord: Value,
+  { saveEdit, readDraft, writeDraft }: AutosaverDependencies<Value>,
+): Autosaver<Value> {
+  const draft = readDraft();
+  const listeners = new Set<() => void>();
+  const runExclusive = createLockManager();
+  /** Identifies versions that a save has replaced. A slow query may still deliver one. */
+  const supersededVersions = new Set<string>();
+  let storedRecord = initialRecord;
+  let pendingEdits: Edit<Value>[] = Object.keys(draft).length > 0 ? [() => draft] : [];
+  let state: AutosaverState<Value> = { record: { ...initialRecord, ...draft }, saveProblems: [] };
+  let isSaving = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  const getVersion = (record: Value): string => JSON.stringify(record.stamps);
+
+  function publishState(saveProblems = state.saveProblems): void {
+    const changes = combineEdits(pendingEdits)(storedRecord);
+    writeDraft(changes);
+    state = { record: { ...storedRecord, ...changes }, saveProblems };
+    for (const listener of listeners) listener();
+  }
+
+  async function savePendingEdits(): Promise<boolean> {
+    const edits = pendingEdits;
+    if (edits.length === 0) return true;
+    isSaving = true;
+    try {
+      const savedRecord = await saveEdit(combineEdits(edits));
+      supersededVersions.add(getVersion(storedRecord));
+      storedRecord = savedRecord;
+      pendingEdits = pendingEdits.slice(edits.length);
+      publishState([]);
+      return true;
+    } catch (error) {
+      publishState(listProblems(error));
+      return false;
+    } finally {
+      isSaving = false;
+    }
+  }
+
+  function flushEdits(): Promise<boolean> {
+    clearTimeout(timeoutId);
+    timeoutId = undefined;
+    return runExclusive('save', savePendingEdits);
+  }
+
+  return {
+    flushEdits,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    editRecord(edit) {
+      pendingEdits = [...pendingEdits, typeof edit === 'function' ? edit : () => edit];
+      timeoutId ??= setTimeout(() => void flushEdits(), SAVE_DELAY_MS);
+      publishState();
+    },
+    setStoredRecord(record) {
+      // During a save, `record` may already contain the pending edits. The save's result replaces it.
+      if (isSaving || supersededVersions.has(getVersion(record))) return;
+      storedRecord = record;
+      publishState();
+    },
+  };
+}

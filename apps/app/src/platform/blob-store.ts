@@ -1,0 +1,15 @@
+import type { FileMime } from '@craftsman/domain/records/file-asset';
+
+export interface UriHandle {
+  uri: string;
+  release: () => void;
+}
+
+/** File contents on this device, by file id. */
+export interface BlobStore {
+  write(fileId: string, bytes: Uint8Array): Promise<void>;
+  read(fileId: string): Promise<Uint8Array | undefined>;
+  openUri(fileId: string, mime: FileMime): Promise<UriHandle | undefined>;
+  remove(fileId: string): Promise<void>;
+  clear(): Promise<void>;
+}

@@ -1,0 +1,27 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import type { PickedFile, PickOptions } from './picked-file';
+
+function createPickedFile(uri: string, name: string): PickedFile {
+  const file = new File(uri);
+  return {
+    name,
+    sizeBytes: file.size,
+    source: uri,
+    async readBytes(start = 0, end = file.size) {
+      const handle = file.open();
+      try {
+        handle.offset = start;
+        return handle.readBytes(Math.min(end, file.size) - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+/** Resolves to an empty array if the user cancels. */
+export async function pickFiles({ mimeTypes, multiple }: PickOptions): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple });
+  return (assets ?? []).map((asset) => createPickedFile(asset.uri, asset.name));
+}

@@ -1,0 +1,2 @@
+// Supported browsers need no polyfill.
+export {};

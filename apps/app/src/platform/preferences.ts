@@ -1,0 +1,12 @@
+import { Storage } from 'expo-sqlite/kv-store';
+
+/** Small device-wide values. Access is synchronous, so a write survives an immediate shutdown. */
+export function readPreference(key: string): string | null {
+  return Storage.getItemSync(key);
+}
+
+/** A `value` of `null` removes the preference. */
+export function writePreference(key: string, value: string | null): void {
+  if (value === null) Storage.removeItemSync(key);
+  else Storage.setItemSync(key, value);
+}
