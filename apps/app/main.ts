@@ -1,0 +1,4 @@
+import '@expo/metro-runtime';
+import { startApp } from './src/start-app';
+
+startApp();

@@ -1,0 +1,1 @@
+export { CatalogItemScreen as default } from '../../../features/catalog/catalog-item-screen';

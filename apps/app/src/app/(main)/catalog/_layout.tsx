@@ -1,0 +1,1 @@
+export { CatalogLayout as default } from '../../../features/catalog/catalog-list';

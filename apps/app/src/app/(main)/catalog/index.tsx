@@ -1,0 +1,1 @@
+export { CatalogIndex as default } from '../../../features/catalog/catalog-list';

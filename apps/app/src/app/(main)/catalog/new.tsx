@@ -1,0 +1,1 @@
+export { CatalogItemEditor as default } from '../../../features/catalog/catalog-item-screen';

@@ -1,0 +1,1 @@
+export { CustomersIndex as default } from '../../../features/customers/customer-list';

@@ -1,0 +1,1 @@
+export { ProjectsIndex as default } from '../../../features/projects/project-list';

@@ -1,0 +1,1 @@
+export { BankSettingsScreen as default } from '../../../features/settings/company-settings-screens';

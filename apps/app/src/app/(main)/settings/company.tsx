@@ -1,0 +1,1 @@
+export { CompanySettingsScreen as default } from '../../../features/settings/company-settings-screens';

@@ -1,0 +1,1 @@
+export { DocumentSettingsScreen as default } from '../../../features/settings/document-settings-screen';

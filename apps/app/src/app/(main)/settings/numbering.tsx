@@ -1,0 +1,1 @@
+export { NumberingSettingsScreen as default } from '../../../features/settings/numbering-settings-screen';

@@ -1,0 +1,1 @@
+export { VatSettingsScreen as default } from '../../../features/settings/company-settings-screens';

@@ -1,0 +1,1 @@
+export { BankStep as default } from '../../features/onboarding/onboarding-steps';

@@ -1,0 +1,1 @@
+export { CompanyStep as default } from '../../features/onboarding/onboarding-steps';

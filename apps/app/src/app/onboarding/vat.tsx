@@ -1,0 +1,1 @@
+export { VatStep as default } from '../../features/onboarding/onboarding-steps';

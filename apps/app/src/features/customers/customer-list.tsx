@@ -1,0 +1,64 @@
+import { usePathname } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { listCustomers } from '../../data/customers/customers';
+import { usePagedQuery } from '../../data/store/use-query';
+import { Avatar } from '../../ui/avatar';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/fields/search-field';
+import { ListRow } from '../../ui/list-row';
+import { useLocalization } from '../../ui/localization';
+import { createSplitView } from '../../ui/navigation/split-view';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { NoSearchResults } from '../common/no-search-results';
+import { useTabBackHref } from '../common/use-back-href';
+import { describeCustomer } from './describe-customer';
+
+function CustomerList(): ReactNode {
+  const { t } = useLocalization();
+  const pathname = usePathname();
+  const backHref = useTabBackHref('/more');
+  const [search, setSearch] = useState('');
+  const customers = usePagedQuery(listCustomers, search);
+  const emptyState = (
+    <EmptyState
+      icon={Users}
+      title={t('customers.emptyTitle')}
+      message={t('customers.emptyMessage')}
+      action={{ label: t('customers.import'), href: '/settings/import?kind=customers' }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('navigation.customers')}
+      backHref={backHref}
+      createAction={{ label: t('customers.new'), href: '/customers/new' }}
+      toolbar={<SearchField value={search} onChange={setSearch} />}
+      scrolls={false}
+    >
+      <PagedList
+        {...customers}
+        emptyState={search === '' ? emptyState : <NoSearchResults />}
+        renderRow={(customer) => {
+          const description = describeCustomer(customer);
+          return (
+            <ListRow
+              {...description}
+              leading={<Avatar name={description.title} />}
+              href={`/customers/${customer.id}`}
+              selected={pathname.includes(customer.id)}
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}
+
+export const { Layout: CustomersLayout, Index: CustomersIndex } = createSplitView({
+  href: '/customers',
+  icon: Users,
+  List: CustomerList,
+});

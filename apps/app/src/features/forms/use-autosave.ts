@@ -1,0 +1,43 @@
+import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
+import type { Problem } from '@craftsman/domain/result';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { createAutosaver, type Edit } from '../../data/store/create-autosaver';
+import type { Store } from '../../data/store/store';
+import { useStore } from '../../data/store/store-context';
+import { useDraftStorage } from './use-draft-storage';
+
+export interface Autosave<Value> {
+  /** The stored record with the unsaved edits applied. */
+  record: Value;
+  /** Has a stable identity. Pass a function if the change depends on the record, as for a list. */
+  editRecord: (edit: Partial<Value> | Edit<Value>) => void;
+  /** Saves at once, and resolves to whether all edits are stored. Call it before a command. */
+  flushEdits: () => Promise<boolean>;
+  /** Why the last save failed. The edits are kept, and saved with the next edit or flush. */
+  saveProblems: Problem[];
+}
+
+/** Saves an editor's changes while the user types. Key the calling component by the record's id. */
+export function useAutosave<Value extends RecordMetadata>(
+  storedRecord: Value,
+  saveCommand: (store: Store, id: string, edit: Edit<Value>) => Promise<Value>,
+): Autosave<Value> {
+  const store = useStore();
+  const draftStorage = useDraftStorage<Value>(`autosave/${storedRecord.id}`);
+  const [autosaver] = useState(() =>
+    createAutosaver(storedRecord, {
+      ...draftStorage,
+      saveEdit: (edit) => saveCommand(store, storedRecord.id, edit),
+    }),
+  );
+  const state = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
+
+  useEffect(() => autosaver.setStoredRecord(storedRecord), [autosaver, storedRecord]);
+  useEffect(() => {
+    // Saves a restored draft on mount, and the last edits on unmount.
+    void autosaver.flushEdits();
+    return () => void autosaver.flushEdits();
+  }, [autosaver]);
+
+  return { ...state, editRecord: autosaver.editRecord, flushEdits: autosaver.flushEdits };
+}

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RouteRecord } from '../common/route-record';
+import { ProjectOverviewTab } from './project-overview-tab';
+import type { ProjectTab, ProjectTabProps } from './project-tab-screen';
+
+const TAB_COMPONENTS = new Map<ProjectTab, (props: ProjectTabProps) => ReactNode>([
+  ['overview', ProjectOverviewTab],
+]);
+
+export function ProjectDetailScreen(): ReactNode {
+  const { tab = 'overview' } = useLocalSearchParams<{ tab?: ProjectTab }>();
+  const Tab = TAB_COMPONENTS.get(tab) ?? ProjectOverviewTab;
+  return <RouteRecord collection="projects">{(project) => <Tab project={project} />}</RouteRecord>;
+}

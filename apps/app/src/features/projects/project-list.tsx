@@ -1,0 +1,80 @@
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { usePathname } from 'expo-router';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import { useState, type ReactNode } from 'react';
+import type { ProjectStage } from '../../data/projects/project-indexes';
+import { listProjects } from '../../data/projects/projects';
+import { usePagedQuery } from '../../data/store/use-query';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/fields/search-field';
+import { SegmentedField } from '../../ui/fields/segmented-field';
+import { ListRow } from '../../ui/list-row';
+import { useLocalization } from '../../ui/localization';
+import { createSplitView } from '../../ui/navigation/split-view';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { NoSearchResults } from '../common/no-search-results';
+import { ProjectStatusBadge } from './project-status-badge';
+
+const STAGES = ['open', 'done', 'archived'] as const;
+
+function ProjectList(): ReactNode {
+  const { t } = useLocalization();
+  const pathname = usePathname();
+  const [search, setSearch] = useState('');
+  const [stage, setStage] = useState<ProjectStage>('open');
+  const projects = usePagedQuery(listProjects, { search, stage });
+  const toolbar = (
+    <>
+      <SearchField value={search} onChange={setSearch} />
+      {search === '' && (
+        <SegmentedField
+          label={t('common.filter')}
+          labelHidden
+          value={stage}
+          onChange={setStage}
+          options={STAGES.map((value) => ({ value, label: t(`projects.status.${value}`) }))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('navigation.projects')}
+      createAction={{ label: t('projects.new'), href: '/projects/new' }}
+      toolbar={toolbar}
+      scrolls={false}
+    >
+      <PagedList
+        {...projects}
+        emptyState={
+          search === '' ? (
+            <EmptyState
+              icon={HardHat}
+              title={t('projects.emptyTitle')}
+              message={t('projects.emptyMessage')}
+            />
+          ) : (
+            <NoSearchResults />
+          )
+        }
+        renderRow={(project) => (
+          <ListRow
+            title={project.title}
+            subtitle={joinNonEmpty([project.customerName, project.siteAddress])}
+            trailing={<ProjectStatusBadge status={project.status} />}
+            href={`/projects/${project.id}`}
+            selected={pathname.includes(project.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export const { Layout: ProjectsLayout, Index: ProjectsIndex } = createSplitView({
+  href: '/projects',
+  icon: HardHat,
+  List: ProjectList,
+});

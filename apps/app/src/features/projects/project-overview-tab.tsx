@@ -1,0 +1,65 @@
+import { getCustomerName } from '@craftsman/domain/customers/customer-text';
+import { PROJECT_STATUSES } from '@craftsman/domain/records/project';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { setProjectStatus } from '../../data/projects/projects';
+import { useRecord } from '../../data/store/use-record';
+import { SegmentedField } from '../../ui/fields/segmented-field';
+import { ListRow } from '../../ui/list-row';
+import { useLocalization } from '../../ui/localization';
+import { NotesSection } from '../common/notes-section';
+import { RecordActions } from '../common/record-actions';
+import { useCommand } from '../common/use-command';
+import { useDeleteWithUndo } from '../common/use-delete-with-undo';
+import { ContactCard } from '../customers/contact-card';
+import { ProjectTabScreen, type ProjectTabProps } from './project-tab-screen';
+
+export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
+  const { t, formats } = useLocalization();
+  const runCommand = useCommand();
+  const deleteWithUndo = useDeleteWithUndo('projects');
+  const customer = useRecord('customers', project.customerId);
+  const { startDate, endDate } = project;
+  const period = joinNonEmpty(
+    [startDate, endDate].map((date) => date && formats.formatDate(date)),
+    ' – ',
+  );
+  const periodLabel = joinNonEmpty(
+    [startDate && t('fields.startDate'), endDate && t('fields.endDate')],
+    ' – ',
+  );
+
+  async function handleDelete(): Promise<void> {
+    if (await deleteWithUndo(project.id, project.title)) router.dismissTo('/projects');
+  }
+
+  return (
+    <ProjectTabScreen
+      project={project}
+      tab="overview"
+      actions={<RecordActions editHref={`/projects/${project.id}/edit`} onDelete={handleDelete} />}
+    >
+      <SegmentedField
+        label={t('fields.status')}
+        value={project.status}
+        onChange={(status) => runCommand(setProjectStatus, project.id, status)}
+        options={PROJECT_STATUSES.map((value) => ({ value, label: t(`projects.status.${value}`) }))}
+      />
+      <ContactCard phone={customer?.phone} address={project.siteAddress}>
+        {period !== '' && <ListRow icon={CalendarRange} title={period} subtitle={periodLabel} />}
+        {customer && (
+          <ListRow
+            icon={User}
+            title={getCustomerName(customer)}
+            subtitle={t('fields.customer')}
+            href={`/customers/${customer.id}`}
+          />
+        )}
+      </ContactCard>
+      <NotesSection notes={project.notes} />
+    </ProjectTabScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { Redirect, usePathname } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompanyContext } from '../../data/company/use-company';
+import { Column } from '../../ui/layout';
+import { Navigator } from '../../ui/navigation/navigator';
+import { useTheme } from '../../ui/theme';
+import { Sidebar } from './sidebar';
+import { findActiveTab, TabBar } from './tab-bar';
+
+/** The frame of every screen that needs a company: a sidebar on a desktop, bottom tabs on a phone. */
+export function MainLayout(): ReactNode {
+  const { hasSidebar } = useTheme();
+  const pathname = usePathname();
+  const insets = useSafeAreaInsets();
+  if (!use(CompanyContext)) return <Redirect href="/onboarding" />;
+
+  const activeTab = hasSidebar ? undefined : findActiveTab(pathname);
+  return (
+    <View style={{ flex: 1, flexDirection: hasSidebar ? 'row' : 'column' }}>
+      {hasSidebar && <Sidebar />}
+      <Column role="main" flex={1}>
+        <SafeAreaInsetsContext value={activeTab ? { ...insets, bottom: 0 } : insets}>
+          <Navigator />
+        </SafeAreaInsetsContext>
+      </Column>
+      {activeTab && <TabBar activeTab={activeTab} />}
+    </View>
+  );
+}

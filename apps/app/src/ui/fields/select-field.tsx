@@ -1,0 +1,1 @@
+export { OptionSheetField as SelectField } from './option-sheet-field';

@@ -1,0 +1,73 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createStyles, useTheme } from '../theme';
+import { Field, useControlStyles, type FieldProps } from './field';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'onChange' | 'onChangeText'> {
+  value: string;
+  onChange: (text: string) => void;
+  /** Aligns the text at the end, with tabular figures. */
+  numeric?: boolean;
+  /** The minimum height of a `multiline` field, which grows with its text. */
+  minLineCount?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  labelHidden,
+  hint,
+  error,
+  style,
+  onChange,
+  numeric,
+  minLineCount = 1,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, controlHeight, fontSizes } = useTheme();
+  const controlStyles = useControlStyles();
+  const styles = useStyles();
+  const minHeight = controlHeight + (minLineCount - 1) * getLineHeight(fontSizes.body);
+  return (
+    <Field label={label} labelHidden={labelHidden} hint={hint} error={error} style={style}>
+      {(ariaProps) => (
+        <TextInput
+          {...ariaProps}
+          inputMode={numeric ? 'decimal' : undefined}
+          placeholderTextColor={colors.placeholder}
+          {...inputProps}
+          onChangeText={onChange}
+          style={[
+            controlStyles.control,
+            styles.input,
+            numeric && styles.numeric,
+            inputProps.multiline && [styles.multiline, { minHeight }],
+            error !== undefined && controlStyles.invalid,
+          ]}
+        />
+      )}
+    </Field>
+  );
+}
+
+function getLineHeight(fontSize: number): number {
+  return Math.round(fontSize * 1.35);
+}
+
+const useStyles = createStyles(({ colors, fontSizes, textAlign, controlHeight }) => ({
+  input: {
+    width: '100%',
+    color: colors.text,
+    fontSize: fontSizes.body,
+    textAlign: textAlign.start,
+  },
+  numeric: { textAlign: textAlign.end, fontVariant: ['tabular-nums'] },
+  multiline: {
+    maxHeight: 320,
+    lineHeight: getLineHeight(fontSizes.body),
+    paddingVertical: (controlHeight - getLineHeight(fontSizes.body)) / 2 - 1,
+    textAlignVertical: 'top',
+    fieldSizing: 'content',
+  },
+}));

@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Send from 'lucide-react-native/icons/send';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from './theme';
+
+export type IconGlyph = LucideIcon;
+
+/** These point along the reading direction, and are mirrored in a right-to-left layout. */
+const DIRECTIONAL_GLYPHS = new Set([ArrowLeft, ArrowRight, ChevronLeft, ChevronRight, Send, Undo2]);
+
+interface IconProps {
+  glyph: IconGlyph;
+  color?: string;
+  size?: number;
+}
+
+export function Icon({ glyph: Glyph, color, size }: IconProps): ReactNode {
+  const { colors, iconSize, direction } = useTheme();
+  const isMirrored = direction === 'rtl' && DIRECTIONAL_GLYPHS.has(Glyph);
+  return (
+    <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
+      <Glyph color={color ?? colors.secondaryText} size={size ?? iconSize} />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, RADIUS } from './theme';
+import { useScreenContentStyle } from './screen';
+import { VirtualList } from './virtual-list';
+
+interface PagedListProps<Item> {
+  /** `undefined` while the first page loads. */
+  items: Item[] | undefined;
+  loadMore: () => void;
+  renderRow: (item: Item) => ReactNode;
+  emptyState: ReactElement;
+  header?: ReactElement;
+}
+
+/** A virtualised `ListCard` that fills a `Screen` with `scrolls={false}`. */
+export function PagedList<Item extends { id: string }>({
+  items,
+  loadMore,
+  renderRow,
+  emptyState,
+  header,
+}: PagedListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const contentStyle = useScreenContentStyle();
+  const lastIndex = (items?.length ?? 0) - 1;
+  return (
+    <VirtualList
+      data={items ?? []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.firstRow,
+            index === lastIndex && styles.lastRow,
+          ]}
+        >
+          {renderRow(item)}
+        </View>
+      )}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListEmptyComponent={items && emptyState}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.divider,
+    overflow: 'hidden',
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopStartRadius: RADIUS.card,
+    borderTopEndRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+}));
