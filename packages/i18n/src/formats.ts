@@ -1,4 +1,10 @@
 import type { Currency } from '@craftsman/domain/records/field-types';
+import Big from 'big.js';
+import type { FormatData, RegionalFormatData } from './format-data';
+import { FORMAT_PRESETS } from './format-presets';
+import type { Language } from './languages';
+
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Locale-dependent formatting, always with Latin digits and the Gregorian calendar. */
 export interface Formats {
@@ -26,52 +32,98 @@ export interface Formats {
   /** Formats the wall-clock date and time written in `dateTime`. An offset is ignored. */
   formatDateTime: (dateTime: string) => string;
   formatCountry: (countryCode: string) => string;
+  /** Whether `compareText` can order names differently from the storage indexes. */
+  needsCollation: boolean;
   compareText: (left: string, right: string) => number;
 }
 
-export function createFormats(locale: string): Formats {
-  const intlLocale = `${locale}-u-ca-gregory-nu-latn`;
+export interface RegionSettings {
+  /** The company's country, which selects the regional variant of the language. */
+  country: string;
+  /** A key of `FORMAT_PRESETS`, which overrides the numeric formats. */
+  formatLocale: string | null;
+}
 
-  function createNumberFormat(
-    options: Intl.NumberFormatOptions,
-  ): (value: string | number) => string {
-    const format = new Intl.NumberFormat(intlLocale, options);
-    return (value) => format.format(Number(value));
-  }
+function fillPattern(pattern: string, values: Record<string, string | number | undefined>): string {
+  return pattern.replace(/\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+}
 
-  function createDateFormat(options: Intl.DateTimeFormatOptions): (date: string) => string {
-    const format = new Intl.DateTimeFormat(intlLocale, { ...options, timeZone: 'UTC' });
-    return (date) =>
-      format.format(new Date(`${date.slice(0, 10)}T${date.slice(11, 16) || '00:00'}Z`));
-  }
+function formatCalendarValue(data: RegionalFormatData, pattern: string, dateTime: string): string {
+  const [year, month, day, hour = '00', minute = '00'] = dateTime.split(/[-T:]/);
+  const monthIndex = Number(month) - 1;
+  const weekdayIndex = (new Date(dateTime.slice(0, 10)).getUTCDay() + 6) % 7;
+  return fillPattern(pattern, {
+    y: year,
+    M: Number(month),
+    MM: month,
+    MMMM: data.monthsInDate[monthIndex],
+    LLLL: data.months[monthIndex],
+    LLL: data.shortMonths[monthIndex],
+    d: Number(day),
+    dd: day,
+    EEEE: data.weekdays[weekdayIndex],
+    E: data.shortWeekdays[weekdayIndex],
+    HH: hour,
+    h: Number(hour) % 12 || 12,
+    mm: minute.slice(0, 2),
+    a: data.dayPeriods[Number(hour) < 12 ? 0 : 1],
+  });
+}
 
-  const formatAmount = createNumberFormat({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
-  const formatQuantity = createNumberFormat({ maximumFractionDigits: 4 });
-  const formatDate = createDateFormat({ day: '2-digit', month: '2-digit', year: 'numeric' });
-  const formatTime = createDateFormat({ timeStyle: 'short' });
-  const countryNames = new Intl.DisplayNames(locale, { type: 'region' });
+/**
+ * Formats from the app's own data rather than with `Intl`. Browsers and Hermes lack several of the
+ * languages and disagree on others, and a frozen document must print the same on every device.
+ */
+export function createFormats(
+  language: Language,
+  formatData: FormatData,
+  { country, formatLocale }: RegionSettings,
+): Formats {
+  const countryData = formatData.countries[country];
+  const data = { ...formatData.base, ...countryData, ...FORMAT_PRESETS.get(formatLocale ?? '') };
+  const locale = countryData ? `${language.code}-${country}` : language.code;
+  const minusSign = language.direction === 'rtl' ? `${LEFT_TO_RIGHT_MARK}-` : '-';
+  const groupBoundary = new RegExp(`\\B(?=(\\d{${data.leadingGroupSize}})*\\d{3}$)`, 'g');
   const collator = new Intl.Collator(locale);
+
+  function formatNumber(value: string | number, minDecimals: number, maxDecimals: number): string {
+    const rounded = Big(value).round(maxDecimals);
+    const [integer = '', fraction = ''] = rounded.abs().toFixed().split('.');
+    const decimals = fraction.padEnd(minDecimals, '0');
+    return (
+      (rounded.lt(0) ? minusSign : '') +
+      integer.replace(groupBoundary, data.groupSeparator) +
+      (decimals && data.decimalMark + decimals)
+    );
+  }
+
+  const formatDate = (date: string): string => formatCalendarValue(data, data.datePattern, date);
+  const formatTime = (dateTime: string): string =>
+    formatCalendarValue(data, data.timePattern, dateTime);
 
   return {
     locale,
-    firstDayOfWeek: 1,
-    formatAmount,
-    formatMoney: (amount, currency) => `${currency}\u00a0${formatAmount(amount)}`,
-    formatPrice: createNumberFormat({ minimumFractionDigits: 2, maximumFractionDigits: 4 }),
-    formatQuantity,
-    formatPercent: (percent) => `${formatQuantity(percent)}%`,
+    firstDayOfWeek: data.firstDayOfWeek,
+    formatAmount: (amount) => formatNumber(amount, 2, 2),
+    formatMoney: (amount, currency) =>
+      fillPattern(data.moneyPattern, { number: formatNumber(amount, 2, 2), currency }),
+    formatPrice: (price) => formatNumber(price, 2, 4),
+    formatQuantity: (quantity) => formatNumber(quantity, 0, 4),
+    formatPercent: (percent) =>
+      fillPattern(data.percentPattern, { number: formatNumber(percent, 0, 4) }),
     formatDate,
-    formatLongDate: createDateFormat({ dateStyle: 'full' }),
+    formatLongDate: (date) => formatCalendarValue(data, data.longDatePattern, date),
     formatDateRange: (startDate, endDate) =>
       startDate === endDate
         ? formatDate(startDate)
         : `${formatDate(startDate)} – ${formatDate(endDate)}`,
-    formatMonthAndYear: createDateFormat({ month: 'long', year: 'numeric' }),
-    formatShortMonth: createDateFormat({ month: 'short' }),
-    formatShortWeekday: createDateFormat({ weekday: 'short' }),
+    formatMonthAndYear: (date) => formatCalendarValue(data, data.monthAndYearPattern, date),
+    formatShortMonth: (date) => formatCalendarValue(data, '{LLL}', date),
+    formatShortWeekday: (date) => formatCalendarValue(data, '{E}', date),
     formatTime,
     formatDateTime: (dateTime) => `${formatDate(dateTime)}, ${formatTime(dateTime)}`,
-    formatCountry: (countryCode) => countryNames.of(countryCode) ?? countryCode,
+    formatCountry: (countryCode) => formatData.countryNames[countryCode] ?? countryCode,
+    needsCollation: formatData.needsCollation,
     compareText: (left, right) => collator.compare(left, right),
   };
 }

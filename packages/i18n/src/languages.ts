@@ -1,3 +1,5 @@
+import type { FormatData } from './format-data';
+
 export type TextDirection = 'ltr' | 'rtl';
 
 export interface Language {
@@ -6,6 +8,7 @@ export interface Language {
   name: string;
   direction: TextDirection;
   loadCatalog: () => Promise<{ default: object }>;
+  loadFormatData: () => Promise<{ default: FormatData }>;
 }
 
 const ENGLISH: Language = {
@@ -13,12 +16,25 @@ const ENGLISH: Language = {
   name: 'English',
   direction: 'ltr',
   loadCatalog: () => import('../locales/en'),
+  loadFormatData: () => import('../formats/en.json'),
 };
 
 export const LANGUAGES: readonly Language[] = [
-  { code: 'de', name: 'Deutsch', direction: 'ltr', loadCatalog: () => import('../locales/de') },
+  {
+    code: 'de',
+    name: 'Deutsch',
+    direction: 'ltr',
+    loadCatalog: () => import('../locales/de'),
+    loadFormatData: () => import('../formats/de.json'),
+  },
   ENGLISH,
-  { code: 'ar', name: 'العربية', direction: 'rtl', loadCatalog: () => import('../locales/ar') },
+  {
+    code: 'ar',
+    name: 'العربية',
+    direction: 'rtl',
+    loadCatalog: () => import('../locales/ar'),
+    loadFormatData: () => import('../formats/ar.json'),
+  },
 ];
 
 function getPrimarySubtag(tag: string): string {

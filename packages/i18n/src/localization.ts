@@ -1,19 +1,27 @@
-import { createFormats, type Formats } from './formats';
+import { createFormats, type Formats, type RegionSettings } from './formats';
+import { findLanguage } from './languages';
 import { loadTranslator, type Translator } from './translator';
 
-export interface LocaleSettings {
+export interface LocaleSettings extends RegionSettings {
   language: string;
-  /** The company's country, which selects the regional formats of `language`. */
-  country: string;
-  formatLocale: string | null;
 }
 
 export interface Localization extends Translator {
   formats: Formats;
+  /** Returns the formats that would apply with another `formatLocale`. */
+  previewFormats: (formatLocale: string) => Formats;
 }
 
 export async function loadLocalization(settings: LocaleSettings): Promise<Localization> {
-  const translator = await loadTranslator(settings.language);
-  const locale = settings.formatLocale ?? `${translator.language}-${settings.country}`;
-  return { ...translator, formats: createFormats(locale) };
+  const language = findLanguage(settings.language);
+  const [translator, { default: formatData }] = await Promise.all([
+    loadTranslator(language.code),
+    language.loadFormatData(),
+  ]);
+  return {
+    ...translator,
+    formats: createFormats(language, formatData, settings),
+    previewFormats: (formatLocale) =>
+      createFormats(language, formatData, { ...settings, formatLocale }),
+  };
 }

@@ -1,4 +1,6 @@
-import { createFormats } from '@craftsman/i18n/formats';
+import { FORMAT_PRESETS } from '@craftsman/i18n/format-presets';
+import type { Formats } from '@craftsman/i18n/formats';
+import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import type { ReactNode } from 'react';
 import { useCompany } from '../../data/company/use-company';
 import { Card } from '../../ui/card';
@@ -10,23 +12,23 @@ import { LanguageField } from '../forms/option-fields';
 import { useSetLanguage } from '../shell/localized-ui';
 import { useSaveCompany } from './use-save-company';
 
-/** One locale for each combination of number and date format that is common in the served countries. */
-const FORMAT_LOCALES = ['de-CH', 'fr-CH', 'de-DE', 'fr-FR', 'it-IT', 'en-GB', 'en-US', 'sv-SE'];
 const AUTOMATIC = 'automatic';
 
-function formatExample(locale: string): string {
-  const { formatAmount, formatDate } = createFormats(locale);
-  return `${formatAmount('12345.6')} · ${formatDate('2027-12-31')}`;
+function formatExample({ formatAmount, formatDate }: Formats): string {
+  return isolateLeftToRight(`${formatAmount('12345.6')} · ${formatDate('2027-12-31')}`);
 }
 
 export function LanguageSettingsScreen(): ReactNode {
-  const { t, language } = useLocalization();
+  const { t, language, previewFormats } = useLocalization();
   const { formatLocale } = useCompany();
   const setLanguage = useSetLanguage();
   const saveCompany = useSaveCompany();
   const options = [
     { value: AUTOMATIC, label: t('settings.automaticFormats') },
-    ...FORMAT_LOCALES.map((value) => ({ value, label: formatExample(value) })),
+    ...Array.from(FORMAT_PRESETS.keys(), (value) => ({
+      value,
+      label: formatExample(previewFormats(value)),
+    })),
   ];
 
   return (
