@@ -1,0 +1,24 @@
+import type { Unit } from '../records/field-types';
+import { createLookup, getLookupKey } from './lookup';
+
+const UNITS_BY_NAME = createLookup<Unit>({
+  m2: `m2, qm, mq, sqm, Quadratmeter, mètre carré, mètres carrés, metro quadrato, metri quadrati,
+    square metre, square metres, square meter`,
+  m: `m, m1, lm, lfm, lfdm, Meter, Laufmeter, mètre, mètres, mètre linéaire, metro, metri,
+    metro lineare, meters`,
+  pc: `pc, pcs, pce, pces, St, Stk, Stck, Stück, Stueck, pièce, pièces, pz, pezzo, pezzi, cad, ea,
+    each, u, unité`,
+  h: 'h, Std, Stunde, Stunden, heure, heures, ora, ore, hr, hrs, hour, hours',
+  kg: 'kg, Kilo, Kilogramm, kilogramme, chilogrammo, kilogram',
+  l: 'l, lt, Ltr, Liter, litre, litres, litro, litri',
+  m3: 'm3, cbm, mc, Kubikmeter, mètre cube, metro cubo, cubic metre',
+  day: 'day, days, d, Tag, Tage, Tg, j, jour, jours, gg, giorno, giorni',
+});
+
+export function findUnit(text: string): Unit | undefined {
+  return UNITS_BY_NAME.get(getLookupKey(text));
+}
+
+export function isLumpSumUnit(text: string): boolean {
+  return /^(pauschale?|pau|psch|pl|gl|global|forfait|fft|acorpo|lumpsum)$/.test(getLookupKey(text));
+}
