@@ -44,6 +44,11 @@ export const workReportFields = signatureFields.merge({
   snapshot: letterhead.or('null'),
   /** Marks the second of two versions that devices signed concurrently. It counts in no sum. */
   conflictOfId: optionalRecordId,
+  /**
+   * The issued invoice that lists this report. It only keeps the report out of the index of
+   * unbilled reports: the invoices' `workReportIds` decide whether a report is billed.
+   */
+  invoiceId: optionalRecordId,
 });
 
 export type TimeEntry = typeof timeEntry.infer;
@@ -51,9 +56,12 @@ export type MaterialEntry = typeof materialEntry.infer;
 export type WorkReportFields = typeof workReportFields.infer;
 export type WorkReport = StoredRecord<WorkReportFields>;
 
+/** The groups that are not part of what the customer signs. */
+const UNSIGNED_GROUPS = ['conflictOfId', 'invoiceId'];
+
 export const workReportDefinition: RecordDefinition<WorkReportFields> = {
   fields: workReportFields,
   groups: { signature: [...SIGNATURE_FIELDS, 'locked', 'snapshot'] },
   entryLists: ['timeEntries', 'materials'],
-  isGroupLocked: (report, group) => report.locked && group !== 'conflictOfId',
+  isGroupLocked: (report, group) => report.locked && !UNSIGNED_GROUPS.includes(group),
 };

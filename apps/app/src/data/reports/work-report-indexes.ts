@@ -1,7 +1,17 @@
 import type { WorkReport } from '@craftsman/domain/records/work-report';
-import { invertKeyPart } from '../store/index-keys';
+import { isBillableReport } from '@craftsman/domain/reports/report-billing';
 import type { IndexDefinition } from '../store/index-definition';
+import { invertKeyPart } from '../store/index-keys';
 
 export const workReportIndexes = {
-  indexes: { byProject: (report) => [report.projectId, invertKeyPart(report.date)] },
+  indexes: {
+    byProject: (report) => [
+      report.projectId,
+      invertKeyPart(report.date),
+      invertKeyPart(report.createdAt),
+    ],
+    byDate: (report) => [report.date],
+    withoutInvoice: (report) =>
+      isBillableReport(report) && report.invoiceId === null ? [invertKeyPart(report.date)] : null,
+  },
 } satisfies IndexDefinition<WorkReport>;

@@ -1,0 +1,37 @@
+import Big from 'big.js';
+import { multiplyAmount, normalizeDecimal, sumAmounts } from '../money/decimal';
+import type { MaterialEntry, TimeEntry, WorkReportFields } from '../records/work-report';
+
+/** Amounts exclude VAT, which the invoice adds. */
+export interface ReportTotals {
+  hours: string;
+  laborTotal: string;
+  materialTotal: string;
+  total: string;
+}
+
+export function sumHours(hours: readonly string[]): string {
+  return normalizeDecimal(hours.reduce((sum, value) => sum.plus(value), Big(0)));
+}
+
+export function calculateTimeAmount({ hours, rate }: TimeEntry): string {
+  return multiplyAmount(hours, rate);
+}
+
+export function calculateMaterialAmount({ qty, unitPrice }: MaterialEntry): string {
+  return multiplyAmount(qty, unitPrice);
+}
+
+export function calculateReportTotals({
+  timeEntries,
+  materials,
+}: Pick<WorkReportFields, 'timeEntries' | 'materials'>): ReportTotals {
+  const laborTotal = sumAmounts(timeEntries.map(calculateTimeAmount));
+  const materialTotal = sumAmounts(materials.map(calculateMaterialAmount));
+  return {
+    hours: sumHours(timeEntries.map((entry) => entry.hours)),
+    laborTotal,
+    materialTotal,
+    total: sumAmounts([laborTotal, materialTotal]),
+  };
+}
