@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import type { PickedFile, PickOptions } from './picked-file';
 
-function createPickedFile(uri: string, name: string): PickedFile {
+export function createPickedFile(uri: string, name: string): PickedFile {
   const file = new File(uri);
   return {
     name,

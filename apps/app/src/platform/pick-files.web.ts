@@ -1,6 +1,6 @@
 import type { PickedFile, PickOptions } from './picked-file';
 
-function createPickedFile(file: File): PickedFile {
+export function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     sizeBytes: file.size,
@@ -12,6 +12,7 @@ function createPickedFile(file: File): PickedFile {
 export function pickFiles({
   mimeTypes = [],
   multiple = false,
+  usesCamera = false,
 }: PickOptions): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
@@ -19,6 +20,7 @@ export function pickFiles({
     multiple,
     hidden: true,
   });
+  if (usesCamera) input.setAttribute('capture', 'environment');
   // Safari fires no events on an input that is not in the document.
   document.body.append(input);
   return new Promise((resolve) => {
