@@ -50,6 +50,8 @@ const contentFields = type({
   projectId: optionalRecordId,
   title: shortText,
   date: plainDate,
+  /** True if the user chose `date`. Otherwise a draft is dated on the day of its issue. */
+  hasCustomDate: 'boolean',
   /** An invoice's due date, or the last day on which a quote is valid. */
   dueDate: optionalPlainDate,
   workStartDate: optionalPlainDate,
@@ -98,6 +100,7 @@ export type Reminder = typeof reminder.infer;
 export type DocumentContent = typeof contentFields.infer;
 export type DocumentFields = typeof documentFields.infer;
 export type Document = StoredRecord<DocumentFields>;
+export type DocumentKind = Document['kind'];
 
 function isGroupLocked(document: Document, group: string): boolean {
   switch (group) {

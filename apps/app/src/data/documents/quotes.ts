@@ -1,0 +1,41 @@
+import { billsWholeQuote, convertQuoteContent } from '@craftsman/domain/documents/billing';
+import {
+  applyQuoteAnswer,
+  canBeInvoiced,
+  type QuoteAnswer,
+} from '@craftsman/domain/documents/document-status';
+import { deriveId } from '@craftsman/domain/records/derive-id';
+import type { Document } from '@craftsman/domain/records/document';
+import { createProblem, ProblemError, unwrapResult } from '@craftsman/domain/result';
+import type { Store, StoreReader } from '../store/store';
+import { listDerivedDocuments } from './billing';
+import { createDraft, getDocument } from './drafts';
+
+export function answerQuote(store: Store, quoteId: string, answer: QuoteAnswer): Promise<Document> {
+  return store.update('documents', quoteId, (quote) =>
+    unwrapResult(applyQuoteAnswer(quote, answer)),
+  );
+}
+
+/** The id includes how many earlier conversions were deleted or cancelled. */
+async function deriveInvoiceId(store: StoreReader, quoteId: string): Promise<string> {
+  for (let undoCount = 0; ; undoCount += 1) {
+    const invoiceId = deriveId('quoteInvoice', quoteId, undoCount);
+    const invoice = await store.get('documents', invoiceId);
+    const isUndone = invoice?.deleted || invoice?.status === 'cancelled';
+    if (!isUndone) return invoiceId;
+  }
+}
+
+/** Returns the invoice that bills the whole quote. If there is none, it is created as a draft. */
+export async function convertQuoteToInvoice(store: Store, quoteId: string): Promise<Document> {
+  const quote = await getDocument(store, quoteId);
+  if (!canBeInvoiced(quote)) throw new ProblemError(createProblem('statusForbids'));
+  if (quote.status === 'sent') await answerQuote(store, quoteId, 'accepted');
+
+  const existingInvoice = (await listDerivedDocuments(store, quoteId))
+    .filter(billsWholeQuote)
+    .find((invoice) => invoice.status !== 'cancelled' && invoice.conflictOfId === null);
+  if (existingInvoice) return existingInvoice;
+  return createDraft(store, convertQuoteContent(quote), await deriveInvoiceId(store, quoteId));
+}
