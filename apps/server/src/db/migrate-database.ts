@@ -1,0 +1,15 @@
+import { Migrator, type Migration } from 'kysely';
+import { createAccountTables } from './create-account-tables';
+import type { Database } from './tables';
+
+/** Append only: a released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-create-account-tables': createAccountTables,
+};
+
+/** Kysely holds an advisory lock while it migrates, so several processes can start at once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw error;
+}
