@@ -16,10 +16,27 @@ export const photoFields = type({
   takenAt: instant,
 });
 
+export const PHOTO_SNAPSHOT_FIELDS = [
+  'fileId',
+  'thumbnailFileId',
+  'width',
+  'height',
+  'markupJson',
+  'caption',
+  'tag',
+  'fixedAt',
+  'takenAt',
+] as const;
+
+/** What is shown of a photo. A signed report keeps this copy, since the photo stays editable. */
+export const photoSnapshot = photoFields.pick(...PHOTO_SNAPSHOT_FIELDS);
+
+export type PhotoSnapshot = typeof photoSnapshot.infer;
 export type PhotoFields = typeof photoFields.infer;
 export type Photo = StoredRecord<PhotoFields>;
 
 export const photoDefinition: RecordDefinition<PhotoFields> = {
   fields: photoFields,
-  groups: { image: ['fileId', 'thumbnailFileId', 'width', 'height'] },
+  // Markup coordinates are relative to the image, which a crop replaces.
+  groups: { image: ['fileId', 'thumbnailFileId', 'width', 'height', 'markupJson'] },
 };

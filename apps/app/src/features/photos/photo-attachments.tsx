@@ -1,0 +1,104 @@
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { findPhotos, listPhotos } from '../../data/photos/photos';
+import { usePagedQuery, useQuery } from '../../data/store/use-query';
+import { Button, IconButton } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { useLocalization } from '../../ui/localization';
+import { Sheet } from '../../ui/overlays/sheet';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { NoPhotos } from './no-photos';
+import { PhotoGrid } from './photo-grid';
+import { PhotoStrip } from './photo-strip';
+import { PhotoTile } from './photo-tile';
+import { toggleId } from './toggle-id';
+import { usePhotoImport } from './use-photo-import';
+
+interface PhotoAttachmentsProps {
+  projectId: string;
+  photoIds: string[];
+  /** Receives a function, because imports finish while the list may have changed. */
+  onChange: (updateIds: (photoIds: string[]) => string[]) => void;
+}
+
+function ProjectPhotoSheet({
+  projectId,
+  photoIds,
+  onChange,
+  onClose,
+}: PhotoAttachmentsProps & { onClose: () => void }): ReactNode {
+  const { t } = useLocalization();
+  const photos = usePagedQuery(listPhotos, { projectId, status: 'all' });
+  return (
+    <Sheet
+      title={t('photos.fromProject')}
+      onClose={onClose}
+      scrolls={false}
+      footer={<Button variant="primary" label={t('common.done')} onPress={onClose} />}
+    >
+      <PhotoGrid
+        photos={photos}
+        emptyState={<NoPhotos />}
+        contentStyle={styles.sheetContent}
+        renderTile={(photo) => (
+          <PhotoTile
+            photo={photo}
+            checked={photoIds.includes(photo.id)}
+            onPress={() => onChange((ids) => toggleId(ids, photo.id))}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** Attaches photos to another record. A new photo also joins the project, and stays there if removed. */
+export function PhotoAttachments(props: PhotoAttachmentsProps): ReactNode {
+  const { projectId, photoIds, onChange } = props;
+  const { t } = useLocalization();
+  const photos = useQuery(findPhotos, photoIds);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { cameraAction, galleryAction, pickerElement } = usePhotoImport(projectId, (photo) =>
+    onChange((ids) => [...ids, photo.id]),
+  );
+
+  return (
+    <Column gap="md">
+      <PhotoStrip
+        photos={photos ?? []}
+        renderTile={(photo) => (
+          <>
+            <PhotoTile photo={photo} href={`/photos/${photo.id}`} />
+            <IconButton
+              variant="secondary"
+              icon={X}
+              label={t('common.removeItem', { name: photo.caption || t('create.photo') })}
+              onPress={() => onChange((ids) => ids.filter((id) => id !== photo.id))}
+              style={styles.removeButton}
+            />
+          </>
+        )}
+      />
+      {pickerElement}
+      <Row wrap>
+        <Button {...cameraAction} style={styles.sourceButton} />
+        <Button {...galleryAction} style={styles.sourceButton} />
+        <Button
+          icon={HardHat}
+          label={t('photos.fromProject')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.sourceButton}
+        />
+      </Row>
+      {isSheetOpen && <ProjectPhotoSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheetContent: { paddingHorizontal: SPACING.md },
+  removeButton: { position: 'absolute', top: 0, end: 0, borderRadius: RADIUS.round },
+  sourceButton: { flexGrow: 1 },
+});

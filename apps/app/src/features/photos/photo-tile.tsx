@@ -1,0 +1,103 @@
+import { parseMarkup } from '@craftsman/domain/photos/markup';
+import { getPhotoStatus } from '@craftsman/domain/photos/photo-status';
+import type { PhotoSnapshot } from '@craftsman/domain/records/photo';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../ui/badge';
+import { Icon } from '../../ui/icon';
+import { useLocalization } from '../../ui/localization';
+import { Text } from '../../ui/text';
+import { createStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { Touchable, type PressTarget } from '../../ui/touchable';
+import { MarkedUpImage } from './marked-up-image';
+
+const BADGE_APPEARANCES = {
+  defect: { tone: 'danger', icon: TriangleAlert },
+  fixed: { tone: 'success', icon: Check },
+} as const;
+
+interface PhotoTileProps extends PressTarget {
+  photo: PhotoSnapshot;
+  /** Makes the tile a checkbox. */
+  checked?: boolean;
+}
+
+/** A square thumbnail with its markup, its status, and its caption or else its date. */
+export function PhotoTile({ photo, checked, href, onPress }: PhotoTileProps): ReactNode {
+  const { t, formats } = useLocalization();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const shapes = useMemo(() => parseMarkup(photo.markupJson), [photo.markupJson]);
+  const status = getPhotoStatus(photo);
+  const statusText = t(`photos.status.${status}`);
+  const label = joinNonEmpty(
+    [t('create.photo'), photo.caption, statusText, formats.formatDateTime(photo.takenAt)],
+    ', ',
+  );
+
+  const content = (
+    <>
+      <View style={styles.frame}>
+        <MarkedUpImage fileId={photo.thumbnailFileId} size={photo} shapes={shapes} fit="cover" />
+        {checked !== undefined && (
+          <View style={[styles.checkbox, checked && styles.checked]}>
+            {checked && <Icon glyph={Check} color={colors.onPrimary} size={18} />}
+          </View>
+        )}
+        {status !== 'progress' && <Badge {...BADGE_APPEARANCES[status]} label={statusText} />}
+      </View>
+      <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        {photo.caption || formats.formatDate(photo.takenAt)}
+      </Text>
+    </>
+  );
+
+  if (!href && !onPress) {
+    return (
+      <View accessible role="img" aria-label={label} style={styles.tile}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role={checked === undefined ? undefined : 'checkbox'}
+      aria-checked={checked}
+      aria-label={label}
+      href={href}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  tile: { padding: SPACING.xs, gap: 2, borderRadius: RADIUS.card, outlineOffset: -2 },
+  frame: {
+    aspectRatio: 1,
+    justifyContent: 'flex-end',
+    padding: SPACING.xs,
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: tones.neutral.background,
+  },
+  checkbox: {
+    position: 'absolute',
+    top: SPACING.sm,
+    end: SPACING.sm,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.round,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  checked: { borderColor: colors.onPrimary, backgroundColor: colors.primary },
+}));
