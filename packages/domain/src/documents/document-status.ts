@@ -2,7 +2,7 @@ import type { Document, DocumentFields } from '../records/document';
 import { createFailure, createSuccess, type Result } from '../result';
 import { isBlankLine } from './lines';
 
-export type DisplayStatus = Document['status'] | 'overdue' | 'expired';
+export type DisplayStatus = Document['status'] | 'overdue' | 'expired' | 'conflict';
 /** `sent` takes an answer back. */
 export type QuoteAnswer = 'accepted' | 'rejected' | 'sent';
 
@@ -24,9 +24,10 @@ export function isUntouchedDraft({ status, stamps, title, lines }: Document): bo
 }
 
 export function getDisplayStatus(
-  { kind, status, dueDate }: DocumentFields,
+  { kind, status, dueDate, conflictOfId }: DocumentFields,
   today: string,
 ): DisplayStatus {
+  if (conflictOfId !== null && status !== 'cancelled') return 'conflict';
   const isPastDue = status === 'sent' && dueDate !== null && dueDate < today;
   if (isPastDue && kind === 'invoice') return 'overdue';
   if (isPastDue && kind === 'quote') return 'expired';

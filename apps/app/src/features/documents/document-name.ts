@@ -1,0 +1,13 @@
+import type { Document } from '@craftsman/domain/records/document';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import type { Translate } from '@craftsman/i18n/translator';
+
+export function getKindLabel({ kind, invoiceType }: Document, t: Translate): string {
+  if (kind === 'creditNote') return t('documents.kinds.creditNote');
+  return invoiceType === 'standard' ? t(`create.${kind}`) : t(`documents.kinds.${invoiceType}`);
+}
+
+/** Such as "Invoice R-2027-0012". A draft has no number. */
+export function getDocumentName(document: Document, t: Translate): string {
+  return joinNonEmpty([getKindLabel(document, t), document.number], ' ');
+}

@@ -1,0 +1,149 @@
+import { MAX_SHORT_TEXT_LENGTH } from '@craftsman/domain/records/field-types';
+import type { Point } from '@craftsman/domain/signing/rasterize-strokes';
+import {
+  containsStroke,
+  listSignatureProblems,
+  type SignatureInput,
+} from '@craftsman/domain/signing/signature-input';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Button, IconButton } from '../../ui/button';
+import { TextField } from '../../ui/fields/text-field';
+import { Row } from '../../ui/layout';
+import { useLocalization } from '../../ui/localization';
+import { ToastOutlet } from '../../ui/overlays/toast';
+import { Text } from '../../ui/text';
+import { createStyles, SPACING } from '../../ui/theme';
+import { useFieldErrors } from '../common/use-field-errors';
+import { renderSignaturePng } from './render-signature-png';
+import { SignaturePad } from './signature-pad';
+
+interface SignatureFormProps {
+  defaultSignerName?: string;
+  /** Stores the signature. The caller closes the sheet if that succeeds. */
+  onSign: (signature: SignatureInput) => Promise<unknown>;
+}
+
+interface SignatureSheetProps extends SignatureFormProps {
+  title: string;
+  onClose: () => void;
+  /** What is being signed. */
+  children: ReactNode;
+}
+
+function SignatureForm({ defaultSignerName = '', onSign }: SignatureFormProps): ReactNode {
+  const { t } = useLocalization();
+  const [strokes, setStrokes] = useState<Point[][]>([]);
+  const [signerName, setSignerName] = useState(defaultSignerName);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const problems = listSignatureProblems(containsStroke(strokes), signerName);
+  const getFieldError = useFieldErrors(isSubmitted ? problems : []);
+
+  async function submitSignature(): Promise<void> {
+    setIsSubmitted(true);
+    if (problems.length === 0) await onSign({ pngBytes: renderSignaturePng(strokes), signerName });
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('signing.signerName')}
+        value={signerName}
+        onChange={setSignerName}
+        error={getFieldError('signerName')}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <SignaturePad strokes={strokes} onChange={setStrokes} error={getFieldError('strokes')} />
+      <Button
+        variant="primary"
+        icon={Check}
+        label={t('signing.confirm')}
+        onPress={submitSignature}
+      />
+    </>
+  );
+}
+
+/** Fills the screen while it is mounted. Render it inside `CustomerLanguage`. */
+export function SignatureSheet({
+  title,
+  onClose,
+  children,
+  ...formProps
+}: SignatureSheetProps): ReactNode {
+  const { t, direction } = useLocalization();
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={Platform.OS === 'web' ? 'none' : 'slide'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <SafeAreaProvider style={styles.page}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SafeAreaView
+            dir={direction}
+            style={[styles.fill, Platform.OS !== 'web' && { direction }]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                {title}
+              </Text>
+              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            </Row>
+            <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+              <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.summary}>
+                {children}
+              </ScrollView>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                style={[styles.formPane, isLandscape ? styles.paneAtEnd : styles.paneAtBottom]}
+                contentContainerStyle={styles.form}
+              >
+                <SignatureForm {...formProps} />
+              </ScrollView>
+            </View>
+          </SafeAreaView>
+          <ToastOutlet />
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: {
+    padding: SPACING.xs,
+    paddingStart: SPACING.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  sideBySide: { flexDirection: 'row' },
+  summary: { padding: SPACING.lg, gap: SPACING.lg },
+  formPane: { flex: 1.25, borderColor: colors.divider, backgroundColor: colors.card },
+  paneAtEnd: { borderStartWidth: 1 },
+  paneAtBottom: { borderTopWidth: 1 },
+  form: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.sm },
+}));
