@@ -7,6 +7,8 @@ export interface SearchEntry {
   tags?: string[];
   /** Key parts that define the order of the results. */
   sortKey: string[];
+  /** Per column, the value by which `SearchOptions.order` sorts. */
+  sortValues?: Record<string, string | number>;
 }
 
 export interface IndexDefinition<Value> {
@@ -15,5 +17,6 @@ export interface IndexDefinition<Value> {
    * Deleted records are in no index.
    */
   indexes: Record<string, (record: Value) => string[] | null>;
+  /** Entries are cached on the device: after a change, increment `SNAPSHOT_VERSION` in search-entries.ts. */
   getSearchEntry?: (record: Value) => SearchEntry;
 }

@@ -1,17 +1,20 @@
-import type { CollectionName } from '@craftsman/domain/records/collections';
+import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import { foldText } from '@craftsman/domain/text/fold-text';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { getChangedDocumentsSince } from 'rxdb/plugins/core';
 import { getIndexDefinition } from './collection-indexes';
 import { writeLocalValue } from './create-writer';
 import type { Database } from './database';
+import type { SearchEntry } from './index-definition';
 import { encodeKey } from './index-keys';
 import { getTableName, parseRows, type Row } from './rows';
 import { getRows } from './table-access';
 
 const BATCH_SIZE = 500;
+/** A snapshot of another version is discarded and built again. */
+const SNAPSHOT_VERSION = 1;
 
-export interface IndexedEntry {
+export interface IndexedEntry extends Pick<SearchEntry, 'sortValues'> {
   id: string;
   foldedText: string;
   parentIds: (string | null)[];
@@ -26,6 +29,7 @@ export interface SearchEntries {
 }
 
 interface Snapshot {
+  version: number;
   checkpoint: unknown;
   entries: IndexedEntry[];
 }
@@ -40,39 +44,44 @@ export async function loadSearchEntries(
 ): Promise<SearchEntries> {
   const [row] = await getRows(database.local, [getSnapshotKey(collection)]);
   const snapshot = row && (JSON.parse(row.json) as Snapshot);
+  if (snapshot?.version !== SNAPSHOT_VERSION) {
+    return { checkpoint: undefined, entriesById: new Map() };
+  }
   return {
-    checkpoint: snapshot?.checkpoint,
-    entriesById: new Map(snapshot?.entries.map((entry) => [entry.id, entry])),
+    checkpoint: snapshot.checkpoint,
+    entriesById: new Map(snapshot.entries.map((entry) => [entry.id, entry])),
   };
 }
 
-function indexRows(collection: CollectionName, rows: Row[], { entriesById }: SearchEntries): void {
+function createEntry<Name extends CollectionName>(
+  collection: Name,
+  record: RecordOf<Name>,
+): IndexedEntry | undefined {
   const { getSearchEntry } = getIndexDefinition(collection);
-  for (const record of parseRows(collection, rows)) {
-    if (record.deleted || !getSearchEntry) {
-      entriesById.delete(record.id);
-      continue;
-    }
-    const { texts, parentIds = [], tags = [], sortKey } = getSearchEntry(record);
-    const words = new Set(foldText(joinNonEmpty(texts, ' ')).split(' '));
-    entriesById.set(record.id, {
-      id: record.id,
-      foldedText: [...words].join(' '),
-      parentIds,
-      tags,
-      sortKey: encodeKey(sortKey),
-    });
-  }
+  if (record.deleted || !getSearchEntry) return undefined;
+  const { texts, parentIds = [], tags = [], sortKey, sortValues } = getSearchEntry(record);
+  const words = new Set(foldText(joinNonEmpty(texts, ' ')).split(' '));
+  return {
+    id: record.id,
+    foldedText: [...words].join(' '),
+    parentIds,
+    tags,
+    sortKey: encodeKey(sortKey),
+    sortValues,
+  };
 }
 
-/** Indexes the rows written since `entries.checkpoint`, and stores a snapshot if there were many. */
+/**
+ * Indexes the rows written since `entries.checkpoint`, and stores a snapshot if there were many.
+ * Returns the ids of those rows.
+ */
 export async function updateSearchEntries(
   database: Database,
   collection: CollectionName,
   entries: SearchEntries,
-): Promise<void> {
+): Promise<Set<string>> {
   const { storageInstance } = database[getTableName(collection)];
-  let batchCount = 0;
+  const changedIds = new Set<string>();
   let isBatchFull = true;
   while (isBatchFull) {
     const batch = await getChangedDocumentsSince<Row, unknown>(
@@ -80,17 +89,24 @@ export async function updateSearchEntries(
       BATCH_SIZE,
       entries.checkpoint,
     );
-    indexRows(collection, batch.documents, entries);
+    for (const record of parseRows(collection, batch.documents)) {
+      const entry = createEntry(collection, record);
+      if (entry) entries.entriesById.set(record.id, entry);
+      else entries.entriesById.delete(record.id);
+      changedIds.add(record.id);
+    }
     entries.checkpoint = batch.checkpoint;
     isBatchFull = batch.documents.length === BATCH_SIZE;
-    batchCount += 1;
   }
-  if (batchCount === 1) return;
 
-  const snapshot: Snapshot = {
-    checkpoint: entries.checkpoint,
-    entries: [...entries.entriesById.values()],
-  };
-  // The snapshot is only a cache, so a search must not fail because the storage is full.
-  await writeLocalValue(database, getSnapshotKey(collection), snapshot).catch(console.warn);
+  if (changedIds.size >= BATCH_SIZE) {
+    const snapshot: Snapshot = {
+      version: SNAPSHOT_VERSION,
+      checkpoint: entries.checkpoint,
+      entries: [...entries.entriesById.values()],
+    };
+    // The snapshot is only a cache, so a search must not fail because the storage is full.
+    await writeLocalValue(database, getSnapshotKey(collection), snapshot).catch(console.warn);
+  }
+  return changedIds;
 }

@@ -1,13 +1,15 @@
 import type { CollectionName } from '@craftsman/domain/records/collections';
-import { foldText } from '@craftsman/domain/text/fold-text';
 import { createLockManager } from '../../platform/create-lock-manager';
 import type { Database } from './database';
+import { getTableName } from './rows';
 import {
   loadSearchEntries,
   updateSearchEntries,
   type IndexedEntry,
   type SearchEntries,
 } from './search-entries';
+import { createSortedViews, type SortedViews } from './search-order';
+import { createQueryMatcher } from './search-query';
 import type { SearchOptions } from './store';
 
 const PARENT_COLLECTIONS = ['customers', 'projects'] as const;
@@ -16,40 +18,75 @@ interface SearchIndex {
   findIds: (collection: CollectionName, query: string, options: SearchOptions) => Promise<string[]>;
 }
 
+interface CollectionIndex {
+  entries: SearchEntries;
+  views: SortedViews;
+}
+
+function listFoldedTexts(entry: IndexedEntry, parentIndexes: CollectionIndex[]): string[] {
+  const texts = [entry.foldedText];
+  for (const parentId of entry.parentIds) {
+    for (const { entries } of parentIndexes) {
+      const parent = entries.entriesById.get(parentId);
+      if (parent) texts.push(parent.foldedText);
+    }
+  }
+  return texts;
+}
+
 /** Substring search cannot use a storage index, so it scans folded texts that are kept in memory. */
 export function createSearchIndex(database: Database): SearchIndex {
-  const cache = new Map<CollectionName, SearchEntries>();
+  const indexes = new Map<CollectionName, CollectionIndex>();
+  const currentCollections = new Set<CollectionName>();
   const runExclusive = createLockManager();
 
-  function listEntries(collection: CollectionName): Promise<IndexedEntry[]> {
+  // The subscription ends when the database closes. It also reports the writes of other tabs.
+  database.eventBulks$.subscribe(({ collectionName }) => {
+    for (const collection of currentCollections) {
+      if (getTableName(collection) === collectionName) currentCollections.delete(collection);
+    }
+  });
+
+  async function loadIndex(collection: CollectionName): Promise<CollectionIndex> {
+    const entries = await loadSearchEntries(database, collection);
+    const index = { entries, views: createSortedViews(entries) };
+    indexes.set(collection, index);
+    return index;
+  }
+
+  function getCurrentIndex(collection: CollectionName): Promise<CollectionIndex> {
     return runExclusive(collection, async () => {
-      const entries = cache.get(collection) ?? (await loadSearchEntries(database, collection));
-      cache.set(collection, entries);
-      await updateSearchEntries(database, collection, entries);
-      return [...entries.entriesById.values()];
+      const cachedIndex = indexes.get(collection);
+      if (cachedIndex && currentCollections.has(collection)) return cachedIndex;
+
+      const index = cachedIndex ?? (await loadIndex(collection));
+      currentCollections.add(collection);
+      try {
+        index.views.applyChanges(await updateSearchEntries(database, collection, index.entries));
+      } catch (error) {
+        indexes.delete(collection);
+        throw error;
+      }
+      return index;
     });
   }
 
   return {
-    async findIds(collection, query, { tags = [], limit }) {
-      const entries = await listEntries(collection);
-      const hasParents = entries.some((entry) => entry.parentIds.length > 0);
-      const parents = hasParents
-        ? (await Promise.all(PARENT_COLLECTIONS.map(listEntries))).flat()
+    async findIds(collection, query, { tags = [], order, limit }) {
+      const entries = (await getCurrentIndex(collection)).views.listEntries(order);
+      const needsParents = query !== '' && entries.some((entry) => entry.parentIds.length > 0);
+      const parentIndexes = needsParents
+        ? await Promise.all(PARENT_COLLECTIONS.map(getCurrentIndex))
         : [];
 
-      let matches = entries.filter((entry) => tags.every((tag) => entry.tags.includes(tag)));
-      for (const word of foldText(query).split(' ')) {
-        const containsWord = (entry: IndexedEntry): boolean => entry.foldedText.includes(word);
-        const matchingParentIds = new Set<string | null>(
-          parents.filter(containsWord).map((parent) => parent.id),
-        );
-        matches = matches.filter(
-          (entry) => containsWord(entry) || entry.parentIds.some((id) => matchingParentIds.has(id)),
-        );
+      const matchesQuery = createQueryMatcher(query);
+      const ids: string[] = [];
+      for (const entry of entries) {
+        if (ids.length >= limit) break;
+        const hasTags = tags.every((tag) => entry.tags.includes(tag));
+        if (hasTags && matchesQuery(listFoldedTexts(entry, parentIndexes))) ids.push(entry.id);
       }
-      matches.sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1));
-      return matches.slice(0, limit).map((entry) => entry.id);
+      return ids;
     },
   };
 }

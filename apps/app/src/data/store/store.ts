@@ -5,9 +5,18 @@ import type { IndexName } from './collection-indexes';
 import type { Database } from './database';
 import type { KeyRange } from './index-keys';
 
+export interface SearchOrder {
+  /** A key of `SearchEntry.sortValues`. */
+  column: string;
+  descending: boolean;
+  locale: string;
+}
+
 export interface SearchOptions {
   /** Only records whose search entry has all of these tags. */
   tags?: string[];
+  /** Defaults to the order of `SearchEntry.sortKey`, which also breaks ties. */
+  order?: SearchOrder;
   limit: number;
 }
 
