@@ -1,8 +1,9 @@
+import { isPositive } from '../money/decimal';
 import type { Document, DocumentFields } from '../records/document';
 import { createFailure, createSuccess, type Result } from '../result';
 import { isBlankLine } from './lines';
 
-export type DisplayStatus = Document['status'] | 'overdue' | 'expired' | 'conflict';
+export type DisplayStatus = Document['status'] | 'overdue' | 'partPaid' | 'expired' | 'conflict';
 /** `sent` takes an answer back. */
 export type QuoteAnswer = 'accepted' | 'rejected' | 'sent';
 
@@ -24,14 +25,14 @@ export function isUntouchedDraft({ status, stamps, title, lines }: Document): bo
 }
 
 export function getDisplayStatus(
-  { kind, status, dueDate, conflictOfId }: DocumentFields,
+  { kind, status, dueDate, settledAmount, conflictOfId }: DocumentFields,
   today: string,
 ): DisplayStatus {
   if (conflictOfId !== null && status !== 'cancelled') return 'conflict';
   const isPastDue = status === 'sent' && dueDate !== null && dueDate < today;
   if (isPastDue && kind === 'invoice') return 'overdue';
   if (isPastDue && kind === 'quote') return 'expired';
-  return status;
+  return status === 'sent' && isPositive(settledAmount) ? 'partPaid' : status;
 }
 
 export function canBeSigned({ kind, status, signedAt, conflictOfId }: DocumentFields): boolean {

@@ -71,6 +71,7 @@ export function createDraftFields(
     numberSequence: 0,
     previousNumbers: [],
     status: 'draft',
+    settledAmount: '0.00',
     paidAt: null,
     cancelledAt: null,
     reminders: [],

@@ -86,6 +86,8 @@ export const documentFields = contentFields.merge(signatureFields).merge({
   /** Numbers that this document had before a sync renumbered it. */
   previousNumbers: shortText.array(),
   status: "'draft' | 'sent' | 'signed' | 'accepted' | 'rejected' | 'paid' | 'cancelled'",
+  /** The part of `total` that is paid, credited or written off. It mirrors the ledger. */
+  settledAmount: decimal,
   paidAt: optionalPlainDate,
   cancelledAt: optionalPlainDate,
   reminders: reminder.array(),
@@ -122,7 +124,7 @@ export const documentDefinition: RecordDefinition<DocumentFields> = {
   groups: {
     content: contentFields.props.map((property) => property.key),
     number: ['number', 'numberPrefix', 'numberSequence', 'previousNumbers'],
-    status: ['status', 'paidAt', 'cancelledAt'],
+    status: ['status', 'settledAmount', 'paidAt', 'cancelledAt'],
     signature: SIGNATURE_FIELDS,
   },
   entryLists: ['reminders'],

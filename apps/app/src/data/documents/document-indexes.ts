@@ -1,5 +1,6 @@
 import { isUntouchedDraft } from '@craftsman/domain/documents/document-status';
 import type { Document } from '@craftsman/domain/records/document';
+import { listDocumentSearchTexts } from '../search/document-search-texts';
 import type { IndexDefinition, SearchEntry } from '../store/index-definition';
 import { invertKeyPart } from '../store/index-keys';
 
@@ -36,15 +37,7 @@ function createListKey(document: Document, prefix: (string | null)[]): string[] 
 function getSearchEntry(document: Document): SearchEntry {
   if (isUntouchedDraft(document)) return { texts: [], sortKey: [] };
   return {
-    texts: [
-      document.number,
-      ...document.previousNumbers,
-      document.title,
-      document.reference,
-      document.total,
-      document.subtotal,
-      ...document.lines.map((line) => line.description),
-    ],
+    texts: listDocumentSearchTexts(document),
     parentIds: [document.customerId, document.projectId],
     tags: [getDocumentSection(document), getDocumentStage(document)],
     sortKey: getNewestFirstKey(document),

@@ -1,6 +1,7 @@
 import { getDisplayStatus, type DisplayStatus } from '@craftsman/domain/documents/document-status';
 import type { Document } from '@craftsman/domain/records/document';
 import Ban from 'lucide-react-native/icons/ban';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -22,6 +23,7 @@ const APPEARANCES: Record<DisplayStatus, BadgeAppearance> = {
   paid: { tone: 'success', icon: Check },
   rejected: { tone: 'neutral', icon: X },
   cancelled: { tone: 'neutral', icon: Ban },
+  partPaid: { tone: 'warning', icon: ChartPie },
   expired: { tone: 'warning', icon: Hourglass },
   overdue: { tone: 'danger', icon: CircleAlert },
   conflict: { tone: 'warning', icon: TriangleAlert },
