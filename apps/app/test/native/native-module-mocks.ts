@@ -1,0 +1,42 @@
+/** Replaces native modules only. The app's own phone files in `src/platform` run unchanged. */
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-sqlite', () => {
+  const openDriver = jest.requireActual('../sql-js-driver').createSqlJsDriverFactory();
+  return {
+    async openDatabaseAsync(databaseName) {
+      const { execute, close } = await openDriver(databaseName);
+      return { execAsync: execute, getAllAsync: execute, closeAsync: close };
+    },
+  };
+});
+
+jest.mock('expo-sqlite/kv-store', () => {
+  const values = new Map();
+  return {
+    Storage: {
+      getItemSync: (key) => values.get(key) ?? null,
+      setItemSync: (key, value) => values.set(key, value),
+      removeItemSync: (key) => values.delete(key),
+    },
+  };
+});
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList measures native views, which do not exist here.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
