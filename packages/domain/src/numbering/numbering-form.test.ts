@@ -11,7 +11,7 @@ import {
 it("stores a first number for this year's prefix and keeps last year's", () => {
   const company = buildCompanyFields({ firstNumbers: { 'R-2026-': 150 } });
   const input = {
-    ...createNumberingInput(company, '2027-01-08'),
+    ...createNumberingInput(company, '', '2027-01-08'),
     invoice: { prefix: 'R-{year}-', firstNumber: '42' },
   };
   const changes = convertNumberingToChanges(

@@ -23,10 +23,12 @@ export const numberingForm = type({
   quote: numberSeriesForm,
   invoice: numberSeriesForm,
   creditNote: numberSeriesForm,
+  devicePrefix: defineInput(parsePrefix),
 });
 
 export function createNumberingInput(
   company: CompanyFields,
+  devicePrefix: string,
   today: string,
 ): typeof numberingForm.inferIn {
   const createSeriesInput = (prefix: string): typeof numberSeriesForm.inferIn => ({
@@ -37,6 +39,7 @@ export function createNumberingInput(
     quote: createSeriesInput(company.quotePrefix),
     invoice: createSeriesInput(company.invoicePrefix),
     creditNote: createSeriesInput(company.creditNotePrefix),
+    devicePrefix,
   };
 }
 
@@ -46,7 +49,7 @@ export function convertNumberingToChanges(
   numbering: typeof numberingForm.infer,
   today: string,
 ): Partial<CompanyFields> {
-  const firstNumbers = Object.values(numbering).map(
+  const firstNumbers = [numbering.quote, numbering.invoice, numbering.creditNote].map(
     ({ prefix, firstNumber }) => [expandPrefix(prefix, today), firstNumber] as const,
   );
   return {

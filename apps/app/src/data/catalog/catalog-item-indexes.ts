@@ -8,5 +8,9 @@ function getNameKey(item: CatalogItem): string[] {
 
 export const catalogItemIndexes = {
   indexes: { byName: getNameKey },
-  getSearchEntry: (item) => ({ texts: [item.name, item.articleNo], sortKey: getNameKey(item) }),
+  getSearchEntry: (item) => ({
+    texts: [item.name, item.articleNo],
+    sortKey: getNameKey(item),
+    sortValues: { name: item.name, articleNo: item.articleNo, unitPrice: Number(item.unitPrice) },
+  }),
 } satisfies IndexDefinition<CatalogItem>;

@@ -1,12 +1,13 @@
 import type { CatalogItem } from '@craftsman/domain/records/catalog-item';
+import { requiresSearchIndex, type ListFilter } from '../store/list-filter';
 import type { StoreReader } from '../store/store';
 
 export function listCatalogItems(
   store: StoreReader,
-  search: string,
+  filter: ListFilter,
   limit: number,
 ): Promise<CatalogItem[]> {
-  return search === ''
-    ? store.list('catalogItems', 'byName', { limit })
-    : store.search('catalogItems', search, { limit });
+  return requiresSearchIndex(filter)
+    ? store.search('catalogItems', filter.search, { order: filter.order, limit })
+    : store.list('catalogItems', 'byName', { limit });
 }

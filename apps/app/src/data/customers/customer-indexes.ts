@@ -16,7 +16,13 @@ export const customerIndexes = {
       formatAddressLine(customer),
       customer.email,
       customer.phone,
+      customer.phone.replace(/\D/g, ''),
     ],
     sortKey: getNameKey(customer),
+    sortValues: {
+      name: getCustomerName(customer),
+      postcode: customer.postcode,
+      town: customer.town,
+    },
   }),
 } satisfies IndexDefinition<Customer>;

@@ -1,17 +1,18 @@
 import { checkCustomerDeletion } from '@craftsman/domain/customers/customer-deletion';
 import type { Customer } from '@craftsman/domain/records/customer';
 import { unwrapResult } from '@craftsman/domain/result';
+import { requiresSearchIndex, type ListFilter } from '../store/list-filter';
 import { deleteRecord } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
 
 export function listCustomers(
   store: StoreReader,
-  search: string,
+  filter: ListFilter,
   limit: number,
 ): Promise<Customer[]> {
-  return search === ''
-    ? store.list('customers', 'byName', { limit })
-    : store.search('customers', search, { limit });
+  return requiresSearchIndex(filter)
+    ? store.search('customers', filter.search, { order: filter.order, limit })
+    : store.list('customers', 'byName', { limit });
 }
 
 export async function deleteCustomer(store: Store, customerId: string): Promise<void> {

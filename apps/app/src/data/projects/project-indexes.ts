@@ -17,7 +17,12 @@ export const projectIndexes = {
   getSearchEntry: (project) => ({
     texts: [project.title, project.siteAddress],
     parentIds: [project.customerId],
-    tags: [project.customerId],
+    tags: [project.customerId, getProjectStage(project)],
+    sortValues: {
+      title: project.title,
+      startDate: project.startDate ?? '',
+      endDate: project.endDate ?? '',
+    },
     sortKey: [invertKeyPart(project.createdAt)],
   }),
 } satisfies IndexDefinition<Project>;

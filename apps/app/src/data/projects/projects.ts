@@ -1,5 +1,6 @@
 import { getCustomerName } from '@craftsman/domain/customers/customer-text';
 import type { Project } from '@craftsman/domain/records/project';
+import { requiresSearchIndex, type ListFilter } from '../store/list-filter';
 import type { Store, StoreReader } from '../store/store';
 import type { ProjectStage } from './project-indexes';
 
@@ -7,9 +8,8 @@ export interface ProjectListItem extends Project {
   customerName: string;
 }
 
-export interface ProjectFilter {
-  /** A search covers all stages. */
-  search: string;
+export interface ProjectFilter extends ListFilter {
+  /** Ignored by a search, which covers all stages. */
   stage: ProjectStage;
   /** Lists this customer's projects, of all stages. */
   customerId?: string | null;
@@ -17,11 +17,15 @@ export interface ProjectFilter {
 
 function findProjects(
   store: StoreReader,
-  { search, stage, customerId }: ProjectFilter,
+  filter: ProjectFilter,
   limit: number,
 ): Promise<Project[]> {
-  if (search !== '')
-    return store.search('projects', search, { tags: customerId ? [customerId] : [], limit });
+  const { search, order, stage, customerId } = filter;
+  if (requiresSearchIndex(filter)) {
+    const stageTags = search === '' ? [stage] : [];
+    const tags = customerId ? [customerId] : stageTags;
+    return store.search('projects', search, { tags, order, limit });
+  }
   if (customerId) return store.list('projects', 'byCustomer', { prefix: [customerId], limit });
   return store.list('projects', 'byStage', { prefix: [stage], limit });
 }

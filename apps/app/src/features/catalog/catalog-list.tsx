@@ -1,10 +1,9 @@
 import { usePathname } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { listCatalogItems } from '../../data/catalog/catalog-items';
 import { usePagedQuery } from '../../data/store/use-query';
 import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/fields/search-field';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { createSplitView } from '../../ui/navigation/split-view';
@@ -12,16 +11,23 @@ import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { NoSearchResults } from '../common/no-search-results';
+import { useListFilter, useNameOrder } from '../common/use-list-filter';
 import { useTabBackHref } from '../common/use-back-href';
 import { formatUnitPrice } from './format-unit-price';
+
+const SORT_COLUMNS = {
+  name: 'fields.description',
+  articleNo: 'catalog.articleNo',
+  unitPrice: 'fields.unitPrice',
+} as const;
 
 function CatalogList(): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const pathname = usePathname();
   const backHref = useTabBackHref('/more');
-  const [search, setSearch] = useState('');
-  const items = usePagedQuery(listCatalogItems, search);
+  const { filter, filterBar } = useListFilter(SORT_COLUMNS, useNameOrder());
+  const items = usePagedQuery(listCatalogItems, filter);
   const emptyState = (
     <EmptyState
       icon={Package}
@@ -36,12 +42,12 @@ function CatalogList(): ReactNode {
       title={t('navigation.catalog')}
       backHref={backHref}
       createAction={{ label: t('catalog.new'), href: '/catalog/new' }}
-      toolbar={<SearchField value={search} onChange={setSearch} />}
+      toolbar={filterBar}
       scrolls={false}
     >
       <PagedList
         {...items}
-        emptyState={search === '' ? emptyState : <NoSearchResults />}
+        emptyState={filter.search === '' ? emptyState : <NoSearchResults />}
         renderRow={(item) => (
           <ListRow
             title={item.name}

@@ -3,6 +3,7 @@ import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { ReactNode } from 'react';
 import { listCatalogItems } from '../../data/catalog/catalog-items';
 import { useLocalization } from '../../ui/localization';
+import { useNameOrder } from '../common/use-list-filter';
 import { FormSheet } from '../forms/form-frame';
 import { RecordPicker, type PickerCallbacks } from '../forms/record-picker';
 import { CatalogItemFormFields, useCatalogItemForm } from './catalog-item-form';
@@ -25,12 +26,13 @@ function NewCatalogItemSheet({
 export function CatalogPicker(callbacks: PickerCallbacks<CatalogItem>): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
+  const order = useNameOrder();
   return (
     <RecordPicker
       {...callbacks}
       title={t('navigation.catalog')}
       query={listCatalogItems}
-      getFilter={(search) => search}
+      getFilter={(search) => ({ search, order })}
       describeItem={(item) => ({
         title: item.name,
         subtitle: joinNonEmpty([formatUnitPrice(item, localization), item.articleNo]),

@@ -5,6 +5,7 @@ import { listCustomers } from '../../data/customers/customers';
 import { useRecord } from '../../data/store/use-record';
 import { PickerField } from '../../ui/fields/picker-field';
 import { useLocalization } from '../../ui/localization';
+import { useNameOrder } from '../common/use-list-filter';
 import { FormSheet } from '../forms/form-frame';
 import {
   RecordPicker,
@@ -36,6 +37,7 @@ export function CustomerField({
 }: RecordFieldProps<Customer>): ReactNode {
   const { t } = useLocalization();
   const customer = useRecord('customers', value);
+  const order = useNameOrder();
   const { picker, openPicker } = usePicker(onSelect);
   return (
     <>
@@ -50,7 +52,7 @@ export function CustomerField({
           {...picker}
           title={t('fields.customer')}
           query={listCustomers}
-          getFilter={(search) => search}
+          getFilter={(search) => ({ search, order })}
           describeItem={describeCustomer}
           selectedId={value}
           createLabel={t('customers.new')}

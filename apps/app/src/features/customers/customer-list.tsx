@@ -1,26 +1,32 @@
 import { usePathname } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { listCustomers } from '../../data/customers/customers';
 import { usePagedQuery } from '../../data/store/use-query';
 import { Avatar } from '../../ui/avatar';
 import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/fields/search-field';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { createSplitView } from '../../ui/navigation/split-view';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { NoSearchResults } from '../common/no-search-results';
+import { useListFilter, useNameOrder } from '../common/use-list-filter';
 import { useTabBackHref } from '../common/use-back-href';
 import { describeCustomer } from './describe-customer';
+
+const SORT_COLUMNS = {
+  name: 'fields.name',
+  postcode: 'fields.postcode',
+  town: 'fields.town',
+} as const;
 
 function CustomerList(): ReactNode {
   const { t } = useLocalization();
   const pathname = usePathname();
   const backHref = useTabBackHref('/more');
-  const [search, setSearch] = useState('');
-  const customers = usePagedQuery(listCustomers, search);
+  const { filter, filterBar } = useListFilter(SORT_COLUMNS, useNameOrder());
+  const customers = usePagedQuery(listCustomers, filter);
   const emptyState = (
     <EmptyState
       icon={Users}
@@ -35,12 +41,12 @@ function CustomerList(): ReactNode {
       title={t('navigation.customers')}
       backHref={backHref}
       createAction={{ label: t('customers.new'), href: '/customers/new' }}
-      toolbar={<SearchField value={search} onChange={setSearch} />}
+      toolbar={filterBar}
       scrolls={false}
     >
       <PagedList
         {...customers}
-        emptyState={search === '' ? emptyState : <NoSearchResults />}
+        emptyState={filter.search === '' ? emptyState : <NoSearchResults />}
         renderRow={(customer) => {
           const description = describeCustomer(customer);
           return (

@@ -6,7 +6,6 @@ import type { ProjectStage } from '../../data/projects/project-indexes';
 import { listProjects } from '../../data/projects/projects';
 import { usePagedQuery } from '../../data/store/use-query';
 import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/fields/search-field';
 import { SegmentedField } from '../../ui/fields/segmented-field';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
@@ -14,20 +13,26 @@ import { createSplitView } from '../../ui/navigation/split-view';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { NoSearchResults } from '../common/no-search-results';
+import { useListFilter } from '../common/use-list-filter';
 import { ProjectStatusBadge } from './project-status-badge';
 
+const SORT_COLUMNS = {
+  title: 'fields.title',
+  startDate: 'fields.startDate',
+  endDate: 'fields.endDate',
+} as const;
 const STAGES = ['open', 'done', 'archived'] as const;
 
 function ProjectList(): ReactNode {
   const { t } = useLocalization();
   const pathname = usePathname();
-  const [search, setSearch] = useState('');
+  const { filter, filterBar } = useListFilter(SORT_COLUMNS);
   const [stage, setStage] = useState<ProjectStage>('open');
-  const projects = usePagedQuery(listProjects, { search, stage });
+  const projects = usePagedQuery(listProjects, { ...filter, stage });
   const toolbar = (
     <>
-      <SearchField value={search} onChange={setSearch} />
-      {search === '' && (
+      {filterBar}
+      {filter.search === '' && (
         <SegmentedField
           label={t('common.filter')}
           labelHidden
@@ -49,7 +54,7 @@ function ProjectList(): ReactNode {
       <PagedList
         {...projects}
         emptyState={
-          search === '' ? (
+          filter.search === '' ? (
             <EmptyState
               icon={HardHat}
               title={t('projects.emptyTitle')}

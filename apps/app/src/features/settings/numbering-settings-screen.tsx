@@ -9,12 +9,15 @@ import {
 import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { getDevicePrefix, setDevicePrefix } from '../../data/company/device-prefix';
 import { useCompany } from '../../data/company/use-company';
+import { useQuery } from '../../data/store/use-query';
 import { useToday } from '../../data/store/use-today';
 import { Section } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
+import { useCommand } from '../common/use-command';
 import { FormTextField } from '../forms/form-fields';
 import { useDraftForm, type FormFor } from '../forms/use-draft-form';
 import { SettingsFormScreen } from './settings-form-screen';
@@ -66,17 +69,20 @@ function SeriesFields({ form: { control }, kind }: SeriesFieldsProps): ReactNode
   );
 }
 
-export function NumberingSettingsScreen(): ReactNode {
+function NumberingForm({ devicePrefix }: { devicePrefix: string }): ReactNode {
   const { t } = useLocalization();
   const company = useCompany();
   const today = useToday();
   const saveCompany = useSaveCompany();
+  const runCommand = useCommand();
   const form = useDraftForm({
     draftKey: 'settings/numbering',
     definition: numberingForm,
-    initialValues: createNumberingInput(company, today),
-    onSubmit: ({ fields }) =>
-      saveCompany({ changes: convertNumberingToChanges(company, fields, today) }),
+    initialValues: createNumberingInput(company, devicePrefix, today),
+    async onSubmit({ fields }) {
+      const { ok } = await runCommand(setDevicePrefix, fields.devicePrefix);
+      return ok && saveCompany({ changes: convertNumberingToChanges(company, fields, today) });
+    },
   });
 
   return (
@@ -85,6 +91,18 @@ export function NumberingSettingsScreen(): ReactNode {
       <SeriesFields form={form} kind="quote" />
       <SeriesFields form={form} kind="invoice" />
       <SeriesFields form={form} kind="creditNote" />
+      <FormTextField
+        control={form.control}
+        name="devicePrefix"
+        label={t('settings.devicePrefix')}
+        hint={t('settings.devicePrefixHint')}
+        autoCorrect={false}
+      />
     </SettingsFormScreen>
   );
+}
+
+export function NumberingSettingsScreen(): ReactNode {
+  const devicePrefix = useQuery(getDevicePrefix);
+  return devicePrefix !== undefined && <NumberingForm devicePrefix={devicePrefix} />;
 }

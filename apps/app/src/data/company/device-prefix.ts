@@ -1,0 +1,10 @@
+import { DEVICE_PREFIX_KEY } from '../documents/numbering';
+import type { Store, StoreReader } from '../store/store';
+
+export async function getDevicePrefix(store: StoreReader): Promise<string> {
+  return (await store.getLocal<string>(DEVICE_PREFIX_KEY)) ?? '';
+}
+
+export function setDevicePrefix(store: Store, devicePrefix: string): Promise<void> {
+  return store.setLocal(DEVICE_PREFIX_KEY, devicePrefix);
+}
