@@ -1,16 +1,24 @@
 import { type } from '../arktype';
-import { currency, decimal, optionalRecordId, plainDate, shortText } from './field-types';
+import { decimal, optionalRecordId, plainDate, recordId, shortText } from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
-/** An imported statement line. Its id derives from the bank's identifier, so it exists once. */
+/** A booked statement line. Its id derives from the bank's identifier, so it exists once. */
 export const bankTransactionFields = type({
   date: plainDate,
   direction: "'credit' | 'debit'",
-  currency,
   amount: decimal,
-  reference: shortText,
-  counterparty: shortText,
+  /** The amount and the bank's reference of the statement entry that contains this line. */
+  entryAmount: decimal,
+  entryReference: shortText,
+  /** The index within that statement entry. `null` if the entry has no transaction details. */
+  position: 'number.integer >= 0 | null',
   documentId: optionalRecordId,
+  /** The id of this line's own ledger entry, which does not exist if the line only confirms one. */
+  ledgerEntryId: recordId,
+  /** The ledger entry that had already booked this money by hand. */
+  confirmedEntryId: optionalRecordId,
+  /** How often a booking of this line was undone before the current one. */
+  undoCount: 'number.integer >= 0',
 });
 
 export type BankTransactionFields = typeof bankTransactionFields.infer;
@@ -18,5 +26,5 @@ export type BankTransaction = StoredRecord<BankTransactionFields>;
 
 export const bankTransactionDefinition: RecordDefinition<BankTransactionFields> = {
   fields: bankTransactionFields,
-  groups: {},
+  groups: { booking: bankTransactionFields.props.map((property) => property.key) },
 };

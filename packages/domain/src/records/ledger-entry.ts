@@ -1,22 +1,44 @@
 import { type } from '../arktype';
-import { currency, decimal, longText, optionalRecordId, plainDate, shortText } from './field-types';
+import {
+  currency,
+  decimal,
+  longText,
+  optionalRecordId,
+  plainDate,
+  recordId,
+  shortText,
+} from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
-export const ledgerEntryFields = type({
+/** Sources of the entries that a user books on an invoice. */
+const ORIGINAL_SOURCES = ['markedPaid', 'payment', 'bank', 'refund', 'writeOff'] as const;
+/** Sources of the entries that correct other entries. */
+const CORRECTION_SOURCES = ['undo', 'reversal', 'transfer', 'vatCorrection'] as const;
+
+const bookingFields = type({
   date: plainDate,
-  kind: "'income' | 'expense'",
-  source: "'manual' | 'markedPaid' | 'payment' | 'writeOff' | 'reversal'",
+  /** A `writeOff` settles a part of an invoice without moving money. */
+  kind: "'income' | 'expense' | 'writeOff'",
+  source: type.enumerated('manual', ...ORIGINAL_SOURCES, ...CORRECTION_SOURCES),
   currency,
-  /** The gross amount. A reversal is negative. */
+  /** The gross amount. A refund or a reversal is negative income. */
   amount: decimal,
-  vatSplit: type({ vatRate: decimal, gross: decimal, vat: decimal }).array(),
+  /** The part of `amount` that this leaves over has no rate: a rounding or an overpayment. */
+  vatSplit: type({ vatRate: decimal, net: decimal, vat: decimal }).array(),
+  documentId: optionalRecordId,
+  /** The entry that an `undo`, a `reversal` or a `transfer` corrects. */
+  originalEntryId: optionalRecordId,
+  /** The invoice's original entries on the booking device. They reveal concurrent bookings. */
+  knownEntryIds: recordId.array(),
+});
+
+export const ledgerEntryFields = bookingFields.merge({
   category: shortText,
+  /** The other party: the supplier of an expense, or the payer of income. */
   supplier: shortText,
   note: longText,
-  documentId: optionalRecordId,
   projectId: optionalRecordId,
   receiptFileId: optionalRecordId,
-  reversedEntryId: optionalRecordId,
 });
 
 export type LedgerEntryFields = typeof ledgerEntryFields.infer;
@@ -24,6 +46,6 @@ export type LedgerEntry = StoredRecord<LedgerEntryFields>;
 
 export const ledgerEntryDefinition: RecordDefinition<LedgerEntryFields> = {
   fields: ledgerEntryFields,
-  groups: { amount: ['kind', 'currency', 'amount', 'vatSplit'] },
+  groups: { booking: bookingFields.props.map((property) => property.key) },
   isGroupLocked: (entry) => entry.source !== 'manual',
 };

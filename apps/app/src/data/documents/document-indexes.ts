@@ -1,6 +1,7 @@
 import { isUntouchedDraft } from '@craftsman/domain/documents/document-status';
 import type { Document } from '@craftsman/domain/records/document';
 import { listDocumentSearchTexts } from '../search/document-search-texts';
+import { paymentDocumentIndexes } from '../payments/payment-document-indexes';
 import type { IndexDefinition, SearchEntry } from '../store/index-definition';
 import { invertKeyPart } from '../store/index-keys';
 
@@ -46,6 +47,7 @@ function getSearchEntry(document: Document): SearchEntry {
 
 export const documentIndexes = {
   indexes: {
+    ...paymentDocumentIndexes,
     bySection: (document) => createListKey(document, [getDocumentSection(document)]),
     byStage: (document) =>
       createListKey(document, [getDocumentSection(document), getDocumentStage(document)]),

@@ -6,6 +6,7 @@ import { createProblem, ProblemError, unwrapResult } from '@craftsman/domain/res
 import type { SignatureInput } from '@craftsman/domain/signing/signature-input';
 import isDeepEqual from 'fast-deep-equal';
 import { getCompany } from '../company/company';
+import { issueIntoAccount } from '../payments/issue-into-account';
 import { getToday } from '../store/record-commands';
 import type { Store } from '../store/store';
 import { findDoubleBilling } from './billing';
@@ -30,10 +31,12 @@ export async function prepareIssue(store: Store, id: string): Promise<PrintableD
 
 /** Rejects if a sync or another tab changed the stored document after `document` was read. */
 function replaceDocument(store: Store, document: Document): Promise<Document> {
-  return store.update('documents', document.id, (current) => {
-    if (isDeepEqual(current.stamps, document.stamps)) return document;
-    throw new ProblemError(createProblem('documentChanged'));
-  });
+  return issueIntoAccount(store, document, () =>
+    store.update('documents', document.id, (current) => {
+      if (isDeepEqual(current.stamps, document.stamps)) return document;
+      throw new ProblemError(createProblem('documentChanged'));
+    }),
+  );
 }
 
 /** Gives a draft its number and marks it as sent. An issued document is returned unchanged. */

@@ -1,0 +1,33 @@
+import { compareDecimals } from '@craftsman/domain/money/decimal';
+import {
+  createCreditNoteContent,
+  listCreditNoteProblems,
+} from '@craftsman/domain/payments/corrections';
+import { calculateDueSplit } from '@craftsman/domain/payments/invoice-account';
+import { createAmountShare } from '@craftsman/domain/payments/share-lines';
+import type { Document } from '@craftsman/domain/records/document';
+import { ProblemError } from '@craftsman/domain/result';
+import { createDraft, getDocument } from '../documents/drafts';
+import type { Store } from '../store/store';
+import { loadInvoiceAccount } from './load-invoice-account';
+import { createShareContent } from './share-content';
+
+/** Creates a draft for `amount`, which includes VAT. The invoice's total credits all of its lines. */
+export async function createCreditNote(
+  store: Store,
+  invoiceId: string,
+  amount: string,
+): Promise<Document> {
+  const invoice = await getDocument(store, invoiceId);
+  const account = await loadInvoiceAccount(store, invoiceId);
+  const problems = listCreditNoteProblems(account, { currency: invoice.currency, total: amount });
+  if (!account || problems.length > 0) throw new ProblemError(...problems);
+
+  const content = createCreditNoteContent(invoice);
+  if (compareDecimals(amount, invoice.total) === 0) return createDraft(store, content);
+  const shareLines = createAmountShare(calculateDueSplit(account), amount);
+  const share = await createShareContent(store, invoice, shareLines, (t) =>
+    t('payments.creditLine', { number: invoice.number ?? '' }),
+  );
+  return createDraft(store, { ...content, ...share });
+}

@@ -1,0 +1,31 @@
+import { listCreditNoteProblems } from '@craftsman/domain/payments/corrections';
+import type { Document } from '@craftsman/domain/records/document';
+import { ProblemError } from '@craftsman/domain/result';
+import { getDocument } from '../documents/drafts';
+import type { Store } from '../store/store';
+import { listAffectedInvoiceIds } from './list-affected-invoice-ids';
+import { loadInvoiceAccount } from './load-invoice-account';
+import { changeInvoiceAccount } from './reconcile-invoice';
+
+/**
+ * Runs `write`, which stores the issued `document`, and updates the account of its invoice.
+ * Rejects a credit note for more than the invoice. Returns the stored document.
+ */
+export async function issueIntoAccount(
+  store: Store,
+  document: Document,
+  write: () => Promise<Document>,
+): Promise<Document> {
+  const [invoiceId] = listAffectedInvoiceIds([document]);
+  if (invoiceId === undefined) return write();
+
+  await changeInvoiceAccount(store, invoiceId, async () => {
+    const { kind, status } = await getDocument(store, document.id);
+    if (kind === 'creditNote' && status === 'draft') {
+      const problems = listCreditNoteProblems(await loadInvoiceAccount(store, invoiceId), document);
+      if (problems.length > 0) throw new ProblemError(...problems);
+    }
+    await write();
+  });
+  return getDocument(store, document.id);
+}

@@ -1,0 +1,99 @@
+import { isEffective } from '@craftsman/domain/documents/document-status';
+import {
+  isPosted,
+  type AccountEntry,
+  type InvoiceAccount,
+} from '@craftsman/domain/payments/invoice-account';
+import {
+  derivePaymentStatus,
+  getLatestDate,
+  planCorrections,
+} from '@craftsman/domain/payments/reconciliation';
+import { reconcileBilledReports } from '../reports/unbilled-reports';
+import type { Store } from '../store/store';
+import { findReplacement, loadInvoiceAccount } from './load-invoice-account';
+
+const LOCK_NAME = 'invoiceAccounts';
+const QUEUE_KEY_PREFIX = 'reconciliationQueue/';
+
+interface QueueItem {
+  key: string;
+  invoiceIds: string[];
+}
+
+export async function insertEntries(store: Store, entries: AccountEntry[]): Promise<void> {
+  for (const { id, ...fields } of entries) await store.insert('ledgerEntries', fields, id);
+}
+
+/** A cancellation is never dated before the document. Cancelling again changes nothing. */
+export async function writeCancellation(
+  store: Store,
+  documentId: string,
+  date: string | null,
+): Promise<void> {
+  await store.update('documents', documentId, (document) => ({
+    status: 'cancelled' as const,
+    paidAt: null,
+    cancelledAt: document.cancelledAt ?? getLatestDate(document.date, date),
+  }));
+}
+
+async function propagateCancellation(store: Store, account: InvoiceAccount): Promise<void> {
+  for (const creditNote of account.creditNotes.filter(isEffective)) {
+    await writeCancellation(store, creditNote.id, account.invoice.cancelledAt);
+  }
+  const replacement = await findReplacement(store, account.invoice);
+  if (replacement) await reconcileAccount(store, replacement.id);
+}
+
+/** The caller holds the lock. */
+async function reconcileAccount(store: Store, invoiceId: string): Promise<void> {
+  const account = await loadInvoiceAccount(store, invoiceId);
+  if (!account || !isPosted(account.invoice)) return;
+
+  const corrections = planCorrections(account);
+  await insertEntries(store, corrections);
+  await reconcileBilledReports(store, account.invoice);
+  if (account.invoice.status === 'cancelled') return propagateCancellation(store, account);
+
+  const status = derivePaymentStatus({ ...account, entries: [...account.entries, ...corrections] });
+  await store.update('documents', invoiceId, (invoice) => (isEffective(invoice) ? status : {}));
+}
+
+/** Makes the invoice's status and its ledger entries agree. It writes nothing if they already do. */
+export function reconcileInvoice(store: Store, invoiceId: string): Promise<void> {
+  return store.runExclusive(LOCK_NAME, () => reconcileAccount(store, invoiceId));
+}
+
+/** Notes on the device that `invoiceIds` need reconciling. Returns the local key of the note. */
+export async function queueReconciliation(store: Store, invoiceIds: string[]): Promise<string> {
+  const key = QUEUE_KEY_PREFIX + store.createId();
+  if (invoiceIds.length > 0) await store.setLocal(key, { key, invoiceIds } satisfies QueueItem);
+  return key;
+}
+
+/** Runs at start-up and after each sync. An empty queue costs one read. */
+export async function reconcileQueuedInvoices(store: Store): Promise<void> {
+  for (const { key, invoiceIds } of await store.listLocal<QueueItem>(QUEUE_KEY_PREFIX)) {
+    for (const invoiceId of new Set(invoiceIds)) await reconcileInvoice(store, invoiceId);
+    await store.removeLocal(key);
+  }
+}
+
+/**
+ * Runs `write`, then reconciles the invoice. No transaction spans two collections, so the invoice
+ * stays queued in between, and the next start-up finishes what a crash interrupted.
+ */
+export function changeInvoiceAccount<Value>(
+  store: Store,
+  invoiceId: string,
+  write: () => Promise<Value>,
+): Promise<Value> {
+  return store.runExclusive(LOCK_NAME, async () => {
+    const queueKey = await queueReconciliation(store, [invoiceId]);
+    const value = await write();
+    await reconcileAccount(store, invoiceId);
+    await store.removeLocal(queueKey);
+    return value;
+  });
+}

@@ -1,0 +1,117 @@
+import { negateSplit } from '../ledger/vat-split';
+import {
+  compareDecimals,
+  isPositive,
+  isZero,
+  negateAmount,
+  roundAmount,
+  subtractAmount,
+} from '../money/decimal';
+import { deriveId } from '../records/derive-id';
+import { createFailure, createSuccess, type Result } from '../result';
+import { findConfirmation, findImportedPayment, type DatedAmount } from './bank-confirmation';
+import { allocateAmount, createAccountEntry, deriveNextEntryId } from './create-account-entry';
+import {
+  calculateEntryBalance,
+  calculateOpenAmount,
+  listOriginalEntries,
+  type AccountEntry,
+  type InvoiceAccount,
+} from './invoice-account';
+
+/** The entries to add. There are none if the step has already been done. */
+export type EntryPlan = Result<AccountEntry[]>;
+
+export interface Payment extends DatedAmount {
+  /** Books the payment although a bank statement has booked the same amount. */
+  isAdditional?: boolean;
+}
+
+function createOriginalEntry(
+  account: InvoiceAccount,
+  { id, source, date, amount }: Pick<AccountEntry, 'id' | 'source' | 'date' | 'amount'>,
+): AccountEntry {
+  return createAccountEntry(account, {
+    ...allocateAmount(account, amount),
+    id,
+    source,
+    date,
+    kind: source === 'writeOff' ? 'writeOff' : 'income',
+    knownEntryIds: listOriginalEntries(account).map((entry) => entry.id),
+  });
+}
+
+export function planMarkPaid(account: InvoiceAccount, date: string): EntryPlan {
+  const amount = calculateOpenAmount(account);
+  if (!isPositive(amount)) return createSuccess([]);
+  const id = deriveNextEntryId(account, 'markedPaid');
+  return createSuccess([createOriginalEntry(account, { id, source: 'markedPaid', date, amount })]);
+}
+
+export function planPayment(account: InvoiceAccount, payment: Payment): EntryPlan {
+  const { date } = payment;
+  const amount = roundAmount(payment.amount);
+  if (!isPositive(amount)) return createFailure('amountNotPositive', { field: 'amount' });
+  if (!payment.isAdditional && findImportedPayment(account, payment)) {
+    return createFailure('paymentAlreadyImported', { field: 'amount' });
+  }
+  const id = deriveNextEntryId(account, 'payment', date, amount);
+  return createSuccess([createOriginalEntry(account, { id, source: 'payment', date, amount })]);
+}
+
+/** `refund.amount` is positive. */
+export function planRefund(account: InvoiceAccount, refund: DatedAmount): EntryPlan {
+  if (!isPositive(refund.amount)) return createFailure('amountNotPositive', { field: 'amount' });
+  const amount = negateAmount(refund.amount);
+  if (compareDecimals(amount, calculateOpenAmount(account)) < 0) {
+    return createFailure('refundTooHigh', { field: 'amount' });
+  }
+  const id = deriveNextEntryId(account, 'refund', amount);
+  return createSuccess([
+    createOriginalEntry(account, { id, source: 'refund', date: refund.date, amount }),
+  ]);
+}
+
+/** Writes off what is open. That is a negative amount for an overpayment that the company keeps. */
+export function planWriteOff(account: InvoiceAccount, date: string): EntryPlan {
+  const amount = calculateOpenAmount(account);
+  if (isZero(amount)) return createSuccess([]);
+  const id = deriveNextEntryId(account, 'writeOff');
+  return createSuccess([createOriginalEntry(account, { id, source: 'writeOff', date, amount })]);
+}
+
+export function deriveUndoId(entryId: string): string {
+  return deriveId('undo', entryId);
+}
+
+export function planUndo(account: InvoiceAccount, entryId: string, date: string): EntryPlan {
+  const original = listOriginalEntries(account).find((entry) => entry.id === entryId);
+  if (!original) return createFailure('recordNotFound');
+  const balance = calculateEntryBalance(account, entryId);
+  if (isZero(balance.amount)) return createSuccess([]);
+  return createSuccess([
+    createAccountEntry(account, {
+      ...negateSplit(balance),
+      id: deriveUndoId(entryId),
+      date,
+      kind: original.kind,
+      source: 'undo',
+      originalEntryId: entryId,
+    }),
+  ]);
+}
+
+/** Books what no entry has booked by hand. `line.amount` is negative if a credit is taken back. */
+export function planBankPayment(
+  account: InvoiceAccount,
+  line: DatedAmount & { id: string },
+): { entries: AccountEntry[]; confirmedEntryId: string | null } {
+  const confirmation = isPositive(line.amount) ? findConfirmation(account, line) : null;
+  const amount = subtractAmount(line.amount, confirmation?.amount ?? '0');
+  return {
+    entries: isZero(amount)
+      ? []
+      : [createOriginalEntry(account, { ...line, source: 'bank', amount })],
+    confirmedEntryId: confirmation?.entryId ?? null,
+  };
+}

@@ -1,0 +1,89 @@
+import { isEffective } from '../documents/document-status';
+import { isPositive, isZero, subtractAmount, sumAmounts } from '../money/decimal';
+import { calculateConfirmedAmount, isSamePayment } from './bank-confirmation';
+import {
+  calculateDueSplit,
+  listOriginalEntries,
+  type AccountEntry,
+  type InvoiceAccount,
+} from './invoice-account';
+import { limitAmount } from './limit-amount';
+
+/** Copies of the original entries. Each rule below lowers their `amount` in place. */
+interface Calculation {
+  account: InvoiceAccount;
+  entries: AccountEntry[];
+}
+
+function areConcurrent(left: AccountEntry, right: AccountEntry): boolean {
+  return (
+    left.id !== right.id &&
+    !left.knownEntryIds.includes(right.id) &&
+    !right.knownEntryIds.includes(left.id)
+  );
+}
+
+function calculateExcess({ account, entries }: Calculation): string {
+  const bookedAmount = sumAmounts(entries.map((entry) => entry.amount));
+  return subtractAmount(bookedAmount, calculateDueSplit(account).amount);
+}
+
+/** One device booked a payment by hand while another one imported it. */
+function removeDuplicateImports(calculation: Calculation): void {
+  const { account, entries } = calculation;
+  for (const payment of entries.filter((entry) => entry.source === 'payment')) {
+    if (!isZero(calculateConfirmedAmount(account, payment.id))) continue;
+    const isOverpaid = isPositive(calculateExcess(calculation));
+    const duplicate = entries.find(
+      (entry) =>
+        entry.source === 'bank' &&
+        areConcurrent(entry, payment) &&
+        isSamePayment(entry, payment, isOverpaid),
+    );
+    if (duplicate) duplicate.amount = '0.00';
+  }
+}
+
+/** "Mark paid" booked what seemed open, so it yields to the payments that its device had not seen. */
+function removeMarkedPaidExcess(calculation: Calculation): void {
+  const { account, entries } = calculation;
+  for (const markedPaid of entries.filter((entry) => entry.source === 'markedPaid')) {
+    const unseenAmounts = entries
+      .filter((entry) => isPositive(entry.amount) && areConcurrent(entry, markedPaid))
+      .map((entry) => entry.amount);
+    const excess = limitAmount(calculateExcess(calculation), sumAmounts(unseenAmounts));
+    const confirmedAmount = calculateConfirmedAmount(account, markedPaid.id);
+    const reduction = limitAmount(excess, subtractAmount(markedPaid.amount, confirmedAmount));
+    markedPaid.amount = subtractAmount(markedPaid.amount, reduction);
+  }
+}
+
+/** A write-off covers only what payments and credit notes leave open. */
+function limitWriteOffs(calculation: Calculation): void {
+  for (const writeOff of calculation.entries.filter((entry) => entry.kind === 'writeOff')) {
+    const openAmount = subtractAmount(writeOff.amount, calculateExcess(calculation));
+    writeOff.amount = limitAmount(openAmount, writeOff.amount);
+  }
+}
+
+/**
+ * Returns, by the id of each original entry that counts for the invoice, how much of it counts.
+ * Earlier reversals have no influence, so devices with the same records get the same result.
+ */
+export function calculateValidAmounts(account: InvoiceAccount): Map<string, string> {
+  const { invoice } = account;
+  if (!isEffective(invoice)) return new Map();
+
+  const undoneIds = account.entries
+    .filter((entry) => entry.source === 'undo')
+    .map((entry) => entry.originalEntryId);
+  const entries = listOriginalEntries(account)
+    .filter((entry) => !undoneIds.includes(entry.id) && entry.currency === invoice.currency)
+    .filter((entry) => entry.kind === 'income' || entry.documentId === invoice.id)
+    .map((entry) => ({ ...entry }));
+
+  removeDuplicateImports({ account, entries });
+  removeMarkedPaidExcess({ account, entries });
+  limitWriteOffs({ account, entries });
+  return new Map(entries.map((entry) => [entry.id, entry.amount]));
+}
