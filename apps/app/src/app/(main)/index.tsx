@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '../../features/shell/more-screen';
+export { AgendaScreen as default } from '../../features/agenda/agenda-screen';

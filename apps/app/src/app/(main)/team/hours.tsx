@@ -1,0 +1,1 @@
+export { HoursSheetScreen as default } from '../../../features/team/hours-sheet-screen';

@@ -1,0 +1,1 @@
+export { TeamIndex as default } from '../../../features/team/team-list';

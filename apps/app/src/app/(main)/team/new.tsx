@@ -1,0 +1,1 @@
+export { NewWorkerScreen as default } from '../../../features/team/worker-screen';

@@ -1,0 +1,111 @@
+import { isTimeSlot } from '@craftsman/domain/agenda/appointment-time';
+import type { Bar } from '@craftsman/domain/agenda/layout-bars';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { useLocalization } from '../../ui/localization';
+import { Text } from '../../ui/text';
+import { SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { APPOINTMENT_APPEARANCES } from './appointment-appearances';
+import { formatAppointmentLabel } from './format-appointment';
+
+const LANE_GAP = 2;
+const BAR_RADIUS = 5;
+
+interface AppointmentBarProps {
+  bar: Bar;
+  /** The number of days in the row that contains the bar. */
+  columnCount: number;
+  laneHeight: number;
+  /** A compact bar is too small for a finger, so a press goes to the day beneath it. */
+  compact?: boolean;
+}
+
+/** Positions itself absolutely in its row. */
+export function AppointmentBar({
+  bar,
+  columnCount,
+  laneHeight,
+  compact,
+}: AppointmentBarProps): ReactNode {
+  const localization = useLocalization();
+  const { appointment } = bar;
+  const { tone, icon } = APPOINTMENT_APPEARANCES[appointment.type];
+  const toneColors = useTheme().tones[tone];
+  const frameStyle: ViewStyle = {
+    position: 'absolute',
+    top: bar.laneIndex * laneHeight,
+    height: laneHeight - LANE_GAP,
+    start: `${(100 * bar.dayIndex) / columnCount}%`,
+    width: `${(100 * bar.dayCount) / columnCount}%`,
+  };
+  const barStyle = [
+    styles.bar,
+    !bar.continuesBefore && styles.roundedStart,
+    !bar.continuesAfter && styles.roundedEnd,
+    { backgroundColor: toneColors.background },
+  ];
+
+  if (compact) {
+    return (
+      <View aria-hidden testID="appointment-bar" style={[frameStyle, styles.compactFrame]}>
+        <View style={[barStyle, styles.compactBar]}>
+          {appointment.type === 'deadline' && (
+            <Icon glyph={icon} color={toneColors.text} size={9} />
+          )}
+          <Text tone={tone} bold numberOfLines={1} style={styles.compactTitle}>
+            {appointment.title}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+
+  const showsTime = isTimeSlot(appointment) && appointment.type !== 'deadline';
+  return (
+    <View testID="appointment-bar" style={frameStyle}>
+      <Touchable
+        href={`/appointments/${appointment.id}`}
+        aria-label={formatAppointmentLabel(appointment, localization)}
+        style={barStyle}
+      >
+        {showsTime ? (
+          <Text variant="caption" tone={tone} numeric>
+            {localization.formats.formatTime(appointment.start)}
+          </Text>
+        ) : (
+          <Icon glyph={icon} color={toneColors.text} size={13} />
+        )}
+        <Text variant="caption" tone={tone} bold numberOfLines={1}>
+          {appointment.title}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 6,
+    overflow: 'hidden',
+    outlineOffset: -2,
+  },
+  roundedStart: {
+    marginStart: LANE_GAP,
+    borderTopStartRadius: BAR_RADIUS,
+    borderBottomStartRadius: BAR_RADIUS,
+  },
+  roundedEnd: {
+    marginEnd: LANE_GAP,
+    borderTopEndRadius: BAR_RADIUS,
+    borderBottomEndRadius: BAR_RADIUS,
+  },
+  compactFrame: { pointerEvents: 'none' },
+  compactBar: { gap: 2, paddingHorizontal: 3 },
+  compactTitle: { fontSize: 11, lineHeight: 14 },
+});

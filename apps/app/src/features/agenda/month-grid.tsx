@@ -1,0 +1,51 @@
+import {
+  getMonthGridRange,
+  getWeekRange,
+  listDays,
+  splitIntoWeeks,
+} from '@craftsman/domain/agenda/calendar-days';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listAppointments } from '../../data/agenda/appointments';
+import { useQuery } from '../../data/store/use-query';
+import { useLocalization } from '../../ui/localization';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { CalendarSurface } from './calendar-surface';
+import { MonthWeekRow, WEEK_NUMBER_WIDTH } from './month-week-row';
+import type { AgendaProps } from './use-agenda-state';
+
+export function MonthGrid({ agenda }: AgendaProps): ReactNode {
+  const { formats } = useLocalization();
+  const range = getMonthGridRange(agenda.date, formats.firstDayOfWeek);
+  const appointments = useQuery(listAppointments, range, agenda.workerId) ?? [];
+  return (
+    <CalendarSurface agenda={agenda} style={styles.grid}>
+      <View aria-hidden style={styles.weekdays}>
+        {listDays(getWeekRange(agenda.date, formats.firstDayOfWeek)).map((date) => (
+          <Text
+            key={date}
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.weekday}
+          >
+            {formats.formatShortWeekday(date)}
+          </Text>
+        ))}
+      </View>
+      {splitIntoWeeks(range).map((week, rowIndex) => (
+        // The index as key keeps each row's measured height when the month changes.
+        <MonthWeekRow key={rowIndex} agenda={agenda} week={week} appointments={appointments} />
+      ))}
+    </CalendarSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1 },
+  weekdays: { flexDirection: 'row', paddingStart: WEEK_NUMBER_WIDTH, paddingVertical: SPACING.xs },
+  weekday: { flex: 1, fontSize: 12 },
+});
