@@ -14,6 +14,7 @@ import { registerWebApp } from './http/register-web-app';
 import { RequestError } from './http/request-error';
 import { sendError } from './http/send-error';
 import type { ServerDependencies } from './server-dependencies';
+import { registerSyncRoutes } from './sync/sync-routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 /** Long enough for the largest file on a slow mobile connection. */
@@ -34,6 +35,7 @@ async function registerApi(api: FastifyInstance, dependencies: ServerDependencie
   await registerAuthentication(api, dependencies);
 
   await api.register(registerSignInRoutes, dependencies);
+  await api.register(registerSyncRoutes, dependencies);
   api.get('/health', async () => {
     await pool.query('select 1');
     return { status: 'ok' };

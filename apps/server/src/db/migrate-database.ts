@@ -1,10 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
+import { createSyncTables } from '../sync/create-sync-tables';
 import { createAccountTables } from './create-account-tables';
 import type { Database } from './tables';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-create-account-tables': createAccountTables,
+  '002-create-sync-tables': createSyncTables,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can start at once. */

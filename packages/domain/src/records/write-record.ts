@@ -1,12 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { createFailure, createSuccess, type Result } from '../result';
-import {
-  getRecordDefinition,
-  type CollectionName,
-  type FieldsOf,
-  type RecordOf,
-} from './collections';
-import { splitIntoGroups } from './field-groups';
+import type { CollectionName, FieldsOf, RecordOf } from './collections';
+import { getStamp, isGroupLocked, splitIntoGroups } from './field-groups';
 import { validateRecord } from './validate-record';
 
 export type RecordChanges<Name extends CollectionName> =
@@ -61,12 +56,11 @@ export function updateRecord<Name extends CollectionName>(
   const changedGroups = listChangedGroups(collection, record, next);
   if (changedGroups.length === 0) return createSuccess(record);
 
-  const { isGroupLocked } = getRecordDefinition(collection);
-  if (changedGroups.some((group) => isGroupLocked?.(record, group))) {
+  if (changedGroups.some((group) => isGroupLocked(collection, record, group))) {
     return createFailure('recordLocked');
   }
 
   const stamps = { ...record.stamps };
-  for (const group of changedGroups) stamps[group] = Math.max(nowMs, (stamps[group] ?? 0) + 1);
+  for (const group of changedGroups) stamps[group] = Math.max(nowMs, getStamp(record, group) + 1);
   return validateRecord(collection, { ...next, stamps, updatedAt: new Date(nowMs).toISOString() });
 }

@@ -1,0 +1,48 @@
+import { createProblem } from '@craftsman/domain/result';
+import type { CommitMark } from '@craftsman/domain/services/sync-transport';
+import type pg from 'pg';
+import { RequestError } from '../http/request-error';
+import { getMarkTime, INITIAL_MARK } from './commit-marks';
+
+/** The part of a `SyncResponse` that every route sends. */
+export interface ResponseHead {
+  mark: string;
+  isMarkKnown: boolean;
+  /** Comma-separated JSON texts. */
+  conflictsJson: string;
+}
+
+/** The account may have been deleted since the request was authenticated. */
+export function getAccountRow<Row>([row]: Row[]): Row {
+  if (!row) throw new RequestError(401, createProblem('sessionExpired'));
+  return row;
+}
+
+/** A device without a mark is new, and receives no past conflicts. */
+export async function loadResponseHead(
+  connection: pg.Pool | pg.PoolClient,
+  accountId: string,
+  mark: CommitMark,
+): Promise<ResponseHead> {
+  const { rows } = await connection.query<ResponseHead>({
+    name: 'load-response-head',
+    text: `
+      select sync_mark as mark,
+        $2::text is null or exists (select from commits where account_id = $1 and mark = $2) as "isMarkKnown",
+        (select coalesce(string_agg(data::text, ',' order by time_ms), '') from conflicts
+          where account_id = $1 and time_ms > $3) as "conflictsJson"
+      from accounts where id = $1`,
+    values: [
+      accountId,
+      mark === INITIAL_MARK ? null : mark,
+      mark === null ? null : getMarkTime(mark),
+    ],
+  });
+  return getAccountRow(rows);
+}
+
+/** Splices stored JSON texts into a `SyncResponse`, which is faster than parsing and serialising them. */
+export function serializeResponse(head: ResponseHead, payloadJson: string): string {
+  const payload = head.isMarkKnown ? payloadJson : 'null';
+  return `{"mark":"${head.mark}","conflicts":[${head.conflictsJson}],"payload":${payload}}`;
+}

@@ -1,0 +1,89 @@
+import type { CollectionName, RecordOf } from '../records/collections';
+import type { Document } from '../records/document';
+import { copyGroups, getStamp, splitIntoGroups } from '../records/field-groups';
+import type { GroupDecision, Side, Versions } from './choose-winners';
+import { createConflict, type Conflict } from './conflict';
+import type { MergeResult } from './merge-records';
+import { createRenumbering } from './renumber-documents';
+
+/** Groups that no user types. A lost number is reported as a renumbering. */
+const DERIVED_GROUPS = ['number', 'invoiceId', 'conflictOfId'];
+
+/** By lost status, the kept statuses that contradict it. Any other pair is progress, or follows from the ledger. */
+const CONTRADICTING_STATUSES: Partial<Record<Document['status'], Document['status'][]>> = {
+  paid: ['cancelled'],
+  accepted: ['rejected'],
+  rejected: ['accepted', 'signed'],
+};
+
+function isUserInput<Name extends CollectionName>(
+  collection: Name,
+  { kept, loser }: { kept: RecordOf<Name>; loser: RecordOf<Name> },
+  group: string,
+): boolean {
+  if (DERIVED_GROUPS.includes(group)) return false;
+  if (collection === 'documents' && group === 'status') {
+    const contradictions = CONTRADICTING_STATUSES[(loser as Document).status] ?? [];
+    return contradictions.includes((kept as Document).status);
+  }
+  if (getStamp(loser, group) > 0) return true;
+  const values = Object.values(splitIntoGroups(collection, loser).get(group) ?? {});
+  return values.some((value) => value !== '' && value !== null);
+}
+
+function listOverwrites<Name extends CollectionName>(
+  collection: Name,
+  versions: Versions<Name>,
+  kept: RecordOf<Name>,
+  concurrentDecisions: GroupDecision[],
+): Conflict<Name>[] {
+  return (['existing', 'incoming'] as const).flatMap((side) => {
+    const loser = versions[side];
+    const groups = concurrentDecisions
+      .filter(
+        ({ group, winner }) => winner !== side && isUserInput(collection, { kept, loser }, group),
+      )
+      .map(({ group }) => group);
+    if (groups.length === 0) return [];
+    const lostValues = copyGroups(collection, { source: loser, target: kept }, groups);
+    const lost = { ...lostValues, stamps: loser.stamps };
+    return [createConflict({ type: 'overwritten', collection, kept, lost, groups })];
+  });
+}
+
+/** A delete and an edit touch different groups, yet the delete hides the edit. */
+function listHiddenEdits<Name extends CollectionName>(
+  collection: Name,
+  versions: Versions<Name>,
+  { record: kept, decisions }: MergeResult<Name>,
+): Conflict<Name>[] {
+  if (!kept.deleted || versions.existing.deleted === versions.incoming.deleted) return [];
+  const editingSide: Side = versions.existing.deleted ? 'incoming' : 'existing';
+  const hasEdit = decisions.some(
+    ({ group, winner, hasDifferentValues }) =>
+      winner === editingSide && hasDifferentValues && !DERIVED_GROUPS.includes(group),
+  );
+  if (!hasEdit) return [];
+  const lost = { ...kept, deleted: false };
+  return [createConflict({ type: 'overwritten', collection, kept, lost, groups: ['deleted'] })];
+}
+
+/** Lists what the user has to be told about `merge`. */
+export function listConflicts<Name extends CollectionName>(
+  collection: Name,
+  versions: Versions<Name>,
+  merge: MergeResult<Name>,
+  concurrentDecisions: GroupDecision[],
+): Conflict[] {
+  const { record: kept, conflictCopy } = merge;
+  if (conflictCopy) {
+    return [
+      createConflict({ type: 'frozenTwice', collection, kept, lost: conflictCopy, groups: [] }),
+    ];
+  }
+  return [
+    ...listOverwrites(collection, versions, kept, concurrentDecisions),
+    ...listHiddenEdits(collection, versions, merge),
+    ...merge.lostNumbers.map((number) => createRenumbering(kept as Document, number)),
+  ];
+}
