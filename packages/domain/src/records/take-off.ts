@@ -9,10 +9,12 @@ import {
 } from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
+const takeOffRoom = type({ id: recordId, name: shortText });
+
 const takeOffLine = type({
   id: recordId,
   type: "'area' | 'length' | 'piece' | 'deduction'",
-  room: shortText,
+  roomId: recordId,
   label: shortText,
   a: decimal.or('null'),
   b: decimal.or('null'),
@@ -26,14 +28,17 @@ export const takeOffFields = type({
   projectId: recordId,
   title: shortText,
   date: plainDate,
+  rooms: takeOffRoom.array().atMostLength(MAX_LINE_COUNT),
   lines: takeOffLine.array().atMostLength(MAX_LINE_COUNT),
 });
 
+export type TakeOffRoom = typeof takeOffRoom.infer;
 export type TakeOffLine = typeof takeOffLine.infer;
 export type TakeOffFields = typeof takeOffFields.infer;
+export type TakeOffContent = Pick<TakeOffFields, 'rooms' | 'lines'>;
 export type TakeOff = StoredRecord<TakeOffFields>;
 
 export const takeOffDefinition: RecordDefinition<TakeOffFields> = {
   fields: takeOffFields,
-  groups: {},
+  groups: { lines: ['rooms', 'lines'] },
 };

@@ -1,7 +1,13 @@
 import type { TakeOff } from '@craftsman/domain/records/take-off';
-import { invertKeyPart } from '../store/index-keys';
 import type { IndexDefinition } from '../store/index-definition';
+import { invertKeyPart } from '../store/index-keys';
 
 export const takeOffIndexes = {
-  indexes: { byProject: (takeOff) => [takeOff.projectId, invertKeyPart(takeOff.date)] },
+  indexes: {
+    byProject: (takeOff) => [
+      takeOff.projectId,
+      invertKeyPart(takeOff.date),
+      invertKeyPart(takeOff.createdAt),
+    ],
+  },
 } satisfies IndexDefinition<TakeOff>;

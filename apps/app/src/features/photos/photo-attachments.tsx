@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { findPhotos, listPhotos } from '../../data/photos/photos';
-import { usePagedQuery, useQuery } from '../../data/store/use-query';
+import { usePagedQuery } from '../../data/store/use-query';
 import { Button, IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
@@ -58,7 +58,8 @@ function ProjectPhotoSheet({
 export function PhotoAttachments(props: PhotoAttachmentsProps): ReactNode {
   const { projectId, photoIds, onChange } = props;
   const { t } = useLocalization();
-  const photos = useQuery(findPhotos, photoIds);
+  // Unlike `useQuery`, this keeps the previous photos visible while a changed list loads.
+  const { items: photos } = usePagedQuery(findPhotos, photoIds);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { cameraAction, galleryAction, pickerElement } = usePhotoImport(projectId, (photo) =>
     onChange((ids) => [...ids, photo.id]),

@@ -1,0 +1,1 @@
+export { TakeOffScreen as default } from '../../../../features/take-offs/take-off-screen';

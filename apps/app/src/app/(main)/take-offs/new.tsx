@@ -1,0 +1,1 @@
+export { NewTakeOffScreen as default } from '../../../features/take-offs/new-take-off-screen';
