@@ -8,12 +8,14 @@ import { Navigator } from '../../ui/navigation/navigator';
 import { useTheme } from '../../ui/theme';
 import { Sidebar } from './sidebar';
 import { findActiveTab, TabBar } from './tab-bar';
+import { useStartupTasks } from './use-startup-tasks';
 
 /** The frame of every screen that needs a company: a sidebar on a desktop, bottom tabs on a phone. */
 export function MainLayout(): ReactNode {
   const { hasSidebar } = useTheme();
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
+  useStartupTasks();
   if (!use(CompanyContext)) return <Redirect href="/onboarding" />;
 
   const activeTab = hasSidebar ? undefined : findActiveTab(pathname);
