@@ -11,6 +11,7 @@ import {
 } from '../result';
 import { countMappedFields, recognizeColumns, type ColumnMapping } from './column-mapping';
 import { findUnit, isLumpSumUnit } from './find-unit';
+import { listCellProblems } from './import-definition';
 import { ITEM_COLUMN_NAMES } from './item-column-names';
 import { createLookup } from './lookup';
 
@@ -81,7 +82,7 @@ function convertRow(cells: string[], mapping: ColumnMapping<LineField>): Result<
     if (value === '') continue;
     const number = parseNumber(value);
     if (number.ok) Object.assign(line, { type: 'item', [field]: number.value });
-    else problems.push(createProblem('unreadableCell', { params: { value } }), ...number.problems);
+    else problems.push(...listCellProblems(value, number.problems));
   }
 
   const unitText = getCell('unit');
@@ -90,10 +91,7 @@ function convertRow(cells: string[], mapping: ColumnMapping<LineField>): Result<
   else if (isLumpSumUnit(unitText)) {
     Object.assign(line, { type: (line.qty ?? '1') === '1' ? 'lumpSum' : 'item', unit: 'pc' });
   } else if (unitText !== '') {
-    problems.push(
-      createProblem('unreadableCell', { params: { value: unitText } }),
-      createProblem('unknownUnit'),
-    );
+    problems.push(...listCellProblems(unitText, [createProblem('unknownUnit')]));
   }
   return createResult(line, problems);
 }

@@ -22,3 +22,14 @@ export function findUnit(text: string): Unit | undefined {
 export function isLumpSumUnit(text: string): boolean {
   return /^(pauschale?|pau|psch|pl|gl|global|forfait|fft|acorpo|lumpsum)$/.test(getLookupKey(text));
 }
+
+const PACKAGING_NAMES = createLookup({
+  pc: `Sack, Rolle, Eimer, Kessel, Gebinde, Dose, Tube, Kartusche, Flasche, Karton, Packung, Pack, Paket,
+    Palette, Platte, Stange, Bund, Paar, Satz, Set, sac, rouleau, seau, bidon, boîte, cartouche, carton,
+    paquet, paire, sacco, rotolo, secchio, scatola, confezione, paio, bag, roll, bucket, can, box, pair`,
+});
+
+/** Whether `text` names something that is counted in pieces, such as a bag or a roll. */
+export function isPackagingUnit(text: string): boolean {
+  return PACKAGING_NAMES.has(getLookupKey(text));
+}

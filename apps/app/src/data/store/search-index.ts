@@ -47,9 +47,13 @@ export function createSearchIndex(database: Database): SearchIndex {
     }
   });
 
+  function findCustomer({ parentIds }: IndexedEntry): IndexedEntry | undefined {
+    return indexes.get('customers')?.entries.entriesById.get(parentIds[0] ?? null);
+  }
+
   async function loadIndex(collection: CollectionName): Promise<CollectionIndex> {
     const entries = await loadSearchEntries(database, collection);
-    const index = { entries, views: createSortedViews(entries) };
+    const index = { entries, views: createSortedViews(entries, findCustomer) };
     indexes.set(collection, index);
     return index;
   }
@@ -67,12 +71,14 @@ export function createSearchIndex(database: Database): SearchIndex {
         indexes.delete(collection);
         throw error;
       }
+      if (collection === 'customers') indexes.forEach(({ views }) => views.applyCustomerChanges());
       return index;
     });
   }
 
   return {
     async findIds(collection, query, { tags = [], order, limit }) {
+      if (order) await getCurrentIndex('customers');
       const entries = (await getCurrentIndex(collection)).views.listEntries(order);
       const needsParents = query !== '' && entries.some((entry) => entry.parentIds.length > 0);
       const parentIndexes = needsParents

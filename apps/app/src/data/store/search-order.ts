@@ -3,13 +3,17 @@ import type { SearchOrder } from './store';
 
 /** Above this number of changed entries, sorting again is faster than inserting each of them. */
 const MAX_INSERTION_COUNT = 200;
+const CUSTOMER_COLUMN_PREFIX = 'customer.';
 
+type FindCustomer = (entry: IndexedEntry) => IndexedEntry | undefined;
 type CompareEntries = (left: IndexedEntry, right: IndexedEntry) => number;
 
 /** The entries of one collection in each order that has been requested. */
 export interface SortedViews {
   listEntries: (order: SearchOrder | undefined) => IndexedEntry[];
   applyChanges: (changedIds: Set<string>) => void;
+  /** Discards the views whose order depends on the customers. */
+  applyCustomerChanges: () => void;
 }
 
 const compareSortKeys: CompareEntries = (left, right) => {
@@ -17,11 +21,17 @@ const compareSortKeys: CompareEntries = (left, right) => {
   return left.sortKey < right.sortKey ? -1 : 1;
 };
 
-function createComparator({ column, descending, locale }: SearchOrder): CompareEntries {
+function createComparator(
+  { column, descending, locale }: SearchOrder,
+  findCustomer: FindCustomer,
+): CompareEntries {
+  const valueName = column.replace(CUSTOMER_COLUMN_PREFIX, '');
+  const getValue = (entry: IndexedEntry): string | number =>
+    (valueName === column ? entry : findCustomer(entry))?.sortValues?.[valueName] ?? '';
   const collator = new Intl.Collator(locale, { numeric: true });
   return (left, right) => {
-    const leftValue = left.sortValues?.[column] ?? '';
-    const rightValue = right.sortValues?.[column] ?? '';
+    const leftValue = getValue(left);
+    const rightValue = getValue(right);
     const difference =
       typeof leftValue === 'number' && typeof rightValue === 'number'
         ? leftValue - rightValue
@@ -41,7 +51,10 @@ function insertSorted(entries: IndexedEntry[], entry: IndexedEntry, compare: Com
   entries.splice(lowIndex, 0, entry);
 }
 
-export function createSortedViews({ entriesById }: SearchEntries): SortedViews {
+export function createSortedViews(
+  { entriesById }: SearchEntries,
+  findCustomer: FindCustomer,
+): SortedViews {
   const views = new Map<string, { compare: CompareEntries; entries: IndexedEntry[] }>();
   return {
     listEntries(order) {
@@ -49,10 +62,15 @@ export function createSortedViews({ entriesById }: SearchEntries): SortedViews {
       const cachedView = views.get(key);
       if (cachedView) return cachedView.entries;
 
-      const compare = order ? createComparator(order) : compareSortKeys;
+      const compare = order ? createComparator(order, findCustomer) : compareSortKeys;
       const entries = [...entriesById.values()].sort(compare);
       views.set(key, { compare, entries });
       return entries;
+    },
+    applyCustomerChanges() {
+      for (const key of views.keys()) {
+        if (key.includes(CUSTOMER_COLUMN_PREFIX)) views.delete(key);
+      }
     },
     applyChanges(changedIds) {
       if (changedIds.size > MAX_INSERTION_COUNT) views.clear();

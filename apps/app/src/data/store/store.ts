@@ -6,7 +6,7 @@ import type { Database } from './database';
 import type { KeyRange } from './index-keys';
 
 export interface SearchOrder {
-  /** A key of `SearchEntry.sortValues`. */
+  /** A key of `SearchEntry.sortValues`, or `customer.<key>` for that of the customer in `parentIds[0]`. */
   column: string;
   descending: boolean;
   locale: string;
