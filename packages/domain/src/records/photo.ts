@@ -16,12 +16,16 @@ export const photoFields = type({
   takenAt: instant,
 });
 
-export const PHOTO_SNAPSHOT_FIELDS = [
+/** These change together: markup coordinates are relative to the image, which a crop replaces. */
+export const PHOTO_IMAGE_FIELDS = [
   'fileId',
   'thumbnailFileId',
   'width',
   'height',
   'markupJson',
+] as const;
+export const PHOTO_SNAPSHOT_FIELDS = [
+  ...PHOTO_IMAGE_FIELDS,
   'caption',
   'tag',
   'fixedAt',
@@ -37,6 +41,5 @@ export type Photo = StoredRecord<PhotoFields>;
 
 export const photoDefinition: RecordDefinition<PhotoFields> = {
   fields: photoFields,
-  // Markup coordinates are relative to the image, which a crop replaces.
-  groups: { image: ['fileId', 'thumbnailFileId', 'width', 'height', 'markupJson'] },
+  groups: { image: PHOTO_IMAGE_FIELDS },
 };

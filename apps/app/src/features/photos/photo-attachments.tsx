@@ -8,19 +8,16 @@ import { Button, IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Sheet } from '../../ui/overlays/sheet';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { NoPhotos } from './no-photos';
-import { PhotoGrid } from './photo-grid';
+import { RADIUS } from '../../ui/theme';
+import { PhotoGrid, type ChangePhotoIds } from './photo-grid';
 import { PhotoStrip } from './photo-strip';
 import { PhotoTile } from './photo-tile';
-import { toggleId } from './toggle-id';
 import { usePhotoImport } from './use-photo-import';
 
 interface PhotoAttachmentsProps {
   projectId: string;
   photoIds: string[];
-  /** Receives a function, because imports finish while the list may have changed. */
-  onChange: (updateIds: (photoIds: string[]) => string[]) => void;
+  onChange: ChangePhotoIds;
 }
 
 function ProjectPhotoSheet({
@@ -38,18 +35,7 @@ function ProjectPhotoSheet({
       scrolls={false}
       footer={<Button variant="primary" label={t('common.done')} onPress={onClose} />}
     >
-      <PhotoGrid
-        photos={photos}
-        emptyState={<NoPhotos />}
-        contentStyle={styles.sheetContent}
-        renderTile={(photo) => (
-          <PhotoTile
-            photo={photo}
-            checked={photoIds.includes(photo.id)}
-            onPress={() => onChange((ids) => toggleId(ids, photo.id))}
-          />
-        )}
-      />
+      <PhotoGrid photos={photos} selection={{ photoIds, onChange }} />
     </Sheet>
   );
 }
@@ -99,7 +85,6 @@ export function PhotoAttachments(props: PhotoAttachmentsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheetContent: { paddingHorizontal: SPACING.md },
   removeButton: { position: 'absolute', top: 0, end: 0, borderRadius: RADIUS.round },
   sourceButton: { flexGrow: 1 },
 });

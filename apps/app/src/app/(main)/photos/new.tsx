@@ -1,0 +1,1 @@
+export { NewPhotoScreen as default } from '../../../features/photos/new-photo-screen';
