@@ -13,6 +13,7 @@ import {
   unit,
 } from './field-types';
 import { letterhead } from './letterhead';
+import { photoSnapshot } from './photo';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
 const timeEntry = entryFields.merge({
@@ -42,6 +43,10 @@ export const workReportFields = signatureFields.merge({
   currency,
   locked: 'boolean',
   snapshot: letterhead.or('null'),
+  /** Whether the company was registered for VAT at signing. */
+  chargesVat: 'boolean',
+  /** The attached photos as they were at signing. Empty until then. */
+  photos: photoSnapshot.array().atMostLength(MAX_LINE_COUNT),
   /** Marks the second of two versions that devices signed concurrently. It counts in no sum. */
   conflictOfId: optionalRecordId,
   /**
@@ -61,7 +66,7 @@ const UNSIGNED_GROUPS = ['conflictOfId', 'invoiceId'];
 
 export const workReportDefinition: RecordDefinition<WorkReportFields> = {
   fields: workReportFields,
-  groups: { signature: [...SIGNATURE_FIELDS, 'locked', 'snapshot'] },
+  groups: { signature: [...SIGNATURE_FIELDS, 'locked', 'snapshot', 'chargesVat', 'photos'] },
   entryLists: ['timeEntries', 'materials'],
   isGroupLocked: (report, group) => report.locked && !UNSIGNED_GROUPS.includes(group),
 };

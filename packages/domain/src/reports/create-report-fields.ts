@@ -15,6 +15,8 @@ export function createReportFields(
     signerName: '',
     signedAt: null,
     snapshot: null,
+    chargesVat: false,
+    photos: [],
     conflictOfId: null,
     invoiceId: null,
     ...fields,

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../ui/localization';
 import { Screen, useScreenContentStyle } from '../../ui/screen';
 import { SPACING, useTheme } from '../../ui/theme';
+import { RunningTimers } from '../reports/running-timers';
 import { AgendaMenu } from './agenda-menu';
 import { AgendaToolbar } from './agenda-toolbar';
 import { DayList } from './day-list';
@@ -15,6 +16,7 @@ import { useAgendaState, type AgendaProps } from './use-agenda-state';
 function DayPanel({ agenda }: AgendaProps): ReactNode {
   return (
     <View style={styles.stack}>
+      <RunningTimers />
       <FirstProjectCard />
       <DayList agenda={agenda} />
     </View>

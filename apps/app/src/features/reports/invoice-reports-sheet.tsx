@@ -1,0 +1,81 @@
+import type { WorkReport } from '@craftsman/domain/records/work-report';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { invoiceReports } from '../../data/reports/invoice-reports';
+import { Button } from '../../ui/button';
+import { ButtonBar } from '../../ui/button-bar';
+import { Checkbox } from '../../ui/fields/checkbox';
+import { Column } from '../../ui/layout';
+import { useLocalization } from '../../ui/localization';
+import { Sheet } from '../../ui/overlays/sheet';
+import { ValueRow } from '../../ui/value-row';
+import { useCommand } from '../common/use-command';
+import { getDocumentHref } from '../documents/document-href';
+import { toggleId } from '../photos/toggle-id';
+import { formatReportsTotal } from './format-reports-total';
+
+interface InvoiceReportsSheetProps {
+  projectId: string;
+  /** The project's unbilled reports. */
+  reports: WorkReport[];
+  onClose: () => void;
+}
+
+/** The signed reports start selected. An unsigned one may still change, so it has to be chosen. */
+export function InvoiceReportsSheet({
+  projectId,
+  reports,
+  onClose,
+}: InvoiceReportsSheetProps): ReactNode {
+  const { t, formats } = useLocalization();
+  const runCommand = useCommand();
+  const [selectedIds, setSelectedIds] = useState(() =>
+    reports.filter((report) => report.locked).map((report) => report.id),
+  );
+  const selectedReports = reports.filter((report) => selectedIds.includes(report.id));
+
+  async function createInvoice(): Promise<void> {
+    const reportIds = selectedReports.map((report) => report.id);
+    const invoice = await runCommand(invoiceReports, projectId, reportIds);
+    if (!invoice.ok) return;
+    onClose();
+    router.push(getDocumentHref(invoice.value));
+  }
+
+  const footer = (
+    <Column gap="sm">
+      <ValueRow
+        label={t('fields.total')}
+        value={formatReportsTotal(selectedReports, formats)}
+        bold
+      />
+      <ButtonBar>
+        <Button
+          variant="primary"
+          label={t('reports.createInvoice')}
+          disabled={selectedReports.length === 0}
+          onPress={createInvoice}
+        />
+      </ButtonBar>
+    </Column>
+  );
+
+  return (
+    <Sheet title={t('reports.invoiceUnbilled')} onClose={onClose} footer={footer}>
+      {reports.map((report) => (
+        <Checkbox
+          key={report.id}
+          label={t('reports.title', { date: formats.formatDate(report.date) })}
+          hint={joinNonEmpty([
+            formatReportsTotal([report], formats),
+            t(report.locked ? 'documents.status.signed' : 'documents.status.draft'),
+            report.isExtraWork && t('reports.extraWork'),
+          ])}
+          value={selectedIds.includes(report.id)}
+          onChange={() => setSelectedIds(toggleId(selectedIds, report.id))}
+        />
+      ))}
+    </Sheet>
+  );
+}
