@@ -1,11 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RouteRecord } from '../common/route-record';
+import { ProjectPhotosTab } from '../photos/project-photos-tab';
+import { ProjectTakeOffsTab } from '../take-offs/project-take-offs-tab';
 import { ProjectOverviewTab } from './project-overview-tab';
 import type { ProjectTab, ProjectTabProps } from './project-tab-screen';
 
 const TAB_COMPONENTS = new Map<ProjectTab, (props: ProjectTabProps) => ReactNode>([
   ['overview', ProjectOverviewTab],
+  ['photos', ProjectPhotosTab],
+  ['takeOffs', ProjectTakeOffsTab],
 ]);
 
 export function ProjectDetailScreen(): ReactNode {
