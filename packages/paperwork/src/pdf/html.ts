@@ -1,0 +1,65 @@
+/** A stored file that the host loads when it renders the PDF. */
+export interface ImageReference {
+  fileId: string;
+  /** The pixel size to which the host reduces a photo before it is embedded. */
+  downscaleTo?: { width: number; height: number };
+}
+
+/** Markup in which all text is escaped, with the images that it uses. */
+export interface Html {
+  markup: string;
+  images: ImageReference[];
+}
+
+type HtmlValue = Html | string | number | false | null | undefined | HtmlValue[];
+
+/** Control characters other than the line feed, and unpaired surrogates, have no glyph. */
+const UNPRINTABLE_CHARACTERS = /[^\P{Cc}\n]|\p{Cs}/gu;
+/** The engine ignores a line feed after Thai text unless a zero-width space precedes it. */
+const THAI_LINE_END = /[\u0e00-\u0e7f] *(?=\n)/g;
+
+export function escapeHtml(text: string): string {
+  return (
+    text
+      .replace(UNPRINTABLE_CHARACTERS, ' ')
+      .replace(THAI_LINE_END, '$&\u200b')
+      // The engine maps the glyph before a line feed to both characters, which breaks text search.
+      .replaceAll('\n', ' \n')
+      .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
+  );
+}
+
+function appendValue(target: Html, value: HtmlValue): void {
+  if (Array.isArray(value)) {
+    for (const item of value) appendValue(target, item);
+  } else if (typeof value === 'string' || typeof value === 'number') {
+    target.markup += escapeHtml(String(value));
+  } else if (value) {
+    target.markup += value.markup;
+    target.images.push(...value.images);
+  }
+}
+
+function isText(value: HtmlValue): boolean {
+  return typeof value === 'number' || (typeof value === 'string' && value !== '');
+}
+
+/**
+ * A template tag that escapes every string. `false`, `null` and `undefined` add nothing.
+ * Pages preserve white space, so the template's own white space is dropped next to any element.
+ */
+export function html(sources: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  const result: Html = { markup: '', images: [] };
+  sources.forEach((source, index) => {
+    const compactSource = source.replace(/\s+/g, ' ').replace(/(>) | (?=<)/g, '$1');
+    const isBetweenTexts = isText(values[index - 1]) && isText(values[index]);
+    if (compactSource !== ' ' || isBetweenTexts) result.markup += compactSource;
+    appendValue(result, values[index]);
+  });
+  return result;
+}
+
+/** The `src` attribute under which the host provides the content of `fileId`. */
+export function getImageSource(fileId: string): string {
+  return `stored-file:${fileId}`;
+}

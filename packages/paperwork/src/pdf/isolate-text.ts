@@ -1,0 +1,16 @@
+import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
+import type { TextDirection } from '@craftsman/i18n/languages';
+
+const STRONG_CHARACTER = /[\p{L}\u200e\u200f]/u;
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]|\u200f/;
+
+function isolateLine(line: string, pageDirection: TextDirection): string {
+  const isRightToLeft = RIGHT_TO_LEFT_CHARACTER.test(STRONG_CHARACTER.exec(line)?.[0] ?? '');
+  if (isRightToLeft) return pageDirection === 'rtl' ? line : `\u2067${line}\u2069`;
+  return pageDirection === 'ltr' ? line : isolateLeftToRight(line);
+}
+
+/** Gives each line of `text` the direction of its first letter. The engine has no `dir="auto"`. */
+export function isolateText(text: string, pageDirection: TextDirection): string {
+  return text.replace(/.+/g, (line) => isolateLine(line, pageDirection));
+}

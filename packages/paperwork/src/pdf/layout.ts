@@ -1,0 +1,94 @@
+import type { QrBill } from '@craftsman/domain/qr-bill/qr-bill';
+import type { Letterhead } from '@craftsman/domain/records/letterhead';
+import type { TextDirection } from '@craftsman/i18n/languages';
+import { loadLocalization, type Localization } from '@craftsman/i18n/localization';
+import type { Html, ImageReference } from './html';
+
+export const CONTENT_WIDTH_MM = 170;
+
+export type RowStyle =
+  | 'body'
+  | 'compact'
+  | 'strong'
+  | 'muted'
+  | 'title'
+  | 'heading'
+  | 'columnHeadings'
+  | 'subtotal'
+  | 'total';
+
+export interface TableColumn {
+  /** The headings are repeated on every page. A table without any has no header. */
+  heading?: string;
+  /** Millimetres, or `fill` for the remaining width. By default a column is as wide as its texts. */
+  width?: number | 'fill';
+  align?: 'start' | 'end';
+}
+
+/** Plain text, which may contain line breaks. `span` is the number of columns that it covers. */
+export type TableCell = string | { text: string; span: number };
+
+export interface TableRow {
+  cells: TableCell[];
+  style?: RowStyle;
+  keepWithNext?: boolean;
+  /** The formatted sum up to and including this row. It is printed if the page ends here. */
+  carriedSum?: string;
+}
+
+/** Breaks across pages, also within a long row. */
+export interface TableBlock {
+  type: 'table';
+  columns: TableColumn[];
+  rows: TableRow[];
+  carriedSumLabel?: string;
+  indentMm?: number;
+}
+
+/** Stays on one page, so it must not contain text of unlimited length. */
+export interface HtmlBlock {
+  type: 'html';
+  content: Html;
+  keepWithNext?: boolean;
+}
+
+export type Block = TableBlock | HtmlBlock;
+
+/** A JSON value, so that it can be sent to the worker or the web view that hosts the engine. */
+export interface PdfLayout {
+  title: string;
+  author: string;
+  /** Without the extension. */
+  fileName: string;
+  language: string;
+  direction: TextDirection;
+  /** Printed across every page, such as "Draft". */
+  watermark: string;
+  blocks: Block[];
+  slip: QrBill | null;
+}
+
+export type PdfTemplate<Data> = (
+  data: Data,
+  letterhead: Letterhead,
+  localization: Localization,
+) => PdfLayout;
+
+/** Runs `template` in the document language of `letterhead`. */
+export async function applyTemplate<Data>(
+  template: PdfTemplate<Data>,
+  data: Data,
+  letterhead: Letterhead,
+): Promise<PdfLayout> {
+  const { language, formatLocale, company } = letterhead;
+  const localization = await loadLocalization({ language, formatLocale, country: company.country });
+  return template(data, letterhead, localization);
+}
+
+/** Returns each image of `layout` once. */
+export function listImages(layout: PdfLayout): ImageReference[] {
+  const images = layout.blocks.flatMap((block) =>
+    block.type === 'html' ? block.content.images : [],
+  );
+  return [...new Map(images.map((image) => [image.fileId, image])).values()];
+}
