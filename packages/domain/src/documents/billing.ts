@@ -4,8 +4,10 @@ import { createProblem, type Problem } from '../result';
 import { isEffective } from './document-status';
 import { copyWorkContent, type DraftContent } from './draft-fields';
 
+export type QuoteLink = Pick<Document, 'kind' | 'invoiceType' | 'sourceQuoteId'>;
+
 /** True for a standard or final invoice of a quote. Such an invoice deducts those on account. */
-export function billsWholeQuote(invoice: Document): boolean {
+export function billsWholeQuote(invoice: QuoteLink): boolean {
   return (
     invoice.kind === 'invoice' &&
     invoice.sourceQuoteId !== null &&

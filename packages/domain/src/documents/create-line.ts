@@ -6,7 +6,6 @@ export function createLine(
   overrides: Partial<DocumentLine> = {},
 ): DocumentLine {
   return {
-    id,
     type: 'item',
     description: '',
     qty: '1',
@@ -16,5 +15,6 @@ export function createLine(
     vatRate,
     optional: false,
     ...overrides,
+    id,
   };
 }

@@ -95,11 +95,12 @@ export function refreshDraft<Fields extends DocumentFields>(
 ): Fields {
   if (!isEditable(draft)) return draft;
   const followsToday = draft.status === 'draft' && !draft.hasCustomDate;
+  const datedDraft = { ...draft, ...moveDates(draft, followsToday ? today : draft.date) };
+  // A credit note mirrors the VAT and the deductions of its invoice, whatever has changed since.
+  if (draft.kind === 'creditNote') return datedDraft;
   return {
-    ...draft,
-    ...moveDates(draft, followsToday ? today : draft.date),
-    // A credit note corrects the VAT that its invoice charged, whatever the registration is now.
-    chargesVat: draft.kind === 'creditNote' ? draft.chargesVat : isVatRegistered(company),
+    ...datedDraft,
+    chargesVat: isVatRegistered(company),
     deductions,
     invoiceType: deductions.length > 0 ? 'final' : draft.invoiceType,
   };

@@ -1,4 +1,4 @@
-import { isZero } from '../money/decimal';
+import { isZero, multiplyAmount } from '../money/decimal';
 import { isPricedLine } from '../money/totals';
 import type { CatalogItemFields } from '../records/catalog-item';
 import type { DocumentLine } from '../records/document';
@@ -11,6 +11,16 @@ export function isBlankLine(line: DocumentLine): boolean {
 export function convertCatalogItemToLine(item: CatalogItemFields): Partial<DocumentLine> {
   const { name, unit, unitPrice, vatRate } = item;
   return { type: 'item', description: name, unit, unitPrice, vatRate };
+}
+
+/** An item that becomes a lump sum keeps its amount. */
+export function getLineTypeChanges(
+  line: DocumentLine,
+  type: DocumentLine['type'],
+): Partial<DocumentLine> {
+  if (type === 'lumpSum')
+    return { type, qty: '1', unitPrice: multiplyAmount(line.qty, line.unitPrice) };
+  return { type, optional: type === 'item' && line.optional };
 }
 
 export function updateLine(

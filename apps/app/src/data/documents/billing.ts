@@ -2,6 +2,7 @@ import {
   billsWholeQuote,
   createDeduction,
   listDoubleBillingProblems,
+  type QuoteLink,
 } from '@craftsman/domain/documents/billing';
 import { isEffective } from '@craftsman/domain/documents/document-status';
 import type { Deduction, Document } from '@craftsman/domain/records/document';
@@ -17,7 +18,7 @@ export async function listDerivedDocuments(
 }
 
 /** Returns the on-account invoices that `invoice` has to deduct if it is issued now. */
-export async function loadDeductions(store: StoreReader, invoice: Document): Promise<Deduction[]> {
+export async function loadDeductions(store: StoreReader, invoice: QuoteLink): Promise<Deduction[]> {
   if (!billsWholeQuote(invoice)) return [];
   const quoteInvoices = await listDerivedDocuments(store, invoice.sourceQuoteId);
   return Promise.all(

@@ -42,6 +42,14 @@ function getSearchEntry(document: Document): SearchEntry {
     parentIds: [document.customerId, document.projectId],
     tags: [getDocumentSection(document), getDocumentStage(document)],
     sortKey: getNewestFirstKey(document),
+    sortValues: {
+      number: document.number ?? '',
+      date: Date.parse(document.date),
+      title: document.title,
+      dueDate: document.dueDate === null ? 0 : Date.parse(document.dueDate),
+      total: Number(document.total),
+      stage: getDocumentStage(document),
+    },
   };
 }
 
@@ -61,8 +69,6 @@ export const documentIndexes = {
       const sourceId = creditedInvoiceId ?? sourceQuoteId;
       return sourceId === null ? null : [sourceId, date, createdAt];
     },
-    byReplacedInvoice: ({ replacedInvoiceId }) =>
-      replacedInvoiceId === null ? null : [replacedInvoiceId],
   },
   getSearchEntry,
 } satisfies IndexDefinition<Document>;

@@ -27,15 +27,25 @@ async function deriveInvoiceId(store: StoreReader, quoteId: string): Promise<str
   }
 }
 
-/** Returns the invoice that bills the whole quote. If there is none, it is created as a draft. */
+/** Returns the uncancelled invoice that bills the whole quote, which may be a draft. */
+export async function findQuoteInvoice(
+  store: StoreReader,
+  quoteId: string,
+): Promise<Document | null> {
+  const invoices = (await listDerivedDocuments(store, quoteId)).filter(billsWholeQuote);
+  return (
+    invoices.find(({ status, conflictOfId }) => status !== 'cancelled' && conflictOfId === null) ??
+    null
+  );
+}
+
+/** Returns the quote's invoice. If there is none, it is created as a draft. */
 export async function convertQuoteToInvoice(store: Store, quoteId: string): Promise<Document> {
   const quote = await getDocument(store, quoteId);
   if (!canBeInvoiced(quote)) throw new ProblemError(createProblem('statusForbids'));
   if (quote.status === 'sent') await answerQuote(store, quoteId, 'accepted');
 
-  const existingInvoice = (await listDerivedDocuments(store, quoteId))
-    .filter(billsWholeQuote)
-    .find((invoice) => invoice.status !== 'cancelled' && invoice.conflictOfId === null);
+  const existingInvoice = await findQuoteInvoice(store, quoteId);
   if (existingInvoice) return existingInvoice;
   return createDraft(store, convertQuoteContent(quote), await deriveInvoiceId(store, quoteId));
 }

@@ -17,3 +17,18 @@ export async function loadStandardTexts(
     closingText: company[`${kind}ClosingText`] || t(`standardTexts.${kind}ClosingText`),
   };
 }
+
+/** Returns an edit that sets the customer, and translates the texts that the user has not changed. */
+export async function createCustomerEdit(
+  store: StoreReader,
+  draft: DocumentContent,
+  customerId: string,
+): Promise<(current: DocumentContent) => Partial<DocumentContent>> {
+  const previous = await loadStandardTexts(store, draft);
+  const next = await loadStandardTexts(store, { kind: draft.kind, customerId });
+  return ({ openingText, closingText }) => ({
+    customerId,
+    openingText: openingText === previous.openingText ? next.openingText : openingText,
+    closingText: closingText === previous.closingText ? next.closingText : closingText,
+  });
+}

@@ -11,3 +11,7 @@ export function getKindLabel({ kind, invoiceType }: Document, t: Translate): str
 export function getDocumentName(document: Document, t: Translate): string {
   return joinNonEmpty([getKindLabel(document, t), document.number], ' ');
 }
+
+export function getDueDateLabel(kind: Document['kind'], t: Translate): string {
+  return t(kind === 'quote' ? 'documents.validUntil' : 'documents.dueDate');
+}

@@ -1,0 +1,1 @@
+export { InvoiceListScreen as default } from '../../../features/documents/list/document-list-screen';

@@ -1,0 +1,1 @@
+export { QuoteListScreen as default } from '../../../features/documents/list/document-list-screen';

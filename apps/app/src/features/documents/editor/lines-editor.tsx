@@ -1,0 +1,1 @@
+export { LineList as LinesEditor } from './line-list';

@@ -1,0 +1,136 @@
+import { isBlankLine } from '@craftsman/domain/documents/lines';
+import type { DocumentLine } from '@craftsman/domain/records/document';
+import { readPastedLines } from '@craftsman/paperwork/imports/pasted-lines';
+import isDeepEqual from 'fast-deep-equal';
+import {
+  memo,
+  useState,
+  type ClipboardEvent,
+  type FocusEvent,
+  type KeyboardEvent,
+  type ReactNode,
+} from 'react';
+import { flushSync } from 'react-dom';
+import { View } from 'react-native';
+import { useLocalization } from '../../../../ui/localization';
+import { useToast } from '../../../../ui/overlays/toast';
+import { Text } from '../../../../ui/text';
+import { createStyles, RADIUS, SPACING } from '../../../../ui/theme';
+import type { LinesEditorProps } from '../editor-props';
+import { LinesSection } from '../lines-section';
+import { focusCell } from './cell-focus.web';
+import { LineTableRow } from './line-table-row.web';
+import { COLUMNS, TableRowLayout } from './table-layout.web';
+
+const MemoizedRow = memo(LineTableRow, isDeepEqual);
+
+function HeaderRow({ chargesVat }: { chargesVat: boolean }): ReactNode {
+  const { t } = useLocalization();
+  const cells = COLUMNS.filter(({ name }) => chargesVat || name !== 'vatRate').map(
+    ({ name, labelKey }) => [
+      name,
+      <Text variant="caption" color="secondaryText" align={name === 'total' ? 'end' : 'start'}>
+        {labelKey && t(labelKey)}
+      </Text>,
+    ],
+  );
+  return <TableRowLayout cellRole="columnheader" cells={Object.fromEntries(cells)} />;
+}
+
+/** The lines on a desktop: a table that works by keyboard alone and takes rows from a spreadsheet. */
+export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode {
+  const { t, translateProblem } = useLocalization();
+  const styles = useStyles();
+  const showToast = useToast();
+  const [focusedLineId, setFocusedLineId] = useState<string>();
+  const [firstRow] = rows;
+
+  function addAndFocusLines(contents: Partial<DocumentLine>[], previousLineId?: string): boolean {
+    // The new row must be in the DOM before it can take the focus.
+    const lineId = flushSync(() => actions.addLines(contents, previousLineId));
+    focusCell(lineId, contents.at(-1)?.unit ? 'qty' : 'description');
+    return lineId !== undefined;
+  }
+
+  function deleteBlankLine(line: DocumentLine, index: number): void {
+    focusCell((rows[index - 1] ?? rows[index + 1])?.line.id, 'description');
+    actions.deleteLine(line);
+  }
+
+  function handleKeyDown(event: KeyboardEvent, line: DocumentLine, index: number): void {
+    const target = event.target as HTMLElement;
+    const isChoosingSuggestion = target.hasAttribute('aria-activedescendant');
+    if (
+      !target.matches('input, textarea, select') ||
+      isChoosingSuggestion ||
+      event.nativeEvent.isComposing
+    )
+      return;
+    const isRemovable =
+      rows.length > 1 && target.matches('textarea') && isBlankLine(line) && !event.repeat;
+
+    if (event.key === 'Enter' && !event.shiftKey) addAndFocusLines([{}], line.id);
+    else if (event.key === 'ArrowUp' && event.altKey) actions.shiftLine(line.id, -1);
+    else if (event.key === 'ArrowDown' && event.altKey) actions.shiftLine(line.id, 1);
+    else if (event.key === 'Backspace' && isRemovable) deleteBlankLine(line, index);
+    else return;
+    event.preventDefault();
+  }
+
+  function handlePaste(event: ClipboardEvent, line: DocumentLine): void {
+    const pastedLines = readPastedLines(event.clipboardData.getData('text/plain'));
+    if (pastedLines === null) return;
+    event.preventDefault();
+    if (!pastedLines.ok) {
+      showToast({ message: pastedLines.problems.map(translateProblem).join('\n'), isError: true });
+    } else if (addAndFocusLines(pastedLines.value, line.id) && isBlankLine(line)) {
+      actions.deleteLine(line);
+    }
+  }
+
+  function handleFocus({ target }: FocusEvent, line: DocumentLine): void {
+    if (target instanceof HTMLInputElement) target.select();
+    setFocusedLineId(line.id);
+  }
+
+  return (
+    <View style={styles.raised}>
+      <LinesSection onAdd={(content) => addAndFocusLines([content])} error={error}>
+        {firstRow && (
+          <View style={[styles.card, styles.raised]}>
+            <div role="table" aria-label={t('documents.lines.title')}>
+              <HeaderRow chargesVat={firstRow.options.chargesVat} />
+              {rows.map((row, index) => (
+                <div
+                  key={row.line.id}
+                  // The focused row is raised, so that its suggestions cover the rows below.
+                  style={{ position: 'relative', zIndex: row.line.id === focusedLineId ? 1 : 0 }}
+                  onKeyDownCapture={(event) => handleKeyDown(event, row.line, index)}
+                  onPaste={(event) => handlePaste(event, row.line)}
+                  onFocus={(event) => handleFocus(event, row.line)}
+                >
+                  <MemoizedRow {...row} />
+                </div>
+              ))}
+            </div>
+            <Text variant="caption" color="secondaryText" style={styles.hint}>
+              {t('documents.lines.keyboardHint')}
+            </Text>
+          </View>
+        )}
+      </LinesSection>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  raised: { zIndex: 1 },
+  card: {
+    paddingTop: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  hint: { padding: SPACING.sm },
+}));

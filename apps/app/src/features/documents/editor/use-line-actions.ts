@@ -1,0 +1,93 @@
+import { createLine } from '@craftsman/domain/documents/create-line';
+import {
+  getLineTypeChanges,
+  insertLines,
+  isBlankLine,
+  moveLine,
+  removeLine,
+  updateLine,
+} from '@craftsman/domain/documents/lines';
+import type { Document, DocumentLine } from '@craftsman/domain/records/document';
+import { MAX_LINE_COUNT } from '@craftsman/domain/records/field-types';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useCompany } from '../../../data/company/use-company';
+import { useStore } from '../../../data/store/store-context';
+import { useLocalization } from '../../../ui/localization';
+import { useToast } from '../../../ui/overlays/toast';
+import type { Autosave } from '../../forms/use-autosave';
+import type { InvalidInputs } from '../../forms/use-invalid-inputs';
+
+export interface LineActions extends Pick<InvalidInputs, 'setInvalidText'> {
+  /** Appends unless `previousLineId` is given. Returns the last new id, or nothing at the limit. */
+  addLines: (contents: Partial<DocumentLine>[], previousLineId?: string) => string | undefined;
+  changeLine: (lineId: string, changes: Partial<DocumentLine>) => void;
+  changeLineType: (line: DocumentLine, type: DocumentLine['type']) => void;
+  shiftLine: (lineId: string, offset: number) => void;
+  /** Offers undo unless the line is blank. */
+  deleteLine: (line: DocumentLine) => void;
+}
+
+/** The result keeps its identity while `lines` changes. */
+export function useLineActions(
+  lines: DocumentLine[],
+  editDraft: Autosave<Document>['editRecord'],
+  setInvalidText: InvalidInputs['setInvalidText'],
+): LineActions {
+  const { t } = useLocalization();
+  const { createId } = useStore();
+  const { defaultVat } = useCompany();
+  const showToast = useToast();
+  const linesRef = useRef(lines);
+  useLayoutEffect(() => {
+    linesRef.current = lines;
+  });
+
+  return useMemo<LineActions>(() => {
+    function editLines(edit: (currentLines: DocumentLine[]) => DocumentLine[]): void {
+      editDraft((draft) => ({ lines: edit(draft.lines) }));
+    }
+
+    function findLineIndex(lineId: string): number {
+      return linesRef.current.findIndex((line) => line.id === lineId);
+    }
+
+    return {
+      setInvalidText,
+      addLines(contents, previousLineId) {
+        if (linesRef.current.length + contents.length > MAX_LINE_COUNT) {
+          showToast({
+            message: t('documents.lines.limit', { max: MAX_LINE_COUNT }),
+            isError: true,
+          });
+          return undefined;
+        }
+        const newLines = contents.map((content) => createLine(createId(), defaultVat, content));
+        editLines((current) => insertLines(current, newLines, previousLineId));
+        return newLines.at(-1)?.id;
+      },
+      changeLine(lineId, changes) {
+        editLines((current) => updateLine(current, lineId, changes));
+      },
+      changeLineType(line, type) {
+        setInvalidText(line.id, undefined);
+        editLines((current) => updateLine(current, line.id, getLineTypeChanges(line, type)));
+      },
+      shiftLine(lineId, offset) {
+        const targetIndex = findLineIndex(lineId) + offset;
+        editLines((current) => moveLine(current, lineId, targetIndex));
+      },
+      deleteLine(line) {
+        const index = findLineIndex(line.id);
+        const restoreLine = (): void =>
+          editLines((current) => moveLine([...current, line], line.id, index));
+        setInvalidText(line.id, undefined);
+        editLines((current) => removeLine(current, line.id));
+        if (isBlankLine(line)) return;
+        showToast({
+          message: t('documents.lines.deleted'),
+          action: { label: t('common.undo'), onPress: restoreLine },
+        });
+      },
+    };
+  }, [createId, defaultVat, editDraft, setInvalidText, showToast, t]);
+}
