@@ -1,5 +1,5 @@
 import { type } from '../arktype';
-import { instant, longText, optionalPlainDate, recordId } from './field-types';
+import { instant, optionalPlainDate, recordId, shortText } from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
 export const photoFields = type({
@@ -10,7 +10,7 @@ export const photoFields = type({
   width: 'number.integer > 0',
   height: 'number.integer > 0',
   markupJson: 'string <= 500000',
-  caption: longText,
+  caption: shortText,
   tag: "'progress' | 'defect'",
   fixedAt: optionalPlainDate,
   takenAt: instant,

@@ -62,7 +62,7 @@ export function TakeOffFooter({
         <Column>
           <ValueRow
             bold
-            label={t(isVatRegistered(company) ? 'takeOffs.totalBeforeVat' : 'fields.total')}
+            label={t(isVatRegistered(company) ? 'pdf.netTotal' : 'fields.total')}
             value={formats.formatMoney(calculation.total, company.currency)}
           />
           <Text variant="caption" color="secondaryText">

@@ -1,0 +1,33 @@
+import { calculateTakeOff } from '@craftsman/domain/take-offs/calculate-take-off';
+import { buildWallWithWindows, WALL_PAINT } from '@craftsman/domain/test/take-off-builders';
+import { expect, it } from 'vitest';
+import { extractPdfText } from '../../../test/read-pdf';
+import { renderTemplate } from '../../../test/render-pdf';
+import { createTakeOffLayout } from './take-off';
+
+async function renderSheetText(pricing) {
+  const { content } = buildWallWithWindows({ catalogItemId: 'paint' });
+  const calculation = calculateTakeOff(content, { paint: WALL_PAINT });
+  return extractPdfText(
+    await renderTemplate(createTakeOffLayout, {
+      title: '',
+      date: '2027-01-08',
+      calculation,
+      pricing,
+    }),
+  );
+}
+
+it('shows each step from the measurements to the amount', async () => {
+  expect(await renderSheetText({ currency: 'CHF', excludesVat: true })).toMatch(
+    /5\.00 × 3\.00 15 m² Abzug: Fenster 1\.20 × 1\.00 × 2 -2\.4 m² Netto 12\.6 m² 18\.50 233\.10/,
+  );
+});
+
+it('can omit the prices', async () => {
+  expect(await renderSheetText(null)).not.toMatch(/CHF|18\.50|233\.10/);
+});
+
+it('does not mention VAT for a company that is not registered', async () => {
+  expect(await renderSheetText({ currency: 'CHF', excludesVat: false })).not.toContain('MWST');
+});
