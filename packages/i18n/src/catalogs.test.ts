@@ -11,7 +11,7 @@ function flattenCatalog(node, prefix = '') {
 }
 
 async function loadMessages(language) {
-  return new Map(flattenCatalog((await language.loadCatalog()).default));
+  return new Map(flattenCatalog((await language.loadBundle()).catalog));
 }
 
 function listPlaceholders(message) {

@@ -7,16 +7,14 @@ export interface Language {
   /** The language's name in that language. */
   name: string;
   direction: TextDirection;
-  loadCatalog: () => Promise<{ default: object }>;
-  loadFormatData: () => Promise<{ default: FormatData }>;
+  loadBundle: () => Promise<{ catalog: object; formatData: FormatData }>;
 }
 
 const ENGLISH: Language = {
   code: 'en',
   name: 'English',
   direction: 'ltr',
-  loadCatalog: () => import('../locales/en'),
-  loadFormatData: () => import('../formats/en.json'),
+  loadBundle: () => import('./bundles/en'),
 };
 
 export const LANGUAGES: readonly Language[] = [
@@ -24,16 +22,14 @@ export const LANGUAGES: readonly Language[] = [
     code: 'de',
     name: 'Deutsch',
     direction: 'ltr',
-    loadCatalog: () => import('../locales/de'),
-    loadFormatData: () => import('../formats/de.json'),
+    loadBundle: () => import('./bundles/de'),
   },
   ENGLISH,
   {
     code: 'ar',
     name: 'العربية',
     direction: 'rtl',
-    loadCatalog: () => import('../locales/ar'),
-    loadFormatData: () => import('../formats/ar.json'),
+    loadBundle: () => import('./bundles/ar'),
   },
 ];
 

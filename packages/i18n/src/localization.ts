@@ -14,9 +14,9 @@ export interface Localization extends Translator {
 
 export async function loadLocalization(settings: LocaleSettings): Promise<Localization> {
   const language = findLanguage(settings.language);
-  const [translator, { default: formatData }] = await Promise.all([
+  const [translator, { formatData }] = await Promise.all([
     loadTranslator(language.code),
-    language.loadFormatData(),
+    language.loadBundle(),
   ]);
   return {
     ...translator,

@@ -14,12 +14,12 @@ export interface Translator {
 }
 
 export async function loadTranslator(languageTag: string): Promise<Translator> {
-  const { code, direction, loadCatalog } = findLanguage(languageTag);
-  const catalog = await loadCatalog();
+  const { code, direction, loadBundle } = findLanguage(languageTag);
+  const { catalog } = await loadBundle();
   const translate = await createInstance().init({
     lng: code,
     fallbackLng: false,
-    resources: { [code]: { translation: catalog.default } },
+    resources: { [code]: { translation: catalog } },
     interpolation: { escapeValue: false },
   });
 

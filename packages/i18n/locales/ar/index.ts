@@ -1,12 +1,12 @@
-import core from './core.json';
-import documents from './documents.json';
-import pdf from './pdf.json';
-import site from './site.json';
-import media from './media.json';
-import account from './account.json';
-import sync from './sync.json';
-import money from './money.json';
-import transfer from './transfer.json';
+import core from './core.json' with { type: 'json' };
+import documents from './documents.json' with { type: 'json' };
+import pdf from './pdf.json' with { type: 'json' };
+import site from './site.json' with { type: 'json' };
+import media from './media.json' with { type: 'json' };
+import account from './account.json' with { type: 'json' };
+import sync from './sync.json' with { type: 'json' };
+import money from './money.json' with { type: 'json' };
+import transfer from './transfer.json' with { type: 'json' };
 
 export default {
   ...core,

@@ -8,7 +8,7 @@ function getNameKey(customer: Customer): string[] {
 }
 
 export const customerIndexes = {
-  indexes: { byName: getNameKey },
+  indexes: { byName: getNameKey, byLanguage: (customer) => [customer.language] },
   getSearchEntry: (customer) => ({
     texts: [
       customer.name,

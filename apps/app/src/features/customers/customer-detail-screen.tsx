@@ -16,6 +16,7 @@ import { RecordActions } from '../common/record-actions';
 import { RouteRecord } from '../common/route-record';
 import { useListBackHref } from '../common/use-back-href';
 import { useDeleteWithUndo } from '../common/use-delete-with-undo';
+import { CustomerDocuments } from '../documents/list/customer-documents';
 import { ProjectStatusBadge } from '../projects/project-status-badge';
 import { ContactCard } from './contact-card';
 
@@ -74,6 +75,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
       />
       <NotesSection notes={customer.notes} />
       <CustomerProjects customerId={customer.id} />
+      <CustomerDocuments customerId={customer.id} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useRecord } from '../../data/store/use-record';
 import { SegmentedField } from '../../ui/fields/segmented-field';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
+import { ProjectAppointments } from '../agenda/project-appointments';
 import { NotesSection } from '../common/notes-section';
 import { RecordActions } from '../common/record-actions';
 import { useCommand } from '../common/use-command';
@@ -60,6 +61,7 @@ export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
         )}
       </ContactCard>
       <NotesSection notes={project.notes} />
+      <ProjectAppointments project={project} />
     </ProjectTabScreen>
   );
 }
