@@ -10,6 +10,7 @@ import { useLocalization } from '../../ui/localization';
 import { createStyles, SPACING, useTheme } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { PhotoTile } from './photo-tile';
+import { toggleId } from './toggle-id';
 
 const MIN_TILE_WIDTHS = { phone: 108, desktop: 160 };
 
@@ -23,10 +24,6 @@ interface PhotoGridProps {
 }
 
 const MemoizedPhotoTile = memo(PhotoTile);
-
-function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
 
 /** A virtualised grid that fills its parent. */
 export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridProps): ReactNode {
