@@ -5,8 +5,10 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
+import { registerAccountRoutes } from './auth/account-routes';
 import { registerAuthentication } from './auth/register-authentication';
 import { registerSignInRoutes } from './auth/sign-in-routes';
+import { registerFileRoutes } from './files/file-routes';
 import { logSerializers } from './http/log-serializers';
 import { registerJsonParser } from './http/register-json-parser';
 import { registerSecurityHeaders } from './http/register-security-headers';
@@ -32,10 +34,17 @@ async function registerApi(api: FastifyInstance, dependencies: ServerDependencie
   });
   // As a hook of the scope, the limit runs before a route's authentication queries the database.
   api.addHook('onRequest', api.rateLimit());
+  await api.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
+  });
   await registerAuthentication(api, dependencies);
 
   await api.register(registerSignInRoutes, dependencies);
   await api.register(registerSyncRoutes, dependencies);
+  await api.register(registerAccountRoutes, dependencies);
+  await api.register(registerFileRoutes, dependencies);
   api.get('/health', async () => {
     await pool.query('select 1');
     return { status: 'ok' };
@@ -61,11 +70,6 @@ export async function buildServer(
     origin: [settings.PUBLIC_URL],
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: [API_VERSION_HEADER],
-  });
-  await server.register(fastifyCompress, {
-    encodings: ['br', 'gzip'],
-    globalDecompression: false,
-    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
   });
 
   await server.register(registerApi, dependencies);

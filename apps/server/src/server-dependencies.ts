@@ -20,6 +20,10 @@ export function createDependencies(settings: Settings): ServerDependencies {
     connectionString: settings.DATABASE_URL,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // An 'error' event without a listener ends the process. The pool replaces a lost connection,
+  // and a query that was using it rejects.
+  const ignoreError = (): void => undefined;
+  pool.on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
   const database: Database = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return { settings, pool, database, mailer: createMailer(settings) };
 }

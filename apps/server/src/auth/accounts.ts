@@ -1,5 +1,7 @@
+import { rm } from 'node:fs/promises';
 import { createProblem } from '@craftsman/domain/result';
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+import { getAccountDirectory } from '../files/file-paths';
 import { RequestError } from '../http/request-error';
 import type { ServerDependencies } from '../server-dependencies';
 import { countAttempt, resetAttempts } from './attempt-limits';
@@ -38,17 +40,28 @@ export async function findOrCreateAccount(
   return account;
 }
 
-/** The library's defaults are argon2id with 19 MiB of memory and two iterations. */
+/** Replacing a password revokes every sign-in except `currentSignInId`. */
 export async function setPassword(
   dependencies: ServerDependencies,
   account: Account,
   password: string,
+  currentSignInId: string,
 ): Promise<void> {
-  await dependencies.database
-    .updateTable('accounts')
-    .set({ password_hash: await hashPassword(password) })
-    .where('id', '=', account.id)
-    .execute();
+  // The library's defaults are argon2id with 19 MiB of memory and two iterations.
+  const passwordHash = await hashPassword(password);
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('accounts')
+      .set({ password_hash: passwordHash })
+      .where('id', '=', account.id)
+      .execute();
+    if (account.password_hash === null) return;
+    await transaction
+      .deleteFrom('sign_ins')
+      .where('account_id', '=', account.id)
+      .where('id', '!=', currentSignInId)
+      .execute();
+  });
   await resetAttempts(dependencies, 'password', account.email);
 }
 
@@ -67,4 +80,15 @@ export async function checkPassword(
     return account;
   }
   throw new RequestError(401, createProblem('wrongPassword'));
+}
+
+/** Every table cascades from `accounts`. The commit comes last, so a crash cannot orphan files. */
+export async function deleteAccount(
+  { database, settings }: ServerDependencies,
+  accountId: string,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('accounts').where('id', '=', accountId).execute();
+    await rm(getAccountDirectory(settings, accountId), { recursive: true, force: true });
+  });
 }

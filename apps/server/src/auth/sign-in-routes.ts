@@ -54,8 +54,9 @@ export async function registerSignInRoutes(
     const { deviceName, newPassword, ...proof } = parseRequest(verifyBody, request.body);
     const email = await consumeMailProof(dependencies, proof);
     const account = await findOrCreateAccount(dependencies, email);
-    if (newPassword !== undefined) await setPassword(dependencies, account, newPassword);
-    return createSession(account, deviceName);
+    const session = await createSession(account, deviceName);
+    if (newPassword) await setPassword(dependencies, account, newPassword, session.signInId);
+    return session;
   });
 
   server.post('/auth/login', async (request) => {

@@ -6,8 +6,7 @@ export const createAccountTables: Migration = {
       create table accounts (
         id uuid primary key default gen_random_uuid(),
         email text not null unique,
-        password_hash text,
-        file_bytes bigint not null default 0
+        password_hash text
       );
 
       create table sign_ins (
@@ -32,12 +31,11 @@ export const createAccountTables: Migration = {
         expires_at timestamptz not null
       );
 
-      create table files (
+      create table file_sizes (
         account_id uuid not null references accounts on delete cascade,
-        id uuid not null,
+        file_id uuid not null,
         size_bytes integer not null,
-        sha256 text not null,
-        primary key (account_id, id)
+        primary key (account_id, file_id)
       );
     `.execute(database);
   },

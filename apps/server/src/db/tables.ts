@@ -5,8 +5,6 @@ interface Tables {
     id: Generated<string>;
     email: string;
     password_hash: string | null;
-    /** The sum of `files.size_bytes`. pg returns a bigint as text. */
-    file_bytes: Generated<string>;
   };
   sign_ins: {
     id: Generated<string>;
@@ -22,7 +20,8 @@ interface Tables {
     expires_at: Date;
   };
   attempt_counters: { key_hash: string; attempt_count: number; expires_at: Date };
-  files: { account_id: string; id: string; size_bytes: number; sha256: string };
+  /** For the storage quota. `FILES_DIR` alone determines whether a file exists. */
+  file_sizes: { account_id: string; file_id: string; size_bytes: number };
 }
 
 export type Database = Kysely<Tables>;

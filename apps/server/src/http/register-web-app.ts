@@ -13,6 +13,7 @@ export async function registerWebApp(
 ): Promise<void> {
   await server.register(fastifyStatic, {
     root: directory,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
       reply.header(

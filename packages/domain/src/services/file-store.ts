@@ -1,8 +1,8 @@
 /** The immutable file contents of one account. */
 export interface FileStore {
-  has(fileId: string, signal: AbortSignal): Promise<boolean>;
+  /** Returns those of `fileIds` whose content is not stored. */
+  listMissing(fileIds: string[], signal: AbortSignal): Promise<string[]>;
   /** Resolves once the content is stored durably. */
   put(fileId: string, bytes: Uint8Array, signal: AbortSignal): Promise<void>;
-  /** Resolves to `null` if no device has uploaded the content yet. */
-  get(fileId: string, signal: AbortSignal): Promise<Uint8Array | null>;
+  get(fileId: string, signal: AbortSignal): Promise<Uint8Array>;
 }

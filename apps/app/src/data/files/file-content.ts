@@ -6,13 +6,12 @@ import {
 } from '@craftsman/domain/records/file-asset';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import type { Store, StoreReader } from '../store/store';
+import { enqueueFiles, type TransferKind } from './transfer-queues';
 
 export type NewFile = Omit<FileAssetFields, 'sizeBytes'> & { bytes: Uint8Array };
 
-/** This local key exists while the content is on the device, which lets queries observe it. */
-function getContentKey(fileId: string): string {
-  return `fileContent/${fileId}`;
-}
+/** A local key with this prefix exists per content on the device, which lets queries observe it. */
+export const CONTENT_KEY_PREFIX = 'fileContent/';
 
 /** Throws a `ProblemError` if a file of `sizeBytes` is empty or above the limit. */
 export function checkFileSize(name: string, sizeBytes: number): void {
@@ -24,6 +23,15 @@ export function checkFileSize(name: string, sizeBytes: number): void {
   }
 }
 
+export async function writeDownloadedContent(
+  store: Store,
+  fileId: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await store.blobs.write(fileId, bytes);
+  await store.setLocal(CONTENT_KEY_PREFIX + fileId, true);
+}
+
 /** Stores content that originates on this device, such as a new photo or a file from a backup. */
 export async function writeFileContent(
   store: Store,
@@ -31,7 +39,9 @@ export async function writeFileContent(
   bytes: Uint8Array,
 ): Promise<void> {
   await store.blobs.write(fileId, bytes);
-  await store.setLocal(getContentKey(fileId), true);
+  // The upload is also queued without an account, since the store may join one later.
+  await enqueueFiles(store, 'upload/waiting', [fileId]);
+  await store.setLocal(CONTENT_KEY_PREFIX + fileId, true);
 }
 
 /** Writes the content before the record, so a crash cannot leave a record without content. */
@@ -43,7 +53,7 @@ export async function saveFile(store: Store, { bytes, ...fields }: NewFile): Pro
 }
 
 export async function hasFileContent(store: StoreReader, fileId: string): Promise<boolean> {
-  return (await store.getLocal(getContentKey(fileId))) !== undefined;
+  return (await store.getLocal(CONTENT_KEY_PREFIX + fileId)) !== undefined;
 }
 
 /** Returns the file's metadata, or `null` until both metadata and content are on this device. */
@@ -59,9 +69,25 @@ export async function findAvailableFile(
   return file && hasContent ? file : null;
 }
 
-/** Rejects with the problem `fileNotDownloaded` if the content is not on this device. */
+/** Returns those of `fileIds` whose content is not on this device. */
+export async function listMissingContent(store: StoreReader, fileIds: string[]): Promise<string[]> {
+  const availability = await Promise.all(fileIds.map((fileId) => hasFileContent(store, fileId)));
+  return fileIds.filter((fileId, index) => !availability[index]);
+}
+
+/** Queues the download of any content of `fileIds` that is not on this device. */
+export async function requestFileContent(
+  store: Store,
+  fileIds: string[],
+  kind: Exclude<TransferKind, 'upload'> = 'download',
+): Promise<void> {
+  await enqueueFiles(store, `${kind}/waiting`, await listMissingContent(store, fileIds));
+}
+
+/** If the content is not on this device, requests it and rejects with the problem `fileNotDownloaded`. */
 export async function readFileContent(store: Store, fileId: string): Promise<Uint8Array> {
   const bytes = await store.blobs.read(fileId);
-  if (!bytes) throw new ProblemError(createProblem('fileNotDownloaded'));
-  return bytes;
+  if (bytes) return bytes;
+  await requestFileContent(store, [fileId]);
+  throw new ProblemError(createProblem('fileNotDownloaded'));
 }

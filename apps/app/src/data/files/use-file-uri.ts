@@ -1,18 +1,23 @@
 import { useEffect, useState } from 'react';
 import { useStore } from '../store/store-context';
 import { useQuery } from '../store/use-query';
-import { findAvailableFile } from './file-content';
+import { findAvailableFile, requestFileContent } from './file-content';
 
-/** Returns a URI for displaying the file, or `undefined` while its content is not available. */
+/** Returns a URI for displaying the file, or `undefined` until its content has been downloaded. */
 export function useFileUri(fileId: string | null): string | undefined {
-  const { blobs } = useStore();
-  const mime = useQuery(findAvailableFile, fileId)?.mime;
+  const store = useStore();
+  const file = useQuery(findAvailableFile, fileId);
+  const mime = file?.mime;
   const [opened, setOpened] = useState<{ fileId: string; uri: string }>();
+
+  useEffect(() => {
+    if (fileId !== null && file === null) requestFileContent(store, [fileId]).catch(console.warn);
+  }, [store, fileId, file]);
 
   useEffect(() => {
     if (fileId === null || mime === undefined) return;
     let isActive = true;
-    const handlePromise = blobs.openUri(fileId, mime);
+    const handlePromise = store.blobs.openUri(fileId, mime);
     void handlePromise.then((handle) => {
       if (isActive && handle) setOpened({ fileId, uri: handle.uri });
     });
@@ -21,7 +26,7 @@ export function useFileUri(fileId: string | null): string | undefined {
       setOpened(undefined);
       void handlePromise.then((handle) => handle?.release());
     };
-  }, [blobs, fileId, mime]);
+  }, [store, fileId, mime]);
 
   return opened?.fileId === fileId ? opened.uri : undefined;
 }
