@@ -3,6 +3,7 @@ import { compareDecimals } from '../money/decimal';
 import { calculateTotals, isPricedLine } from '../money/totals';
 import type { DocumentContent } from '../records/document';
 import { createProblem, type Problem } from '../result';
+import { isBlankLine } from './lines';
 
 function listDiscountProblems({ docDiscountPct, lines }: DocumentContent): Problem[] {
   const discounts = new Set([docDiscountPct, ...lines.map((line) => line.discountPct)]);
@@ -27,7 +28,7 @@ export function listContentProblems(content: DocumentContent): Problem[] {
   if (content.customerId === null) {
     problems.push(createProblem('documentCustomerRequired', { field: 'customerId' }));
   }
-  if (!content.lines.some(isPricedLine)) {
+  if (!content.lines.some((line) => isPricedLine(line) && !isBlankLine(line))) {
     problems.push(createProblem('documentLineRequired', { field: 'lines' }));
   }
   if (compareDecimals(calculateTotals(content).total, '0') < 0) {

@@ -26,7 +26,7 @@ export async function getDocument(store: StoreReader, id: string): Promise<Docum
 
 export async function loadDraftContext(
   store: StoreReader,
-  draft: Document,
+  draft: DocumentContent,
   today: string,
 ): Promise<DraftContext> {
   return {
@@ -50,7 +50,8 @@ export async function createDraft(
     ...content,
     customerId,
   });
-  return store.insert('documents', fields, id);
+  const context = await loadDraftContext(store, fields, getToday(store));
+  return store.insert('documents', applyTotals(refreshDraft(fields, context)), id);
 }
 
 /** Edits a draft or an unanswered quote, and recalculates its totals. */

@@ -1,0 +1,122 @@
+import { buildDocumentFields } from '@craftsman/domain/test/document-builders';
+import { buildLine } from '@craftsman/domain/test/record-builders';
+import { describe, expect, it } from 'vitest';
+import { openDocumentStore } from '../../../test/open-document-store';
+import { cancelDocument } from '../payments/cancellation';
+import { deleteRecord } from '../store/record-commands';
+import { findDoubleBilling } from './billing';
+import { issueDocument } from './issue-document';
+import { answerQuote, convertQuoteToInvoice } from './quotes';
+
+async function openStoreWithQuote() {
+  const context = await openDocumentStore();
+  const lines = [buildLine({ unitPrice: '10000' }), buildLine({ optional: true })];
+  const quote = await context.insertIssued({ kind: 'quote', lines });
+  const convertQuote = () => convertQuoteToInvoice(context.store, quote.id);
+  const billQuote = async () => issueDocument(context.store, (await convertQuote()).id);
+  const billOnAccount = () =>
+    context.insertIssued({
+      invoiceType: 'onAccount',
+      sourceQuoteId: quote.id,
+      lines: [buildLine({ unitPrice: '4000' })],
+    });
+  return { ...context, quote, convertQuote, billQuote, billOnAccount };
+}
+
+describe('convertQuoteToInvoice', () => {
+  it('creates a draft invoice without the optional lines', async () => {
+    const { quote, convertQuote } = await openStoreWithQuote();
+    expect(await convertQuote()).toMatchObject({
+      kind: 'invoice',
+      status: 'draft',
+      lines: [quote.lines[0]],
+      total: quote.total,
+    });
+  });
+
+  it('marks a sent quote as accepted', async () => {
+    const { store, quote, convertQuote } = await openStoreWithQuote();
+    await convertQuote();
+    expect((await store.get('documents', quote.id)).status).toBe('accepted');
+  });
+
+  it('creates one invoice if it runs twice concurrently', async () => {
+    const { convertQuote } = await openStoreWithQuote();
+    const [first, second] = await Promise.all([convertQuote(), convertQuote()]);
+    expect(second.id).toBe(first.id);
+  });
+
+  it('creates a new draft after a deletion', async () => {
+    const { store, convertQuote } = await openStoreWithQuote();
+    await deleteRecord(store, 'documents', (await convertQuote()).id);
+    expect(await convertQuote()).toMatchObject({ status: 'draft', deleted: false });
+  });
+
+  it('can bill the quote again after a cancellation', async () => {
+    const { store, billQuote } = await openStoreWithQuote();
+    await cancelDocument(store, (await billQuote()).id);
+    expect((await billQuote()).number).toBe('R-2027-0002');
+  });
+
+  it('rejects a rejected quote', async () => {
+    const { store, quote, convertQuote } = await openStoreWithQuote();
+    await answerQuote(store, quote.id, 'rejected');
+    await expect(convertQuote()).rejects.toThrow('statusForbids');
+  });
+
+  it('stores the deductions in a new draft', async () => {
+    const { convertQuote, billOnAccount } = await openStoreWithQuote();
+    await billOnAccount();
+    expect(await convertQuote()).toMatchObject({ invoiceType: 'final', total: '6486.00' });
+  });
+
+  it('deducts an on-account invoice that was issued after the draft was created', async () => {
+    const { store, convertQuote, billOnAccount } = await openStoreWithQuote();
+    const draft = await convertQuote();
+    await billOnAccount();
+    expect(await issueDocument(store, draft.id)).toMatchObject({
+      invoiceType: 'final',
+      total: '6486.00',
+    });
+  });
+});
+
+describe('double billing', () => {
+  it('is rejected for a quote', async () => {
+    const { quote, billQuote, insertIssued } = await openStoreWithQuote();
+    await billQuote();
+    await expect(insertIssued({ sourceQuoteId: quote.id })).rejects.toThrow('quoteAlreadyBilled');
+  });
+
+  it('is rejected for an on-account invoice after the final one', async () => {
+    const { billQuote, billOnAccount } = await openStoreWithQuote();
+    await billQuote();
+    await expect(billOnAccount()).rejects.toThrow('quoteAlreadyBilled');
+  });
+
+  it('is rejected for a report', async () => {
+    const { store, insertIssued } = await openDocumentStore();
+    const workReportIds = [store.createId()];
+    await insertIssued({ workReportIds });
+    await expect(insertIssued({ workReportIds })).rejects.toThrow('reportAlreadyBilled');
+  });
+
+  it('is reported when the other invoice arrives by sync', async () => {
+    const { store, quote, billQuote } = await openStoreWithQuote();
+    const invoice = await billQuote();
+    await store.insert(
+      'documents',
+      buildDocumentFields({ status: 'sent', number: 'R-7', sourceQuoteId: quote.id }),
+    );
+    expect(await findDoubleBilling(store, invoice.id)).toEqual([
+      { code: 'quoteAlreadyBilled', params: { number: 'R-7' } },
+    ]);
+  });
+
+  it('is not reported for a deducted on-account invoice', async () => {
+    const { store, billQuote, billOnAccount } = await openStoreWithQuote();
+    const onAccountInvoice = await billOnAccount();
+    await billQuote();
+    expect(await findDoubleBilling(store, onAccountInvoice.id)).toEqual([]);
+  });
+});
