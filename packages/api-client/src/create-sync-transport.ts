@@ -2,6 +2,9 @@ import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { SyncTransport } from '@craftsman/domain/services/sync-transport';
 import type { HttpClient } from './http-client';
 
+/** Every retry starts with the count, so a dead connection must not hold it for long. */
+const COUNT_TIMEOUT_MS = 10_000;
+
 function createQuery(parameters: Record<string, string | number | null>): string {
   return Object.entries(parameters)
     .flatMap(([name, value]) => (value === null ? [] : `${name}=${encodeURIComponent(value)}`))
@@ -14,7 +17,10 @@ export function createSyncTransport(
 ): SyncTransport {
   return {
     countChanges: ({ mark, revisions }, signal) =>
-      http.requestJson('GET', `/sync?${createQuery({ mark, ...revisions })}`, { signal }),
+      http.requestJson('GET', `/sync?${createQuery({ mark, ...revisions })}`, {
+        signal,
+        timeoutMs: COUNT_TIMEOUT_MS,
+      }),
     pull: (collection, request, signal) =>
       http.requestJson('GET', `/sync/${collection}?${createQuery({ ...request })}`, { signal }),
     push: (collection, request, signal) =>

@@ -1,6 +1,6 @@
 import type { CollectionName, RecordOf } from '../records/collections';
 import type { Document } from '../records/document';
-import { copyGroups, getStamp, splitIntoGroups } from '../records/field-groups';
+import { copyGroups, getStamp, isGroupLocked, splitIntoGroups } from '../records/field-groups';
 import type { GroupDecision, Side, Versions } from './choose-winners';
 import { createConflict, type Conflict } from './conflict';
 import type { MergeResult } from './merge-records';
@@ -21,7 +21,9 @@ function isUserInput<Name extends CollectionName>(
   { kept, loser }: { kept: RecordOf<Name>; loser: RecordOf<Name> },
   group: string,
 ): boolean {
-  if (DERIVED_GROUPS.includes(group)) return false;
+  if (DERIVED_GROUPS.includes(group) || collection === 'bankTransactions') return false;
+  // Automatic entries with one id are the same step, done on two devices.
+  if (collection === 'ledgerEntries' && isGroupLocked(collection, loser, group)) return false;
   if (collection === 'documents' && group === 'status') {
     const contradictions = CONTRADICTING_STATUSES[(loser as Document).status] ?? [];
     return contradictions.includes((kept as Document).status);

@@ -36,11 +36,10 @@ function createConflictCopy<Name extends CollectionName>(
   // A report's signature identifies its content, because every signature has its own file id.
   const identifyingGroup = collection === 'workReports' ? 'signature' : frozenDifference.group;
   const frozenValue = splitIntoGroups(collection, incoming).get(identifyingGroup);
-  return {
-    ...incoming,
+  return Object.assign({}, incoming, {
     id: deriveId('conflictCopy', incoming.id, JSON.stringify(frozenValue ?? null)),
     conflictOfId: (incoming as Document | WorkReport).conflictOfId ?? incoming.id,
-  };
+  });
 }
 
 function combineVersions<Name extends CollectionName>(
@@ -89,5 +88,5 @@ export function mergeRecords<Name extends CollectionName>(
   ]);
   if (lostNumbers.length === 0) return result;
   const previousNumbers = [...(record as Document).previousNumbers, ...lostNumbers];
-  return { ...result, record: { ...record, previousNumbers }, lostNumbers };
+  return { ...result, record: Object.assign({}, record, { previousNumbers }), lostNumbers };
 }

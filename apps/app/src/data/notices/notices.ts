@@ -1,3 +1,4 @@
+import type { ReplacedValues } from '@craftsman/domain/merge/detect-concurrency';
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import type { Problem } from '@craftsman/domain/result';
 import type { CommittedConflict } from '@craftsman/domain/services/sync-transport';
@@ -11,8 +12,7 @@ export interface Rejection {
   type: 'rejected';
   collection: CollectionName;
   lost: RecordOf<CollectionName>;
-  /** The groups that this device changed. */
-  groups: string[];
+  replacedValues: ReplacedValues | null;
   problems: Problem[];
   timeMs: number;
 }
@@ -43,4 +43,9 @@ export async function listNotices(store: StoreReader, recordId = ''): Promise<No
 
 export async function listRejections(store: StoreReader): Promise<Rejection[]> {
   return (await listNotices(store)).filter((notice) => notice.type === 'rejected');
+}
+
+export async function isRejected(store: StoreReader, recordId: string): Promise<boolean> {
+  const key = getNoticeKey({ id: 'rejection', lost: { id: recordId } });
+  return (await store.getLocal(key)) !== undefined;
 }

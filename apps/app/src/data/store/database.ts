@@ -7,6 +7,7 @@ import {
   type RxJsonSchema,
 } from 'rxdb/plugins/core';
 import { MAX_KEY_LENGTH } from './index-keys';
+import { addRisingWriteTimes } from './rising-write-times';
 import { getTableName, listIndexFields, type RecordTableName, type Row } from './rows';
 
 export type Table = RxCollection<Row>;
@@ -15,6 +16,8 @@ export type DatabaseOptions = Pick<
   RxDatabaseCreator,
   'name' | 'storage' | 'multiInstance' | 'hashFunction'
 >;
+
+export const RECORD_TABLE_NAMES = [...new Set(COLLECTION_NAMES.map(getTableName))];
 
 const MAX_ID_LENGTH = 200;
 
@@ -36,8 +39,11 @@ function createTableSchema(indexFields: string[]): RxJsonSchema<Row> {
 }
 
 export async function openDatabase(options: DatabaseOptions): Promise<Database> {
-  const database: Database = await createRxDatabase(options);
-  const recordTables = COLLECTION_NAMES.map(getTableName).map(
+  const database: Database = await createRxDatabase({
+    ...options,
+    storage: addRisingWriteTimes(options.storage, RECORD_TABLE_NAMES),
+  });
+  const recordTables = RECORD_TABLE_NAMES.map(
     (tableName) => [tableName, { schema: createTableSchema(listIndexFields(tableName)) }] as const,
   );
   await database.addCollections({

@@ -45,6 +45,16 @@ export async function countRows(table: Table, range: RowRange): Promise<number> 
   return count;
 }
 
+export async function countRowsWrittenAfter(table: Table, writeTime: number): Promise<number> {
+  const schema = table.schema.jsonSchema;
+  const query = normalizeMangoQuery<Row>(schema, {
+    selector: { '_meta.lwt': { $gt: writeTime } } as MangoQuerySelector<object>,
+    index: ['_meta.lwt', 'id'],
+  });
+  const { count } = await table.storageInstance.count(prepareQuery(schema, query));
+  return count;
+}
+
 export function getRows(table: Table, ids: string[]): Promise<Row[]> {
   return table.storageInstance.findDocumentsById([...new Set(ids)], false);
 }
