@@ -10,3 +10,9 @@ export function writePreference(key: string, value: string | null): void {
   if (value === null) Storage.removeItemSync(key);
   else Storage.setItemSync(key, value);
 }
+
+export function removePreferences(keyPrefix: string): void {
+  for (const key of Storage.getAllKeysSync()) {
+    if (key.startsWith(keyPrefix)) Storage.removeItemSync(key);
+  }
+}

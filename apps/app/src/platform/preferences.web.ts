@@ -6,3 +6,9 @@ export function writePreference(key: string, value: string | null): void {
   if (value === null) localStorage.removeItem(key);
   else localStorage.setItem(key, value);
 }
+
+export function removePreferences(keyPrefix: string): void {
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith(keyPrefix)) localStorage.removeItem(key);
+  }
+}

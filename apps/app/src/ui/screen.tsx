@@ -9,6 +9,7 @@ import { Column, Row } from './layout';
 import { useLocalization } from './localization';
 import { goBack } from './navigation/go-back';
 import { PaneContext } from './navigation/pane-context';
+import { ScreenChromeContext } from './screen-chrome';
 import { Text } from './text';
 import { createStyles, RADIUS, SPACING, useTheme } from './theme';
 
@@ -64,6 +65,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isListPane = use(PaneContext) === 'list';
+  const chrome = use(ScreenChromeContext);
   const contentStyle = useScreenContentStyle();
   const columnStyle: ViewStyle = {
     width: '100%',
@@ -101,12 +103,14 @@ export function Screen({
             )}
           </Column>
           <Row gap={hasSidebar ? 'sm' : 'xs'}>
+            {chrome.headerActions}
             {actions}
             {createAction && hasSidebar && (
               <Button variant="primary" icon={Plus} iconOnly={isListPane} {...createAction} />
             )}
           </Row>
         </Row>
+        {!isListPane && chrome.notices}
         {toolbar}
       </View>
       <Column flex={1}>

@@ -1,20 +1,10 @@
-import type { type } from '@craftsman/domain/arktype';
-import { validateForm } from '@craftsman/domain/input/form-types';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
-import { createResult, type Problem } from '@craftsman/domain/result';
+import type { Problem } from '@craftsman/domain/result';
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
-import {
-  set,
-  useForm,
-  type DefaultValues,
-  type FieldErrors,
-  type FieldValues,
-  type Resolver,
-  type UseFormReturn,
-} from 'react-hook-form';
-import { useLocalization } from '../../ui/localization';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDraftStorage } from './use-draft-storage';
+import { useFormResolver, type FormDefinition } from './use-form-resolver';
 
 export interface Submission<Output> {
   fields: Output;
@@ -25,8 +15,7 @@ export interface Submission<Output> {
 export interface DraftFormOptions<Input, Output> {
   /** Identifies the unsaved input, such as `customers/<id>`. */
   draftKey: string;
-  /** An arktype form definition. */
-  definition: { inferIn: Input; infer: Output } & ((values: unknown) => unknown);
+  definition: FormDefinition<Input, Output>;
   /** Rules that span several fields. They run once each field is valid. */
   checkFields?: (fields: Output) => Problem[];
   initialValues: NoInfer<Input>;
@@ -62,26 +51,11 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   initialValues,
   onSubmit,
 }: DraftFormOptions<Input, Output>): DraftForm<Input, Output> {
-  const { translateProblem } = useLocalization();
   const { readDraft, writeDraft } = useDraftStorage<Input>(draftKey);
   const [baseline, setBaseline] = useState<Input>(initialValues);
   const [restoredDraft, setRestoredDraft] = useState(readDraft);
 
-  const resolver: Resolver<Input, unknown, Output> = (values) => {
-    const parsed = validateForm(definition as (values: unknown) => Output | type.errors, values);
-    const result = parsed.ok
-      ? createResult(parsed.value, checkFields?.(parsed.value) ?? [])
-      : parsed;
-    if (result.ok) return { values: result.value, errors: {} };
-
-    const errors: FieldErrors<Input> = {};
-    for (const problem of result.problems)
-      set(errors, problem.field ?? 'root', {
-        type: problem.code,
-        message: translateProblem(problem),
-      });
-    return { values: {}, errors };
-  };
+  const resolver = useFormResolver(definition, checkFields);
   const form = useForm<Input, unknown, Output>({
     mode: 'onTouched',
     resolver,

@@ -15,7 +15,7 @@ export function useSetLanguage(): (language: string) => void {
   return use(SetLanguageContext);
 }
 
-function readLanguage(): string {
+export function readLanguage(): string {
   return (
     readPreference(LANGUAGE_PREFERENCE) ??
     findLanguage(...getLocales().map((locale) => locale.languageTag)).code

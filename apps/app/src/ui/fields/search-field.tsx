@@ -12,7 +12,7 @@ const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'onKeyPress' | 'onSubmitEditing'
+  'autoFocus' | 'blurOnSubmit' | 'onKeyPress' | 'onSubmitEditing'
 > {
   value: string;
   onChange: (value: string) => void;
