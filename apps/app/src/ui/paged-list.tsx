@@ -7,7 +7,7 @@ import { VirtualList } from './virtual-list';
 interface PagedListProps<Item> {
   /** `undefined` while the first page loads. */
   items: Item[] | undefined;
-  loadMore: () => void;
+  loadMore?: () => void;
   renderRow: (item: Item) => ReactNode;
   emptyState: ReactElement;
   header?: ReactElement;

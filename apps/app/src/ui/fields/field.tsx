@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { createStyles, RADIUS, SPACING } from '../theme';
@@ -11,6 +11,8 @@ export interface FieldProps {
   hint?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
+  /** Styles the hint or the error, which in a narrow table cell must be wider than the control. */
+  noteStyle?: StyleProp<TextStyle>;
 }
 
 export interface ControlAriaProps {
@@ -26,6 +28,7 @@ export function Field({
   hint,
   error,
   style,
+  noteStyle,
   children,
 }: FieldProps & { children: (ariaProps: ControlAriaProps) => ReactNode }): ReactNode {
   const noteId = useId();
@@ -45,6 +48,7 @@ export function Field({
       {!!note && (
         <Text
           id={noteId}
+          style={noteStyle}
           role={error ? 'alert' : undefined}
           variant="caption"
           color={error ? 'danger' : 'secondaryText'}

@@ -27,10 +27,12 @@ export const NUMBER_FORMATS = {
 /** These occur on the way to a valid number, so they are shown only after the field loses focus. */
 const INCOMPLETE_INPUT_CODES = ['required', 'invalidNumber', 'ambiguousPrice'];
 
-/** The decimal pad has no minus sign and no colon. */
-const KEYBOARD_PROPS = Platform.select<Partial<TextFieldProps>>({
-  ios: { inputMode: undefined, keyboardType: 'numbers-and-punctuation' },
-  android: { inputMode: undefined, keyboardType: 'numeric' },
+const PLATFORM_PROPS = Platform.select<Partial<TextFieldProps>>({
+  // The decimal pad has no minus sign and no colon.
+  ios: { inputMode: undefined, keyboardType: 'numbers-and-punctuation', selectTextOnFocus: true },
+  android: { inputMode: undefined, keyboardType: 'numeric', selectTextOnFocus: true },
+  // react-native-web applies selectTextOnFocus after a timeout, which can discard a typed digit.
+  web: { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() },
 });
 
 interface NumberFieldProps extends TextFieldProps {
@@ -67,8 +69,7 @@ export function NumberField({
   return (
     <TextField
       numeric
-      selectTextOnFocus
-      {...KEYBOARD_PROPS}
+      {...PLATFORM_PROPS}
       {...props}
       value={typedText ?? invalidText ?? numberFormat.format(value)}
       onChange={handleChange}

@@ -9,6 +9,7 @@ export interface TextFieldProps
   onChange: (text: string) => void;
   /** Aligns the text at the end, with tabular figures. */
   numeric?: boolean;
+  bold?: boolean;
   /** The minimum height of a `multiline` field, which grows with its text. */
   minLineCount?: number;
   ref?: Ref<TextInput>;
@@ -20,8 +21,10 @@ export function TextField({
   hint,
   error,
   style,
+  noteStyle,
   onChange,
   numeric,
+  bold,
   minLineCount = 1,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -30,7 +33,14 @@ export function TextField({
   const styles = useStyles();
   const minHeight = controlHeight + (minLineCount - 1) * getLineHeight(fontSizes.body);
   return (
-    <Field label={label} labelHidden={labelHidden} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      labelHidden={labelHidden}
+      hint={hint}
+      error={error}
+      style={style}
+      noteStyle={noteStyle}
+    >
       {(ariaProps) => (
         <TextInput
           {...ariaProps}
@@ -42,6 +52,7 @@ export function TextField({
             controlStyles.control,
             styles.input,
             numeric && styles.numeric,
+            bold && styles.bold,
             inputProps.multiline && [styles.multiline, { minHeight }],
             error !== undefined && controlStyles.invalid,
           ]}
@@ -62,6 +73,7 @@ const useStyles = createStyles(({ colors, fontSizes, textAlign, controlHeight })
     fontSize: fontSizes.body,
     textAlign: textAlign.start,
   },
+  bold: { fontWeight: '600' },
   numeric: { textAlign: textAlign.end, fontVariant: ['tabular-nums'] },
   multiline: {
     maxHeight: 320,
