@@ -20,6 +20,8 @@ const BOTTOM_CLEARANCE = 96;
 export interface ScreenProps {
   title: string;
   subtitle?: string;
+  /** Uses the smaller title size on a phone, as a screen with a back button does. */
+  hasLongTitle?: boolean;
   /** Shows a back button. This route is its target if there is no history, as after a deep link. */
   backHref?: string;
   /** Controls at the end of the header. */
@@ -52,6 +54,7 @@ export function Screen({
   title,
   subtitle,
   backHref,
+  hasLongTitle = backHref !== undefined,
   actions,
   createAction,
   toolbar,
@@ -91,7 +94,7 @@ export function Screen({
           <Column flex={1}>
             <Text
               role="heading"
-              variant={backHref === undefined || hasSidebar ? 'title' : 'heading'}
+              variant={hasLongTitle && !hasSidebar ? 'heading' : 'title'}
               numberOfLines={2}
             >
               {title}
@@ -116,6 +119,8 @@ export function Screen({
       <Column flex={1}>
         {scrolls ? (
           <ScrollView
+            // Lets the keyboard scroll content that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[columnStyle, contentStyle, styles.content]}
           >
