@@ -1,22 +1,34 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { openDeviceStore } from '../../data/store/open-device-store';
-import type { Store } from '../../data/store/store';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { StoreContext } from '../../data/store/store-context';
+import {
+  AccountContext,
+  AccountEnvironmentContext,
+  type Account,
+} from '../../sync/account/account-context';
+import { createAccountController } from '../../sync/account/create-account-controller';
 
-export const LOCAL_STORE_NAME = 'craftsman';
-
+/** Provides the account and its store. When the store changes, `children` are mounted anew. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
-  const [state, setState] = useState<{ store?: Store; error?: Error }>({});
+  const environment = use(AccountEnvironmentContext);
+  const [account, setAccount] = useState<Account | null>(null);
+  const [error, setError] = useState<Error>();
 
   useEffect(() => {
-    const storePromise = openDeviceStore(LOCAL_STORE_NAME);
-    storePromise.then(
-      (store) => setState({ store }),
-      (cause) => setState({ error: new Error('Opening the device store failed', { cause }) }),
-    );
-    return () => void storePromise.then((store) => store.close());
-  }, []);
+    if (!environment)
+      throw new Error('StoreProvider requires an AccountEnvironmentContext provider');
+    const { signIn, signOut, close } = createAccountController(environment, {
+      onState: (state): void =>
+        setAccount(state && { ...state, auth: environment.auth, signIn, signOut }),
+      onError: (cause) => setError(new Error('Opening the device store failed', { cause })),
+    });
+    return () => void close();
+  }, [environment]);
 
-  if (state.error) throw state.error;
-  return state.store && <StoreContext value={state.store}>{children}</StoreContext>;
+  if (error) throw error;
+  if (!account) return null;
+  return (
+    <AccountContext key={account.store.name} value={account}>
+      <StoreContext value={account.store}>{children}</StoreContext>
+    </AccountContext>
+  );
 }
