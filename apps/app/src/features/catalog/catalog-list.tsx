@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { NoSearchResults } from '../common/no-search-results';
 import { useListFilter, useNameOrder } from '../common/use-list-filter';
 import { useTabBackHref } from '../common/use-back-href';
+import { RejectionBadge } from '../sync/rejection-badge';
 import { formatUnitPrice } from './format-unit-price';
 
 const SORT_COLUMNS = {
@@ -59,7 +60,9 @@ function CatalogList(): ReactNode {
             }
             href={`/catalog/${item.id}`}
             selected={pathname.includes(item.id)}
-          />
+          >
+            <RejectionBadge recordId={item.id} />
+          </ListRow>
         )}
       />
     </Screen>

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { NoSearchResults } from '../common/no-search-results';
 import { useListFilter, useNameOrder } from '../common/use-list-filter';
 import { useTabBackHref } from '../common/use-back-href';
+import { RejectionBadge } from '../sync/rejection-badge';
 import { describeCustomer } from './describe-customer';
 
 const SORT_COLUMNS = {
@@ -55,7 +56,9 @@ function CustomerList(): ReactNode {
               leading={<Avatar name={description.title} />}
               href={`/customers/${customer.id}`}
               selected={pathname.includes(customer.id)}
-            />
+            >
+              <RejectionBadge recordId={customer.id} />
+            </ListRow>
           );
         }}
       />

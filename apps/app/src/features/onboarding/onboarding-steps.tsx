@@ -21,6 +21,7 @@ import { Navigator } from '../../ui/navigation/navigator';
 import { ProgressBar } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { AccountCompanyGate } from '../account/account-company-gate';
 import { useCommand } from '../common/use-command';
 import { BankAccountFields } from '../company/bank-account-fields';
 import { CompanyDetailsFields } from '../company/company-details-fields';
@@ -94,7 +95,13 @@ function StepScreen({ step, onSubmit, children }: StepScreenProps): ReactNode {
 }
 
 export function OnboardingLayout(): ReactNode {
-  return use(CompanyContext) ? <Redirect href="/" /> : <Navigator />;
+  return use(CompanyContext) ? (
+    <Redirect href="/" />
+  ) : (
+    <AccountCompanyGate>
+      <Navigator />
+    </AccountCompanyGate>
+  );
 }
 
 export function CompanyStep(): ReactNode {

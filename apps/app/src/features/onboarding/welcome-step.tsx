@@ -11,6 +11,7 @@ import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { SessionButton } from '../account/session-button';
 import { LanguageField } from '../forms/option-fields';
 import { useSetLanguage } from '../shell/localized-ui';
 
@@ -44,7 +45,7 @@ export function WelcomeStep(): ReactNode {
         <LanguageField value={language} onChange={setLanguage} />
         <Column gap="sm">
           <Button variant="primary" label={t('onboarding.start')} href="/onboarding/company" />
-          <Button label={t('onboarding.signIn')} href="/sign-in" />
+          <SessionButton />
           <Button variant="plain" label={t('onboarding.restore')} href="/restore" />
         </Column>
       </ScrollView>

@@ -14,6 +14,7 @@ import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { NoSearchResults } from '../common/no-search-results';
 import { useListFilter } from '../common/use-list-filter';
+import { RejectionBadge } from '../sync/rejection-badge';
 import { ProjectStatusBadge } from './project-status-badge';
 
 const SORT_COLUMNS = {
@@ -71,7 +72,9 @@ function ProjectList(): ReactNode {
             trailing={<ProjectStatusBadge status={project.status} />}
             href={`/projects/${project.id}`}
             selected={pathname.includes(project.id)}
-          />
+          >
+            <RejectionBadge recordId={project.id} />
+          </ListRow>
         )}
       />
     </Screen>

@@ -5,10 +5,26 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { CompanyContext } from '../../data/company/use-company';
 import { Column } from '../../ui/layout';
 import { Navigator } from '../../ui/navigation/navigator';
+import { ScreenChromeContext, type ScreenChrome } from '../../ui/screen-chrome';
 import { useTheme } from '../../ui/theme';
+import { FirstSyncProgress } from '../sync/first-sync-progress';
+import { RecordNoticeBanner } from '../sync/record-notice-banner';
+import { SyncStatusButton } from '../sync/sync-indicators';
 import { Sidebar } from './sidebar';
 import { findActiveTab, TabBar } from './tab-bar';
 import { useStartupTasks } from './use-startup-tasks';
+
+const DESKTOP_CHROME: ScreenChrome = {
+  notices: (
+    <>
+      <FirstSyncProgress />
+      <RecordNoticeBanner />
+    </>
+  ),
+};
+
+/** Without a sidebar, the sync state moves to the header. */
+const PHONE_CHROME: ScreenChrome = { ...DESKTOP_CHROME, headerActions: <SyncStatusButton /> };
 
 /** The frame of every screen that needs a company: a sidebar on a desktop, bottom tabs on a phone. */
 export function MainLayout(): ReactNode {
@@ -24,7 +40,9 @@ export function MainLayout(): ReactNode {
       {hasSidebar && <Sidebar />}
       <Column role="main" flex={1}>
         <SafeAreaInsetsContext value={activeTab ? { ...insets, bottom: 0 } : insets}>
-          <Navigator />
+          <ScreenChromeContext value={hasSidebar ? DESKTOP_CHROME : PHONE_CHROME}>
+            <Navigator />
+          </ScreenChromeContext>
         </SafeAreaInsetsContext>
       </Column>
       {activeTab && <TabBar activeTab={activeTab} />}

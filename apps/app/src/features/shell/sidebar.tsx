@@ -11,6 +11,7 @@ import { openSection } from '../../ui/navigation/navigator';
 import { SidebarItem } from '../../ui/navigation/sidebar-item';
 import { Text } from '../../ui/text';
 import { createStyles, SPACING } from '../../ui/theme';
+import { SyncSidebarItems } from '../sync/sync-indicators';
 import { CreateMenu } from './create-menu';
 import { isInSection, SECTIONS, type SectionName } from './sections';
 
@@ -61,6 +62,9 @@ export function Sidebar(): ReactNode {
           </View>
         ))}
       </ScrollView>
+      <View style={styles.footer}>
+        <SyncSidebarItems />
+      </View>
     </View>
   );
 }
@@ -68,5 +72,6 @@ export function Sidebar(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   sidebar: { width: 224, backgroundColor: colors.sidebar },
   content: { padding: SPACING.md, gap: SPACING.lg },
+  footer: { padding: SPACING.md },
   brand: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.md },
 }));

@@ -10,6 +10,8 @@ export interface Option<Value extends string> {
   value: Value;
   label: string;
   description?: string;
+  /** Supported by `SegmentedField` only. */
+  disabled?: boolean;
 }
 
 export interface OptionFieldProps<Value extends string> extends FieldProps {

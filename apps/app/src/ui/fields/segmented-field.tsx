@@ -25,6 +25,7 @@ export function SegmentedField<Value extends string>({
                 key={option.value}
                 role="radio"
                 aria-checked={isSelected}
+                disabled={option.disabled}
                 onPress={() => onChange(option.value)}
                 style={[styles.segment, isSelected && styles.selected]}
               >
