@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { isEffective } from '@craftsman/domain/documents/document-status';
+import { compareDecimals, sumAmounts } from '@craftsman/domain/money/decimal';
+import { splitIntoGroups } from '@craftsman/domain/records/field-groups';
+import { getFrozenContent, listTypedTexts, listVisibleTexts } from './journal';
+
+function checkConvergence(records, devices) {
+  for (const device of devices) {
+    assert.ok(isDeepStrictEqual(device.records, records), 'A device differs from the server');
+    assert.equal(device.unsentCount, 0, 'A device has unsent or rejected records');
+  }
+}
+
+/** Lists the texts that "restore" brings back. */
+function listRestorableTexts({ type, collection, lost, groups }) {
+  if (type !== 'overwritten') return [];
+  if (groups.includes('deleted') && !lost.deleted) return listTypedTexts(lost);
+  const values = splitIntoGroups(collection, lost);
+  return groups.flatMap((group) => listTypedTexts(values.get(group)));
+}
+
+function checkTypedTexts(records, devices) {
+  const accountedTexts = new Set([
+    ...Object.values(records).flat().flatMap(listVisibleTexts),
+    ...devices.flatMap(({ notices }) => notices.flatMap(listRestorableTexts)),
+    ...devices.flatMap(({ journal }) => journal.removedTexts),
+  ]);
+  for (const text of devices.flatMap(({ journal }) => journal.typedTexts)) {
+    assert.ok(accountedTexts.has(text), `The text ${text} is lost`);
+  }
+}
+
+function checkFrozenVersions(records, devices) {
+  for (const { collection, record } of devices.flatMap(({ journal }) => journal.frozenVersions)) {
+    const isKept = records[collection].some(
+      (candidate) =>
+        isDeepStrictEqual(
+          getFrozenContent(collection, candidate),
+          getFrozenContent(collection, record),
+        ) &&
+        [null, candidate.signatureFileId].includes(record.signatureFileId) &&
+        (record.status !== 'cancelled' || candidate.status === 'cancelled') &&
+        (!candidate.deleted || candidate.conflictOfId !== null),
+    );
+    assert.ok(isKept, `A signed, issued or cancelled version of ${record.id} is lost`);
+  }
+}
+
+function checkNumbers({ documents }) {
+  const numbers = documents
+    .filter(({ status, conflictOfId }) => status !== 'draft' && conflictOfId === null)
+    .map(({ number }) => number);
+  assert.ok(!numbers.includes(null), 'An issued document has no number');
+  assert.equal(new Set(numbers).size, numbers.length, `A number is used twice: ${numbers}`);
+}
+
+function checkCustomers({ documents, customers }) {
+  for (const { kind, deleted, customerId } of documents) {
+    if (kind !== 'invoice' || deleted) continue;
+    assert.ok(
+      !customers.find(({ id }) => id === customerId).deleted,
+      `The invoiced customer ${customerId} is deleted`,
+    );
+  }
+}
+
+const sumEntries = (entries) => sumAmounts(entries.map(({ amount }) => amount));
+
+function checkInvoiceLedger(invoice, { documents, ledgerEntries }) {
+  const entries = ledgerEntries.filter(({ documentId }) => documentId === invoice.id);
+  if (!isEffective(invoice)) {
+    assert.equal(sumEntries(entries), '0.00', `The ineffective invoice ${invoice.id} has income`);
+    return;
+  }
+  const creditNotes = documents.filter(
+    (note) => note.creditedInvoiceId === invoice.id && isEffective(note),
+  );
+  const settledAmount = sumAmounts([sumEntries(entries), ...creditNotes.map(({ total }) => total)]);
+  const status = compareDecimals(settledAmount, invoice.total) >= 0 ? 'paid' : 'sent';
+  assert.ok(
+    invoice.status === status && compareDecimals(invoice.settledAmount, settledAmount) === 0,
+    `The status of ${invoice.id} disagrees with the ledger`,
+  );
+
+  const getBalance = ({ id }) =>
+    sumEntries(entries.filter((entry) => [entry.id, entry.originalEntryId].includes(id)));
+  for (const payment of entries.filter(({ source }) => source === 'payment')) {
+    const isUndone = entries.some(
+      ({ source, originalEntryId }) => source === 'undo' && originalEntryId === payment.id,
+    );
+    assert.equal(
+      getBalance(payment),
+      isUndone ? '0.00' : payment.amount,
+      `The payment ${payment.id} is booked wrongly`,
+    );
+  }
+}
+
+function checkLedger(records, devices) {
+  for (const entryId of devices.flatMap(({ journal }) => journal.ledgerEntryIds)) {
+    assert.ok(
+      records.ledgerEntries.some(({ id }) => id === entryId),
+      `The ledger entry ${entryId} is lost`,
+    );
+  }
+  for (const invoice of records.documents.filter(({ kind }) => kind === 'invoice'))
+    checkInvoiceLedger(invoice, records);
+}
+
+/** `records` are the server's, by collection. `devices` are the final states of the devices. */
+export function checkInvariants(records, devices) {
+  checkConvergence(records, devices);
+  checkTypedTexts(records, devices);
+  checkFrozenVersions(records, devices);
+  checkNumbers(records);
+  checkCustomers(records);
+  checkLedger(records, devices);
+}
