@@ -34,14 +34,19 @@ const FIELDS_BY_NAME = createLookup<ImportField>({
     Item code, Product code, SKU, Code, Codice, Nummer, Nr, No`,
 });
 
-const CURRENCY_SIGNS: Record<Currency, RegExp> = { CHF: /chf|fr/i, EUR: /eur|€/i };
+const CURRENCY_SIGNS: Record<Currency, RegExp> = {
+  CHF: /(^|[^a-z])(chf|s?fr)(?![a-z])/i,
+  EUR: /(^|[^a-z])euro?(?![a-z])|€/i,
+};
+/** How accounting programs write a negative amount: `(20.00)` or `20.00-`. */
+const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+[.,]\d\d)-$/;
 
-function parsePriceCell({ value, text }: MappedCell, currency?: Currency): Result<string> {
+function parsePriceCell({ value, text, heading }: MappedCell, currency?: Currency): Result<string> {
   if (typeof value === 'number') return parsePrice(formatPriceInput(text));
-  if (currency && CURRENCY_SIGNS[currency === 'CHF' ? 'EUR' : 'CHF'].test(text)) {
+  if (currency && CURRENCY_SIGNS[currency === 'CHF' ? 'EUR' : 'CHF'].test(`${heading} ${text}`)) {
     return createFailure('priceInOtherCurrency', { params: { currency } });
   }
-  return parsePrice(text);
+  return parsePrice(text.replace(ACCOUNTING_NEGATIVE, '-$1$2'));
 }
 
 /** A spreadsheet stores 8.1% as 0.081. No VAT rate lies between 0 and 1%. */

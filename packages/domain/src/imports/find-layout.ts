@@ -1,12 +1,14 @@
 import { countMappedFields, type ColumnMapping } from './column-mapping';
 import type { ImportCollection, ImportDefinition, ImportField } from './import-definition';
-import { getCellText, isEmptyRow, type Cell, type Sheet, type Workbook } from './import-table';
+import { getCellText, isEmptyRow, type Sheet, type Workbook } from './import-table';
 
-/** How many non-empty rows are examined for the headings. */
 const MAX_CANDIDATE_COUNT = 30;
+export const NO_HEADER = -1;
+
+type Definition = ImportDefinition<ImportCollection>;
 
 export interface SheetLayout {
-  /** The index of the row of headings. It is -1 if the sheet has none. */
+  /** The index of the row of headings, or `NO_HEADER`. */
   headerIndex: number;
   mapping: ColumnMapping<ImportField>;
 }
@@ -14,38 +16,51 @@ export interface SheetLayout {
 /** The headings that an export writes in the interface language. */
 export type FieldLabels = Partial<Record<ImportField, string>>;
 
-/** Takes the row with the most known headings as the header, which skips titles above it. */
-export function findLayout(
-  definition: ImportDefinition<ImportCollection>,
-  { rows }: Sheet,
-  labels: FieldLabels = {},
-): SheetLayout {
-  const candidates: [index: number, cells: Cell[]][] = [];
+/** Returns the indexes of the first non-empty rows, which may hold the headings. */
+export function listHeaderCandidates({ rows }: Sheet): number[] {
+  const indexes: number[] = [];
   for (const [index, cells] of rows.entries()) {
-    if (!isEmptyRow(cells)) candidates.push([index, cells]);
-    if (candidates.length === MAX_CANDIDATE_COUNT) break;
+    if (!isEmptyRow(cells)) indexes.push(index);
+    if (indexes.length === MAX_CANDIDATE_COUNT) break;
+  }
+  return indexes;
+}
+
+export function createLayout(
+  definition: Definition,
+  { rows }: Sheet,
+  headerIndex: number,
+  labels: FieldLabels,
+): SheetLayout {
+  const headings = rows[headerIndex]?.map(getCellText);
+  if (!headings) {
+    const columnCount = rows.reduce((count, cells) => Math.max(count, cells.length), 0);
+    return { headerIndex, mapping: Array(columnCount).fill(null) };
   }
 
-  const columnCount = Math.max(0, ...candidates.map(([, cells]) => cells.length));
-  let bestLayout: SheetLayout = { headerIndex: -1, mapping: Array(columnCount).fill(null) };
-  for (const [headerIndex, cells] of candidates) {
-    const headings = cells.map(getCellText);
-    const mapping = definition.recognizeColumns(headings);
-    for (const field of definition.fields) {
-      const index = headings.findIndex((heading) => heading === labels[field]);
-      const isAmbiguous = field === 'houseNo' && mapping[index - 1] !== 'street';
-      if (mapping[index] === null && !mapping.includes(field) && !isAmbiguous)
-        mapping[index] = field;
-    }
-    if (countMappedFields(mapping) > countMappedFields(bestLayout.mapping)) {
-      bestLayout = { headerIndex, mapping };
-    }
-  }
-  return bestLayout;
+  const exportMapping = headings.map(
+    (heading) => definition.fields.find((field) => labels[field] === heading) ?? null,
+  );
+  // A leading "No." is a customer number.
+  const isExport = !exportMapping.includes(null) && exportMapping[0] !== 'houseNo';
+  return { headerIndex, mapping: isExport ? exportMapping : definition.recognizeColumns(headings) };
+}
+
+/** Takes the row with the most known headings as the header, which skips titles above it. */
+export function findLayout(
+  definition: Definition,
+  sheet: Sheet,
+  labels: FieldLabels = {},
+): SheetLayout {
+  return [NO_HEADER, ...listHeaderCandidates(sheet)]
+    .map((headerIndex) => createLayout(definition, sheet, headerIndex, labels))
+    .reduce((best, layout) =>
+      countMappedFields(layout.mapping) > countMappedFields(best.mapping) ? layout : best,
+    );
 }
 
 /** Returns the first sheet that has the required columns, or else the first of all. */
-export function findSheet(definition: ImportDefinition<ImportCollection>, sheets: Workbook): Sheet {
+export function findSheet(definition: Definition, sheets: Workbook): Sheet {
   const hasRequiredColumns = (sheet: Sheet): boolean =>
     definition.checkMapping(findLayout(definition, sheet).mapping).length === 0;
   return sheets.find(hasRequiredColumns) ?? sheets[0];

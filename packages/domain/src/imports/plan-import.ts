@@ -12,6 +12,7 @@ export interface MatchedRow<Name extends ImportCollection> extends ValidRow<Name
 }
 
 export interface ImportPlan<Name extends ImportCollection = ImportCollection> {
+  collection: Name;
   created: ValidRow<Name>[];
   updated: MatchedRow<Name>[];
   unchanged: MatchedRow<Name>[];
@@ -19,7 +20,7 @@ export interface ImportPlan<Name extends ImportCollection = ImportCollection> {
 }
 
 /** Returns a text that is equal for records with equal field values. */
-export function getFingerprint(
+function getFingerprint(
   definition: Pick<ImportDefinition<ImportCollection>, 'fields'>,
   fields: FieldsOf<ImportCollection>,
 ): string {
@@ -27,7 +28,7 @@ export function getFingerprint(
 }
 
 /** Returns the fields of `existing` that importing `values` changes, with their new values. */
-export function getChanges<Name extends ImportCollection>(
+function getChanges<Name extends ImportCollection>(
   definition: ImportDefinition<Name>,
   values: Partial<FieldsOf<Name>>,
   existing: FieldsOf<Name>,
@@ -88,7 +89,13 @@ export function planImport<Name extends ImportCollection>(
   rows: (ValidRow<Name> | RejectedRow)[],
   records: RecordOf<Name>[],
 ): ImportPlan<Name> {
-  const plan: ImportPlan<Name> = { created: [], updated: [], unchanged: [], rejected: [] };
+  const plan: ImportPlan<Name> = {
+    collection: definition.collection,
+    created: [],
+    updated: [],
+    unchanged: [],
+    rejected: [],
+  };
   const rowsByFingerprint = new Map<string, ValidRow<Name>>();
   for (const row of rows) {
     if ('problems' in row) {

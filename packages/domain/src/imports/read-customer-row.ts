@@ -19,6 +19,9 @@ const VALUE_SEPARATOR = ':::';
 /** What a spreadsheet leaves of a long number, such as `4.17912E+10`. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 
+/** Their postcodes may start with a zero, which a spreadsheet drops. */
+const FIVE_DIGIT_COUNTRIES = new Set<string | undefined>(['DE', 'FR', 'IT']);
+
 const LANGUAGES_BY_NAME = createLookup({
   de: 'd, de, Deutsch, allemand, tedesco, German',
   fr: 'f, fr, Französisch, français, francese, French',
@@ -42,6 +45,11 @@ function readPersonName(cells: MappedCell[]): string {
   );
 }
 
+/** Undoes a spreadsheet's number format: `8'000` and `8000.0` are 8000. */
+function normalizePostcode(text: string): string {
+  return text.replace(/^(\d{1,2})['’\s.,]?(\d{3})([.,]00?)?$/, '$1$2');
+}
+
 /** Of a business and a home address, the first that has more than a country is used. */
 function readAddress(cells: MappedCell[]): Address {
   const addressCells = cells
@@ -55,7 +63,7 @@ function readAddress(cells: MappedCell[]): Address {
   const address = {
     street: listTexts(groupCells, 'street').join(', '),
     houseNo: getText('houseNo'),
-    postcode: getText('postcode'),
+    postcode: normalizePostcode(getText('postcode')),
     town: getText('town'),
     country: getText('country'),
   };
@@ -85,10 +93,12 @@ function findLanguageTag(text: string): string | undefined {
 export function readCustomerRow(cells: MappedCell[]): Result<Partial<CustomerFields>> {
   const name = readPersonName(cells);
   const company = listTexts(cells, 'company').join(' ');
-  if (name === '' && company === '') return createFailure('customerNameRequired');
+  if (!/[\p{L}\p{N}\p{So}]/u.test(name + company)) return createFailure('customerNameRequired');
 
   const address = readAddress(cells);
   const country = findCountry(address.country);
+  const hasLostZero = FIVE_DIGIT_COUNTRIES.has(country) && /^\d{4}$/.test(address.postcode);
+  const postcode = hasLostZero ? `0${address.postcode}` : address.postcode;
   const emails = listValues(cells, 'email', /:::|[;,]/);
   const email = emails.find((candidate) => parseEmail(candidate).ok);
   const [phone = '', ...otherPhones] = listValues(cells, 'phone', VALUE_SEPARATOR);
@@ -103,11 +113,22 @@ export function readCustomerRow(cells: MappedCell[]): Result<Partial<CustomerFie
   const checks: [text: string, isValid: boolean, problem: Problem][] = [
     [address.country, country !== undefined, createProblem('unknownCountry')],
     [emails[0] ?? '', email !== undefined, createProblem('invalidEmail')],
+    [postcode, !SCIENTIFIC_NOTATION.test(postcode), createProblem('truncatedNumber')],
     [phone, !SCIENTIFIC_NOTATION.test(phone), createProblem('truncatedNumber')],
     [languageText, language !== undefined, createProblem('unknownLanguage')],
   ];
   return createResult(
-    omitEmptyValues({ name, company, ...address, country, email, phone, notes, language }),
+    omitEmptyValues({
+      name,
+      company,
+      ...address,
+      postcode,
+      country,
+      email,
+      phone,
+      notes,
+      language,
+    }),
     checks.flatMap(([text, isValid, problem]) =>
       text === '' || isValid ? [] : listCellProblems(text, [problem]),
     ),

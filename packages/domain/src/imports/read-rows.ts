@@ -7,6 +7,7 @@ import type { ImportCollection, ImportDefinition, ImportSettings } from './impor
 import { getCellText, isEmptyRow, type Cell, type Sheet } from './import-table';
 
 const MAX_EXCERPT_LENGTH = 120;
+const SUMMARY_ROW = /^\P{L}*(totale?|summe|gesamt|zwischentotal|subtotal)\P{L}*$/iu;
 
 interface RowContent<Name extends ImportCollection> {
   /** The fields that the row fills. */
@@ -44,6 +45,7 @@ export function* readRows<Name extends ImportCollection>(
   function readContent(cells: Cell[]): Result<RowContent<Name>> {
     // An unquoted separator inside a value shifts all later cells.
     if (!isEmptyRow(cells.slice(mapping.length))) return createFailure('tooManyCells');
+    if (SUMMARY_ROW.test(cells.join(' '))) return createFailure('summaryRow');
 
     const mappedCells = mapping.flatMap((field, index) => {
       const value = cells[index] ?? '';

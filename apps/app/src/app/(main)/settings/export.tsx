@@ -1,0 +1,1 @@
+export { ListExportScreen as default } from '../../../features/exports/list-export-screen';
