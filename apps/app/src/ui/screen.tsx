@@ -1,31 +1,20 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Plus from 'lucide-react-native/icons/plus';
 import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showPageTitle } from '../platform/page-title';
-import { Button, IconButton, type Action } from './button';
-import { Column, Row } from './layout';
-import { useLocalization } from './localization';
-import { goBack } from './navigation/go-back';
+import { Button, type Action } from './button';
+import { Column } from './layout';
 import { PaneContext } from './navigation/pane-context';
 import { ScreenChromeContext } from './screen-chrome';
-import { Text } from './text';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { createStyles, RADIUS, SPACING, useTheme } from './theme';
 
 const MAX_WIDTHS = { form: 720, content: 1040, full: undefined } as const;
 /** Lets the last row scroll clear of the floating create button. */
 const BOTTOM_CLEARANCE = 96;
 
-export interface ScreenProps {
-  title: string;
-  subtitle?: string;
-  /** Uses the smaller title size on a phone, as a screen with a back button does. */
-  hasLongTitle?: boolean;
-  /** Shows a back button. This route is its target if there is no history, as after a deep link. */
-  backHref?: string;
-  /** Controls at the end of the header. */
-  actions?: ReactNode;
+export interface ScreenProps extends ScreenHeaderProps {
   /** The screen's "+" action: a floating button on a phone, and a header button on a desktop. */
   createAction?: Action;
   /** Stays below the header: a search field, filters or tabs. */
@@ -51,10 +40,6 @@ export function useScreenContentStyle(): ViewStyle {
 }
 
 export function Screen({
-  title,
-  subtitle,
-  backHref,
-  hasLongTitle = backHref !== undefined,
   actions,
   createAction,
   toolbar,
@@ -62,8 +47,8 @@ export function Screen({
   width = 'content',
   scrolls = true,
   children,
+  ...headerProps
 }: ScreenProps): ReactNode {
-  const { t } = useLocalization();
   const { hasSidebar } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -77,42 +62,23 @@ export function Screen({
   };
   const barStyle = [columnStyle, { paddingHorizontal: contentStyle.paddingHorizontal }];
 
-  useEffect(() => showPageTitle(title), [title]);
+  useEffect(() => showPageTitle(headerProps.title), [headerProps.title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[barStyle, styles.header]}>
-        <Row gap="xs" style={styles.titleRow}>
-          {backHref !== undefined && (
-            <IconButton
-              label={t('common.back')}
-              icon={ArrowLeft}
-              onPress={() => goBack(backHref)}
-              style={styles.backButton}
-            />
-          )}
-          <Column flex={1}>
-            <Text
-              role="heading"
-              variant={hasLongTitle && !hasSidebar ? 'heading' : 'title'}
-              numberOfLines={2}
-            >
-              {title}
-            </Text>
-            {!!subtitle && (
-              <Text variant="caption" color="secondaryText" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
-          </Column>
-          <Row gap={hasSidebar ? 'sm' : 'xs'}>
-            {chrome.headerActions}
-            {actions}
-            {createAction && hasSidebar && (
-              <Button variant="primary" icon={Plus} iconOnly={isListPane} {...createAction} />
-            )}
-          </Row>
-        </Row>
+        <ScreenHeader
+          {...headerProps}
+          actions={
+            <>
+              {chrome.headerActions}
+              {actions}
+              {createAction && hasSidebar && (
+                <Button variant="primary" icon={Plus} iconOnly={isListPane} {...createAction} />
+              )}
+            </>
+          }
+        />
         {!isListPane && chrome.notices}
         {toolbar}
       </View>
@@ -151,15 +117,13 @@ export function Screen({
   );
 }
 
-const useStyles = createStyles(({ colors, controlHeight, hasSidebar }) => ({
+const useStyles = createStyles(({ colors, hasSidebar }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
     gap: SPACING.md,
     paddingTop: hasSidebar ? SPACING.xl : SPACING.sm,
     paddingBottom: SPACING.md,
   },
-  titleRow: { minHeight: controlHeight },
-  backButton: { marginStart: -SPACING.md },
   content: { gap: hasSidebar ? SPACING.xl : SPACING.lg },
   floatingButton: {
     position: 'absolute',

@@ -7,6 +7,7 @@ import { Column } from '../../ui/layout';
 import { Navigator } from '../../ui/navigation/navigator';
 import { ScreenChromeContext, type ScreenChrome } from '../../ui/screen-chrome';
 import { useTheme } from '../../ui/theme';
+import { SearchButton, SearchProvider } from '../search/search-provider';
 import { FirstSyncProgress } from '../sync/first-sync-progress';
 import { RecordNoticeBanner } from '../sync/record-notice-banner';
 import { SyncStatusButton } from '../sync/sync-indicators';
@@ -23,8 +24,16 @@ const DESKTOP_CHROME: ScreenChrome = {
   ),
 };
 
-/** Without a sidebar, the sync state moves to the header. */
-const PHONE_CHROME: ScreenChrome = { ...DESKTOP_CHROME, headerActions: <SyncStatusButton /> };
+/** Without a sidebar, the sync state and the search move to the header. */
+const PHONE_CHROME: ScreenChrome = {
+  ...DESKTOP_CHROME,
+  headerActions: (
+    <>
+      <SyncStatusButton />
+      <SearchButton />
+    </>
+  ),
+};
 
 /** The frame of every screen that needs a company: a sidebar on a desktop, bottom tabs on a phone. */
 export function MainLayout(): ReactNode {
@@ -36,16 +45,18 @@ export function MainLayout(): ReactNode {
 
   const activeTab = hasSidebar ? undefined : findActiveTab(pathname);
   return (
-    <View style={{ flex: 1, flexDirection: hasSidebar ? 'row' : 'column' }}>
-      {hasSidebar && <Sidebar />}
-      <Column role="main" flex={1}>
-        <SafeAreaInsetsContext value={activeTab ? { ...insets, bottom: 0 } : insets}>
-          <ScreenChromeContext value={hasSidebar ? DESKTOP_CHROME : PHONE_CHROME}>
-            <Navigator />
-          </ScreenChromeContext>
-        </SafeAreaInsetsContext>
-      </Column>
-      {activeTab && <TabBar activeTab={activeTab} />}
-    </View>
+    <SearchProvider>
+      <View style={{ flex: 1, flexDirection: hasSidebar ? 'row' : 'column' }}>
+        {hasSidebar && <Sidebar />}
+        <Column role="main" flex={1}>
+          <SafeAreaInsetsContext value={activeTab ? { ...insets, bottom: 0 } : insets}>
+            <ScreenChromeContext value={hasSidebar ? DESKTOP_CHROME : PHONE_CHROME}>
+              <Navigator />
+            </ScreenChromeContext>
+          </SafeAreaInsetsContext>
+        </Column>
+        {activeTab && <TabBar activeTab={activeTab} />}
+      </View>
+    </SearchProvider>
   );
 }

@@ -11,6 +11,7 @@ import { openSection } from '../../ui/navigation/navigator';
 import { SidebarItem } from '../../ui/navigation/sidebar-item';
 import { Text } from '../../ui/text';
 import { createStyles, SPACING } from '../../ui/theme';
+import { SearchSidebarItem } from '../search/search-provider';
 import { SyncSidebarItems } from '../sync/sync-indicators';
 import { CreateMenu } from './create-menu';
 import { isInSection, SECTIONS, type SectionName } from './sections';
@@ -42,6 +43,7 @@ export function Sidebar(): ReactNode {
           </Column>
         </Row>
         <View>
+          <SearchSidebarItem />
           <CreateMenu
             renderTrigger={(openMenu) => (
               <SidebarItem label={t('navigation.create')} icon={Plus} onPress={openMenu} />

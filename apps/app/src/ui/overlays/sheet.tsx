@@ -8,6 +8,7 @@ import { useLocalization } from '../localization';
 import { Text } from '../text';
 import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
 import { ToastOutlet } from './toast';
+import { useRestoreFocus } from './use-restore-focus';
 
 interface SheetProps {
   title: string;
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Shee
   const { direction } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useRestoreFocus();
   return (
     <Modal
       transparent
