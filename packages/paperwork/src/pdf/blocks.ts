@@ -55,7 +55,7 @@ export function createSignatureBlock(
   return createHtmlBlock(html`
     <div class="columns">
       <div style="width:${SIGNATURE_BOX.widthMm}mm">
-        ${renderImage({ fileId: signatureFileId }, SIGNATURE_BOX, position)}
+        ${renderImage(signatureFileId, SIGNATURE_BOX, position)}
         <div class="signer">${isolateText(signerName, direction)}</div>
         <div class="caption">${t('pdf.signedAt', { time: formats.formatDateTime(signedAt) })}</div>
       </div>

@@ -1,14 +1,7 @@
-/** A stored file that the host loads when it renders the PDF. */
-export interface ImageReference {
-  fileId: string;
-  /** The pixel size to which the host reduces a photo before it is embedded. */
-  downscaleTo?: { width: number; height: number };
-}
-
-/** Markup in which all text is escaped, with the images that it uses. */
+/** Markup in which all text is escaped, with the ids of the stored images that it uses. */
 export interface Html {
   markup: string;
-  images: ImageReference[];
+  imageFileIds: string[];
 }
 
 type HtmlValue = Html | string | number | false | null | undefined | HtmlValue[];
@@ -36,7 +29,7 @@ function appendValue(target: Html, value: HtmlValue): void {
     target.markup += escapeHtml(String(value));
   } else if (value) {
     target.markup += value.markup;
-    target.images.push(...value.images);
+    target.imageFileIds.push(...value.imageFileIds);
   }
 }
 
@@ -49,7 +42,7 @@ function isText(value: HtmlValue): boolean {
  * Pages preserve white space, so the template's own white space is dropped next to any element.
  */
 export function html(sources: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  const result: Html = { markup: '', images: [] };
+  const result: Html = { markup: '', imageFileIds: [] };
   sources.forEach((source, index) => {
     const compactSource = source.replace(/\s+/g, ' ').replace(/(>) | (?=<)/g, '$1');
     const isBetweenTexts = isText(values[index - 1]) && isText(values[index]);

@@ -1,6 +1,4 @@
-import { getImageSource, html, type Html, type ImageReference } from './html';
-
-const MAX_PHOTO_SIZE_PX = 1600;
+import { getImageSource, html, type Html } from './html';
 
 interface Box {
   widthMm: number;
@@ -8,14 +6,14 @@ interface Box {
 }
 
 /** Fits a stored image into `box`. `position` is a CSS `object-position`. */
-export function renderImage(image: ImageReference, box: Box, position = 'center'): Html {
+export function renderImage(fileId: string, box: Box, position = 'center'): Html {
   const style = `display:block;width:${box.widthMm}mm;height:${box.heightMm}mm;object-fit:contain;object-position:${position}`;
-  const { markup } = html`<img src="${getImageSource(image.fileId)}" style="${style}" />`;
-  return { markup, images: [image] };
+  const { markup } = html`<img src="${getImageSource(fileId)}" style="${style}" />`;
+  return { markup, imageFileIds: [fileId] };
 }
 
 /**
- * Renders a photo as large as `maxBox` allows, embedded with at most 1600 pixels a side.
+ * Renders a photo as large as `maxBox` allows. Its stored bytes are embedded unchanged.
  * `overlay` holds SVG shapes in the photo's pixel coordinates.
  */
 export function renderPhoto(
@@ -26,10 +24,6 @@ export function renderPhoto(
   const mmPerPixel = Math.min(maxBox.widthMm / width, maxBox.heightMm / height);
   const box = { widthMm: width * mmPerPixel, heightMm: height * mmPerPixel };
   const sizeStyle = `width:${box.widthMm}mm;height:${box.heightMm}mm`;
-  const scale = MAX_PHOTO_SIZE_PX / Math.max(width, height);
-  const scaleLength = (length: number): number => Math.max(1, Math.round(length * scale));
-  const downscaleTo =
-    scale < 1 ? { width: scaleLength(width), height: scaleLength(height) } : undefined;
   const overlaySvg =
     overlay &&
     html`<svg
@@ -40,6 +34,6 @@ export function renderPhoto(
       ${overlay}
     </svg>`;
   return html`<div style="position:relative;${sizeStyle}">
-    ${[renderImage({ fileId, downscaleTo }, box), overlaySvg]}
+    ${[renderImage(fileId, box), overlaySvg]}
   </div>`;
 }

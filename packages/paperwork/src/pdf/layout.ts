@@ -2,7 +2,7 @@ import type { QrBill } from '@craftsman/domain/qr-bill/qr-bill';
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import type { TextDirection } from '@craftsman/i18n/languages';
 import { loadLocalization, type Localization } from '@craftsman/i18n/localization';
-import type { Html, ImageReference } from './html';
+import type { Html } from './html';
 
 export const CONTENT_WIDTH_MM = 170;
 
@@ -85,10 +85,9 @@ export async function applyTemplate<Data>(
   return template(data, letterhead, localization);
 }
 
-/** Returns each image of `layout` once. */
-export function listImages(layout: PdfLayout): ImageReference[] {
-  const images = layout.blocks.flatMap((block) =>
-    block.type === 'html' ? block.content.images : [],
+export function listImageFileIds(layout: PdfLayout): string[] {
+  const fileIds = layout.blocks.flatMap((block) =>
+    block.type === 'html' ? block.content.imageFileIds : [],
   );
-  return [...new Map(images.map((image) => [image.fileId, image])).values()];
+  return [...new Set(fileIds)];
 }

@@ -48,7 +48,7 @@ function createSenderBlock(letterhead: Letterhead, { direction, formats }: Local
         <div class="sender-name">${isolateText(company.name, direction)}</div>
         <div class="caption">${isolateText(joinNonEmpty(lines, '\n'), direction)}</div>
       </div>
-      ${company.logoFileId && renderImage({ fileId: company.logoFileId }, LOGO_BOX, logoPosition)}
+      ${company.logoFileId && renderImage(company.logoFileId, LOGO_BOX, logoPosition)}
     </div>
   `);
 }

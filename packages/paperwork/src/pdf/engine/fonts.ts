@@ -1,8 +1,9 @@
 import japaneseRanges from '@fontsource-variable/noto-sans-jp/unicode.json' with { type: 'json' };
 import koreanRanges from '@fontsource-variable/noto-sans-kr/unicode.json' with { type: 'json' };
 import chineseRanges from '@fontsource-variable/noto-sans-sc/unicode.json' with { type: 'json' };
+import type { CjkLanguage } from '../cjk-languages';
 
-export interface FontFile {
+interface FontFile {
   family: string;
   fileName: string;
   /** A variable font has none. */
@@ -52,8 +53,6 @@ const CJK_FAMILIES = {
 };
 const CJK_CHARACTERS =
   /[※℃℉Ⅰ-ⅿ①-⓿\u2e80-\ud7ff\uf900-\ufaff\ufe30-\ufe6f\uff00-\uffef\p{sc=Han}\p{sc=Hangul}]/gu;
-
-export type CjkLanguage = keyof typeof CJK_FAMILIES;
 
 interface FontSlice extends FontFile {
   pattern: RegExp;

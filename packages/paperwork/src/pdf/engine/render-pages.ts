@@ -33,7 +33,7 @@ function renderContent(page: Page, direction: TextDirection): Html[] {
   return groupMergeableItems(page).map((group) => {
     const { gapBefore } = group[0];
     const gap = gapBefore ? `<div style="height:${gapBefore}px"></div>` : '';
-    return { markup: gap + renderGroup(group, direction), images: [] };
+    return { markup: gap + renderGroup(group, direction), imageFileIds: [] };
   });
 }
 

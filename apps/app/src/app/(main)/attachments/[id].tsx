@@ -1,0 +1,1 @@
+export { AttachmentScreen as default } from '../../../features/files/attachment-screen';
