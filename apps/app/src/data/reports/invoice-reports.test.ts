@@ -5,7 +5,7 @@ import { openSeededStore } from '../../../test/open-test-store';
 import { issueDocument } from '../documents/issue-document';
 import { cancelDocument } from '../payments/cancellation';
 import { deleteRecord } from '../store/record-commands';
-import { invoiceReports } from './invoice-reports';
+import { addReportsToInvoice, invoiceReports } from './invoice-reports';
 import { listUnbilledReports } from './unbilled-reports';
 import { deleteReport } from './work-reports';
 
@@ -62,6 +62,15 @@ describe('invoiceReports', () => {
   it('prevents the deletion of the report', async () => {
     const { store, reportIds } = await openStoreWithInvoice();
     await expect(deleteReport(store, reportIds[0])).rejects.toThrow('billedReportNotDeletable');
+  });
+});
+
+it('addReportsToInvoice appends to what the draft already bills', async () => {
+  const { store, projectId, reportIds } = await openStoreWithReports({}, {});
+  const draft = await invoiceReports(store, projectId, [reportIds[0]]);
+  expect(await addReportsToInvoice(store, projectId, [reportIds[1]], draft.id)).toMatchObject({
+    workReportIds: reportIds,
+    subtotal: '884.00',
   });
 });
 

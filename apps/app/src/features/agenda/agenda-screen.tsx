@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAccount } from '../../sync/account/account-context';
 import { useLocalization } from '../../ui/localization';
 import { Screen, useScreenContentStyle } from '../../ui/screen';
 import { SPACING, useTheme } from '../../ui/theme';
+import { BackupReminder } from '../backup/backup-reminder';
 import { RunningTimers } from '../reports/running-timers';
 import { AgendaMenu } from './agenda-menu';
 import { AgendaToolbar } from './agenda-toolbar';
@@ -49,14 +51,21 @@ export function AgendaScreen(): ReactNode {
   const { t, formats } = useLocalization();
   const agenda = useAgendaState();
   const { date, view, workerId } = agenda;
+  const isSignedOut = useAccount().session === null;
   const isStacked = !useTheme().hasSplitView && view === 'month';
   return (
     <Screen
       title={formats.formatMonthAndYear(date)}
+      hasLongTitle
       width="full"
       actions={<AgendaMenu agenda={agenda} />}
       createAction={{ label: t('agenda.new'), href: getNewAppointmentHref({ date, workerId }) }}
-      toolbar={<AgendaToolbar agenda={agenda} />}
+      toolbar={
+        <>
+          {isSignedOut && <BackupReminder />}
+          <AgendaToolbar agenda={agenda} />
+        </>
+      }
       scrolls={isStacked}
     >
       {isStacked ? (
@@ -76,5 +85,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.lg, paddingBottom: SPACING.lg },
   gridPane: { flex: 1 },
   gridContent: { flexGrow: 1 },
-  dayPane: { flexGrow: 0, flexShrink: 0, width: 300 },
+  dayPane: { flexGrow: 0, flexShrink: 0, width: '29%', minWidth: 280, maxWidth: 400 },
 });

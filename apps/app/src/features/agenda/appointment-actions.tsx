@@ -1,15 +1,19 @@
+import { getCoveredRange } from '@craftsman/domain/agenda/appointment-time';
+import { isInRange } from '@craftsman/domain/agenda/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { AppointmentDetails } from '../../data/agenda/appointment-details';
-import { callPhoneNumber, openMap } from '../../platform/contact-links';
+import { useToday } from '../../data/store/use-today';
+import { callPhoneNumber } from '../../platform/contact-links';
+import { openRoute } from '../../platform/open-route';
 import { Icon, type IconGlyph } from '../../ui/icon';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
-import { createStyles, SPACING, useTheme } from '../../ui/theme';
+import { createStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable, type PressTarget } from '../../ui/touchable';
 
 function ActionButton({
@@ -31,20 +35,26 @@ function ActionButton({
 
 interface AppointmentActionsProps {
   appointment: AppointmentDetails;
-  /** The day to write a work report for, or `null` to offer none. */
-  reportDate: string | null;
+  /** The day that a work report would be for. */
+  date: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Reaches the project, a call, the route or the day's work report with one press. */
 export function AppointmentActions({
-  appointment: { title, projectId, phone, address },
-  reportDate,
+  appointment,
+  date,
+  style,
 }: AppointmentActionsProps): ReactNode {
   const { t } = useLocalization();
   const styles = useStyles();
+  const today = useToday();
+  const { title, type, projectId, phone, address } = appointment;
+  const isWorkDay =
+    (type === 'site' || type === 'job') && isInRange(date, getCoveredRange(appointment));
   if (projectId === null && phone === '' && address === '') return null;
   return (
-    <View role="group" aria-label={title} style={styles.bar}>
+    <View role="group" aria-label={title} style={[styles.bar, style]}>
       {projectId !== null && (
         <ActionButton label={t('fields.project')} icon={HardHat} href={`/projects/${projectId}`} />
       )}
@@ -59,14 +69,14 @@ export function AppointmentActions({
         <ActionButton
           label={t('agenda.route')}
           icon={Navigation}
-          onPress={() => openMap(address)}
+          onPress={() => openRoute(address)}
         />
       )}
-      {projectId !== null && reportDate !== null && (
+      {projectId !== null && isWorkDay && date <= today && (
         <ActionButton
           label={t('agenda.report')}
           icon={ClipboardList}
-          href={`/reports/new?projectId=${projectId}&date=${reportDate}`}
+          href={`/reports/new?projectId=${projectId}&date=${date}`}
         />
       )}
     </View>
@@ -74,7 +84,12 @@ export function AppointmentActions({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderColor: colors.divider },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.page,
+  },
   button: {
     flexGrow: 1,
     alignItems: 'center',
@@ -82,6 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.control,
     outlineOffset: -3,
   },
 }));

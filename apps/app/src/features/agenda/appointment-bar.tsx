@@ -54,7 +54,7 @@ export function AppointmentBar({
           {appointment.type === 'deadline' && (
             <Icon glyph={icon} color={toneColors.text} size={9} />
           )}
-          <Text tone={tone} bold numberOfLines={1} style={styles.compactTitle}>
+          <Text tone={tone} bold style={styles.compactTitle}>
             {appointment.title}
           </Text>
         </View>
@@ -107,5 +107,6 @@ const styles = StyleSheet.create({
   },
   compactFrame: { pointerEvents: 'none' },
   compactBar: { gap: 2, paddingHorizontal: 3 },
-  compactTitle: { fontSize: 11, lineHeight: 14 },
+  // The bar clips the title after its first line. An ellipsis would take a third of a day's width.
+  compactTitle: { alignSelf: 'flex-start', minWidth: 0, fontSize: 11, lineHeight: 15 },
 });

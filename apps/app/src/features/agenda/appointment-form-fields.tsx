@@ -1,6 +1,6 @@
 import { getDatePart, getMovedEnd, getTimePart } from '@craftsman/domain/agenda/appointment-time';
 import { getCustomerName } from '@craftsman/domain/customers/customer-text';
-import { APPOINTMENT_TYPES, type AppointmentFields } from '@craftsman/domain/records/appointment';
+import type { AppointmentFields } from '@craftsman/domain/records/appointment';
 import type { Customer } from '@craftsman/domain/records/customer';
 import type { Project } from '@craftsman/domain/records/project';
 import type { ReactNode } from 'react';
@@ -8,7 +8,6 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Checkbox } from '../../ui/fields/checkbox';
 import { DateField } from '../../ui/fields/date-field';
-import { SegmentedField } from '../../ui/fields/segmented-field';
 import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { CustomerField } from '../customers/customer-field';
@@ -16,6 +15,7 @@ import { FormField, FormTextField } from '../forms/form-fields';
 import type { DraftForm } from '../forms/use-draft-form';
 import { ProjectField } from '../projects/project-field';
 import { WorkersField } from '../team/workers-field';
+import { AppointmentTypeField } from './appointment-type-field';
 import { DoubleBookingBanner } from './double-booking-banner';
 
 interface DateTimeFieldsProps {
@@ -87,6 +87,11 @@ export function AppointmentFormFields({
     suggestTitle(getCustomerName(customer));
   }
 
+  function setAllDay(isAllDay: boolean): void {
+    setValue('allDay', isAllDay);
+    clearErrors('end');
+  }
+
   function moveStart(newStart: string): void {
     setValue('end', getMovedEnd({ start, end, allDay }, newStart));
     setValue('start', newStart);
@@ -97,20 +102,9 @@ export function AppointmentFormFields({
     <>
       <FormTextField control={control} name="title" label={t('fields.title')} />
       <FormField control={control} name="type">
-        {(field) => (
-          <SegmentedField
-            {...field}
-            label={t('agenda.type')}
-            options={APPOINTMENT_TYPES.map((value) => ({
-              value,
-              label: t(`agenda.types.${value}`),
-            }))}
-          />
-        )}
+        {(field) => <AppointmentTypeField {...field} />}
       </FormField>
-      <FormField control={control} name="allDay">
-        {(field) => <Checkbox {...field} label={t('agenda.allDay')} />}
-      </FormField>
+      <Checkbox label={t('agenda.allDay')} value={allDay} onChange={setAllDay} />
       <DateTimeFields name="start" value={start} onChange={moveStart} showsTime={!allDay} />
       <FormField control={control} name="end">
         {(field) => <DateTimeFields {...field} name="end" showsTime={!allDay} />}

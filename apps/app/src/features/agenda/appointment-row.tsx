@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { RejectionBadge } from '../sync/rejection-badge';
 import { APPOINTMENT_APPEARANCES } from './appointment-appearances';
 import { formatPeriod } from './format-appointment';
 
@@ -40,6 +41,7 @@ export function AppointmentRow({
       trailing={false}
     >
       {children}
+      <RejectionBadge recordId={appointment.id} />
     </ListRow>
   );
 }

@@ -12,6 +12,7 @@ import { Badge } from '../../ui/badge';
 import { ListCard, Section } from '../../ui/card';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { AppointmentActions } from './appointment-actions';
 import { AppointmentRow } from './appointment-row';
 import { AssignedWorkers } from './assigned-workers';
@@ -26,7 +27,6 @@ interface AppointmentCardProps extends AgendaProps {
 function AppointmentCard({ agenda, appointment, isDoubleBooked }: AppointmentCardProps): ReactNode {
   const localization = useLocalization();
   const locationText = joinNonEmpty([appointment.customerName, appointment.address]);
-  const isWork = appointment.type === 'site' || appointment.type === 'job';
   return (
     <ListCard>
       <View>
@@ -50,7 +50,8 @@ function AppointmentCard({ agenda, appointment, isDoubleBooked }: AppointmentCar
         </AppointmentRow>
         <AppointmentActions
           appointment={appointment}
-          reportDate={isWork && agenda.date <= agenda.today ? agenda.date : null}
+          date={agenda.date}
+          style={{ margin: SPACING.xs, marginTop: 0 }}
         />
       </View>
     </ListCard>

@@ -6,14 +6,20 @@ import { createStyles, RADIUS } from '../../ui/theme';
 interface DayNumberProps {
   date: string;
   isToday: boolean;
+  isSelected?: boolean;
   isOutsideMonth?: boolean;
 }
 
-export function DayNumber({ date, isToday, isOutsideMonth }: DayNumberProps): ReactNode {
+export function DayNumber({
+  date,
+  isToday,
+  isSelected,
+  isOutsideMonth,
+}: DayNumberProps): ReactNode {
   const styles = useStyles();
   const color = isOutsideMonth ? 'placeholder' : 'text';
   return (
-    <View style={[styles.frame, isToday && styles.today]}>
+    <View style={[styles.frame, isToday && styles.today, isSelected && styles.selected]}>
       <Text
         variant="caption"
         color={isToday ? 'onPrimary' : color}
@@ -29,11 +35,12 @@ export function DayNumber({ date, isToday, isOutsideMonth }: DayNumberProps): Re
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {
-    minWidth: 22,
-    minHeight: 22,
+    minWidth: 24,
+    minHeight: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
+  selected: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   today: { backgroundColor: colors.primary },
 }));

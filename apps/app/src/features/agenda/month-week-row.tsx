@@ -7,6 +7,7 @@ import {
 import { layoutBars } from '@craftsman/domain/agenda/layout-bars';
 import type { Appointment } from '@craftsman/domain/records/appointment';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -48,7 +49,9 @@ export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps):
   return (
     <View style={styles.row}>
       <Text
-        accessibilityHint={t('agenda.views.week')}
+        role="heading"
+        aria-level={2}
+        aria-label={t('agenda.weekNumber', { number: weekNumber })}
         color="secondaryText"
         align="center"
         maxFontSizeMultiplier={1.4}
@@ -74,6 +77,7 @@ export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps):
               <DayNumber
                 date={date}
                 isToday={date === agenda.today}
+                isSelected={date === agenda.date}
                 isOutsideMonth={!isInRange(date, month)}
               />
               {hiddenCount > 0 && (
@@ -84,7 +88,7 @@ export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps):
                   maxFontSizeMultiplier={1.4}
                   style={styles.smallText}
                 >
-                  +{hiddenCount}
+                  {isolateLeftToRight(`+${hiddenCount}`)}
                 </Text>
               )}
             </Row>
@@ -115,7 +119,7 @@ const useStyles = createStyles(({ colors, hasSplitView }) => ({
   weekNumber: { width: WEEK_NUMBER_WIDTH, paddingTop: hasSplitView ? 8 : 6 },
   days: { flex: 1, flexDirection: 'row' },
   day: { flex: 1, borderStartWidth: 1, borderColor: colors.divider, outlineOffset: -3 },
-  selectedDay: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
-  dayHeader: { gap: 0, padding: hasSplitView ? 5 : 3, paddingEnd: hasSplitView ? SPACING.sm : 4 },
+  selectedDay: { backgroundColor: colors.hover },
+  dayHeader: { gap: 0, padding: hasSplitView ? 4 : 2, paddingEnd: hasSplitView ? SPACING.sm : 4 },
   lanes: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
 }));

@@ -1,8 +1,9 @@
+import type { Document } from '@craftsman/domain/records/document';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { invoiceReports } from '../../data/reports/invoice-reports';
+import { addReportsToInvoice, invoiceReports } from '../../data/reports/invoice-reports';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
 import { Checkbox } from '../../ui/fields/checkbox';
@@ -19,28 +20,40 @@ interface InvoiceReportsSheetProps {
   projectId: string;
   /** The project's unbilled reports. */
   reports: WorkReport[];
+  /** A draft that receives the reports. Without it, the sheet creates an invoice. */
+  invoice?: Document;
   onClose: () => void;
 }
 
-/** The signed reports start selected. An unsigned one may still change, so it has to be chosen. */
+/** An unsigned report may still change, and an invoice's quote covers all but the extra work. */
+function isPreselected(report: WorkReport, invoice: Document | undefined): boolean {
+  return report.locked && (report.isExtraWork || !invoice?.sourceQuoteId);
+}
+
 export function InvoiceReportsSheet({
   projectId,
   reports,
+  invoice,
   onClose,
 }: InvoiceReportsSheetProps): ReactNode {
   const { t, formats } = useLocalization();
   const runCommand = useCommand();
   const [selectedIds, setSelectedIds] = useState(() =>
-    reports.filter((report) => report.locked).map((report) => report.id),
+    reports.filter((report) => isPreselected(report, invoice)).map((report) => report.id),
   );
   const selectedReports = reports.filter((report) => selectedIds.includes(report.id));
+  const reportIds = selectedReports.map((report) => report.id);
 
   async function createInvoice(): Promise<void> {
-    const reportIds = selectedReports.map((report) => report.id);
-    const invoice = await runCommand(invoiceReports, projectId, reportIds);
-    if (!invoice.ok) return;
+    const result = await runCommand(invoiceReports, projectId, reportIds);
+    if (!result.ok) return;
     onClose();
-    router.push(getDocumentHref(invoice.value));
+    router.push(getDocumentHref(result.value));
+  }
+
+  async function addToInvoice(invoiceId: string): Promise<void> {
+    const result = await runCommand(addReportsToInvoice, projectId, reportIds, invoiceId);
+    if (result.ok) onClose();
   }
 
   const footer = (
@@ -53,9 +66,9 @@ export function InvoiceReportsSheet({
       <ButtonBar>
         <Button
           variant="primary"
-          label={t('reports.createInvoice')}
+          label={t(invoice ? 'common.add' : 'reports.createInvoice')}
           disabled={selectedReports.length === 0}
-          onPress={createInvoice}
+          onPress={() => (invoice ? addToInvoice(invoice.id) : createInvoice())}
         />
       </ButtonBar>
     </Column>

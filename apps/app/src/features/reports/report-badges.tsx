@@ -9,6 +9,7 @@ import { Badge, type BadgeAppearance } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { SPACING } from '../../ui/theme';
+import { RejectionBadge } from '../sync/rejection-badge';
 
 const STATUS_APPEARANCES = {
   draft: { tone: 'neutral', icon: Pencil },
@@ -31,7 +32,7 @@ export function ReportBadges({
   isBilled,
 }: {
   report: WorkReport;
-  isBilled?: boolean;
+  isBilled: boolean;
 }): ReactNode {
   const { t } = useLocalization();
   const status = getStatus(report);
@@ -40,6 +41,7 @@ export function ReportBadges({
       <Badge {...STATUS_APPEARANCES[status]} label={t(`documents.status.${status}`)} />
       {report.isExtraWork && <ExtraWorkBadge />}
       {isBilled && <Badge tone="info" icon={ReceiptText} label={t('reports.billed')} />}
+      <RejectionBadge recordId={report.id} />
     </Row>
   );
 }

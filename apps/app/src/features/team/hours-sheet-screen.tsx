@@ -4,6 +4,7 @@ import type { WorkerHours } from '@craftsman/domain/team/hours-sheet';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { createHoursSheetRows } from '@craftsman/paperwork/exports/hours-sheet-rows';
 import { router, useLocalSearchParams } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
@@ -15,6 +16,8 @@ import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
 import { ListCard, Section } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { Screen } from '../../ui/screen';
@@ -33,7 +36,12 @@ function WorkerTotals({ sheet }: { sheet: WorkerHours[] }): ReactNode {
         <ListRow
           key={key}
           title={name}
-          trailing={<Text numeric>{formatHours(totalHours, localization)}</Text>}
+          trailing={
+            <Row>
+              <Text numeric>{formatHours(totalHours, localization)}</Text>
+              <Icon glyph={ChevronRight} />
+            </Row>
+          }
           onPress={() => router.setParams({ worker: key })}
         />
       ))}

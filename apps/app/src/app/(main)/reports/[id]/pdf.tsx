@@ -1,0 +1,1 @@
+export { ReportPdfScreen as default } from '../../../../features/reports/report-pdf-screen';
