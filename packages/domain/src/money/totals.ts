@@ -64,17 +64,19 @@ function calculateLineTotals(lines: DocumentLine[]): { line: DocumentLine; total
 
 /** Adds the `amounts` that have the same rate. The highest rate comes first. */
 export function sumByVatRate(amounts: VatAmount[]): VatAmount[] {
-  const sums = new Map<string, VatAmount>();
+  const amountsByRate = new Map<string, VatAmount[]>();
   for (const amount of amounts) {
     const vatRate = normalizeDecimal(amount.vatRate);
-    const sum = sums.get(vatRate) ?? { net: '0', vat: '0' };
-    sums.set(vatRate, {
-      vatRate,
-      net: sumAmounts([sum.net, amount.net]),
-      vat: sumAmounts([sum.vat, amount.vat]),
-    });
+    const rateAmounts = amountsByRate.get(vatRate) ?? [];
+    rateAmounts.push(amount);
+    amountsByRate.set(vatRate, rateAmounts);
   }
-  return [...sums.values()].sort((left, right) => compareDecimals(right.vatRate, left.vatRate));
+  const sums = Array.from(amountsByRate, ([vatRate, rateAmounts]) => ({
+    vatRate,
+    net: sumAmounts(rateAmounts.map((amount) => amount.net)),
+    vat: sumAmounts(rateAmounts.map((amount) => amount.vat)),
+  }));
+  return sums.sort((left, right) => compareDecimals(right.vatRate, left.vatRate));
 }
 
 export function negateVatAmount({ vatRate, net, vat }: VatAmount): VatAmount {

@@ -6,6 +6,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
+import { RejectionBadge } from '../sync/rejection-badge';
 import { getDocumentHref } from './document-href';
 import { getKindLabel } from './document-name';
 import { DocumentStatusBadge } from './document-status-badge';
@@ -52,6 +53,7 @@ export function DocumentRow({
       <Text variant="caption" color="secondaryText">
         {details}
       </Text>
+      <RejectionBadge recordId={document.id} />
     </ListRow>
   );
 }

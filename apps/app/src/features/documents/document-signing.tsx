@@ -28,7 +28,8 @@ function DocumentSignatureSheet({ document, letterhead, ...callbacks }: SheetPro
   return (
     <SignatureSheet
       {...callbacks}
-      title={joinNonEmpty([getDocumentName(document, t), total])}
+      title={getDocumentName(document, t)}
+      subtitle={total}
       defaultSignerName={customer?.name}
     >
       <Column>

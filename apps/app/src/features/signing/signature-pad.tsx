@@ -75,7 +75,7 @@ export function SignaturePad({ strokes, onChange, error }: SignaturePadProps): R
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { flexGrow: 1 },
+  container: { flexGrow: 1, maxHeight: 400 },
   surface: {
     flexGrow: 1,
     minHeight: 120,

@@ -19,7 +19,7 @@ import {
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { ToastOutlet } from '../../ui/overlays/toast';
 import { Text } from '../../ui/text';
@@ -36,6 +36,8 @@ interface SignatureFormProps {
 
 interface SignatureSheetProps extends SignatureFormProps {
   title: string;
+  /** Stays in sight while `children` scroll, such as the total. */
+  subtitle?: string;
   onClose: () => void;
   /** What is being signed. */
   children: ReactNode;
@@ -80,6 +82,7 @@ function SignatureForm({ defaultSignerName = '', onSign }: SignatureFormProps): 
 /** Fills the screen while it is mounted. Render it inside `CustomerLanguage`. */
 export function SignatureSheet({
   title,
+  subtitle,
   onClose,
   children,
   ...formProps
@@ -104,9 +107,12 @@ export function SignatureSheet({
             style={[styles.fill, Platform.OS !== 'web' && { direction }]}
           >
             <Row justify="space-between" style={styles.header}>
-              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-                {title}
-              </Text>
+              <Column flex={1}>
+                <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                  {title}
+                </Text>
+                {!!subtitle && <Text bold>{subtitle}</Text>}
+              </Column>
               <IconButton label={t('common.close')} icon={X} onPress={onClose} />
             </Row>
             <View style={[styles.fill, isLandscape && styles.sideBySide]}>
@@ -145,5 +151,5 @@ const useStyles = createStyles(({ colors }) => ({
   formPane: { flex: 1.25, borderColor: colors.divider, backgroundColor: colors.card },
   paneAtEnd: { borderStartWidth: 1 },
   paneAtBottom: { borderTopWidth: 1 },
-  form: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.sm },
+  form: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg, gap: SPACING.sm },
 }));

@@ -6,7 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
-import { Row } from '../../../ui/layout';
+import { Column, Divider, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
 import { Touchable } from '../../../ui/touchable';
@@ -66,7 +66,20 @@ function EditableRow({
   );
 }
 
-const MemoizedRow = memo(EditableRow, isDeepEqual);
+/** Includes the divider, which `ListCard` would render again for every row on each keystroke. */
+function DividedRow({
+  hasDivider,
+  ...props
+}: EditableRowProps & { hasDivider: boolean }): ReactNode {
+  return (
+    <>
+      {hasDivider && <Divider />}
+      <EditableRow {...props} />
+    </>
+  );
+}
+
+const MemoizedRow = memo(DividedRow, isDeepEqual);
 
 /** The lines on a touch screen: a list whose rows open in a sheet. */
 export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode {
@@ -101,14 +114,19 @@ export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode 
       }
     >
       <ListCard>
-        {rows.map((row) => (
-          <MemoizedRow
-            key={row.line.id}
-            {...row}
-            isReordering={isReordering}
-            onSelect={setSelection}
-          />
-        ))}
+        {rows.length > 0 && (
+          <Column>
+            {rows.map((row, index) => (
+              <MemoizedRow
+                key={row.line.id}
+                {...row}
+                hasDivider={index > 0}
+                isReordering={isReordering}
+                onSelect={setSelection}
+              />
+            ))}
+          </Column>
+        )}
       </ListCard>
       {selectedRow && (
         <LineSheet

@@ -1,13 +1,14 @@
 import { isPricedLine } from '@craftsman/domain/money/totals';
+import type { CatalogItem } from '@craftsman/domain/records/catalog-item';
 import { MAX_LONG_TEXT_LENGTH } from '@craftsman/domain/records/field-types';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Button, IconButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
 import { Checkbox } from '../../../ui/fields/checkbox';
 import { SelectField } from '../../../ui/fields/select-field';
-import { TextField } from '../../../ui/fields/text-field';
+import { TextField, type TextFieldProps } from '../../../ui/fields/text-field';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
@@ -20,16 +21,20 @@ import { LineNumberInput } from './line-number-input';
 import { LINE_TYPES } from './line-types';
 import { useCatalogSuggestions } from './use-catalog-suggestions';
 
+/** More would be hidden by the keyboard. */
+const MAX_SUGGESTION_COUNT = 3;
+
 interface LineSheetProps extends LineEditorProps {
   /** A new line opens the keyboard at its first missing value. */
   isNew: boolean;
   onClose: () => void;
 }
 
-function PricingFields({
-  focusesQuantity,
-  ...editor
-}: LineEditorProps & { focusesQuantity: boolean }): ReactNode {
+interface PricingFieldsProps extends LineEditorProps {
+  quantityProps: Pick<TextFieldProps, 'autoFocus' | 'ref'>;
+}
+
+function PricingFields({ quantityProps, ...editor }: PricingFieldsProps): ReactNode {
   const { t } = useLocalization();
   const { line, options, actions } = editor;
   return (
@@ -37,12 +42,7 @@ function PricingFields({
       <Row wrap gap="md" align="flex-start">
         {line.type === 'item' && (
           <>
-            <LineNumberInput
-              field="qty"
-              editor={editor}
-              autoFocus={focusesQuantity}
-              style={styles.field}
-            />
+            <LineNumberInput field="qty" editor={editor} {...quantityProps} style={styles.field} />
             <UnitField
               value={line.unit}
               onChange={(unit) => actions.changeLine(line.id, { unit })}
@@ -77,6 +77,13 @@ export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactN
   const { line, total, actions } = editor;
   const { suggestions, changeDescription, applySuggestion } = useCatalogSuggestions(line, actions);
   const hasDescription = line.description !== '';
+  const quantityRef = useRef<TextInput>(null);
+
+  function selectItem(item: CatalogItem): void {
+    applySuggestion(item);
+    quantityRef.current?.focus();
+  }
+
   return (
     <Sheet
       title={t(`documents.lineTypes.${line.type}`)}
@@ -113,17 +120,20 @@ export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactN
         onChange={changeDescription}
       />
       <ListCard>
-        {suggestions.slice(0, 3).map((item) => (
+        {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((item) => (
           <ListRow
             key={item.id}
             title={item.name}
             subtitle={formatUnitPrice(item, localization)}
-            onPress={() => applySuggestion(item)}
+            onPress={() => selectItem(item)}
           />
         ))}
       </ListCard>
       {isPricedLine(line) && (
-        <PricingFields {...editor} focusesQuantity={isNew && hasDescription} />
+        <PricingFields
+          {...editor}
+          quantityProps={{ autoFocus: isNew && hasDescription, ref: quantityRef }}
+        />
       )}
       <SelectField
         label={t('documents.lines.type')}

@@ -15,6 +15,7 @@ import { useScreenContentStyle } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { RejectionBadge } from '../../sync/rejection-badge';
 import { getDocumentHref } from '../document-href';
 import { getKindLabel } from '../document-name';
 import { DocumentStatusBadge } from '../document-status-badge';
@@ -109,7 +110,12 @@ function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
         {formats.formatMoney(document.total, document.currency)}
       </Text>
     ),
-    stage: <DocumentStatusBadge document={document} />,
+    stage: (
+      <Column gap="xs">
+        <DocumentStatusBadge document={document} />
+        <RejectionBadge recordId={document.id} />
+      </Column>
+    ),
   };
   return (
     <Touchable role="row" tabIndex={-1} onPress={() => router.push(href)} style={styles.row}>

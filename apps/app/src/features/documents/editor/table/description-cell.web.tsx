@@ -45,6 +45,7 @@ export function DescriptionCell({ line, actions }: LineEditorProps): ReactNode {
       <TextField
         multiline
         labelHidden
+        bold={line.type === 'heading'}
         id={getCellId(line.id, 'description')}
         label={t('fields.description')}
         placeholder={line.type === 'item' ? undefined : t(`documents.lineTypes.${line.type}`)}

@@ -19,8 +19,8 @@ export function LineTableRow(editor: LineEditorProps): ReactNode {
   const { line, total, options, actions } = editor;
   const isItem = line.type === 'item';
   const isPriced = isPricedLine(line);
-  // The table selects on focus itself: react-native-web's timer would drop a fast typist's digit.
-  const inputProps = { editor, labelHidden: true, selectTextOnFocus: false };
+
+  const inputProps = { editor, labelHidden: true, noteStyle: styles.error };
   return (
     <TableRowLayout
       cellRole="cell"
@@ -62,6 +62,7 @@ export function LineTableRow(editor: LineEditorProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ controlHeight }) => ({
+const useStyles = createStyles(({ controlHeight, textAlign }) => ({
+  error: { width: 220, alignSelf: 'flex-end', textAlign: textAlign.end },
   total: { minHeight: controlHeight, alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -6,7 +6,7 @@ import {
   memo,
   useState,
   type ClipboardEvent,
-  type FocusEvent,
+  type CSSProperties,
   type KeyboardEvent,
   type ReactNode,
 } from 'react';
@@ -19,10 +19,16 @@ import { createStyles, RADIUS, SPACING } from '../../../../ui/theme';
 import type { LinesEditorProps } from '../editor-props';
 import { LinesSection } from '../lines-section';
 import { focusCell } from './cell-focus.web';
-import { LineTableRow } from './line-table-row.web';
+import { DeferredRow } from './deferred-row.web';
 import { COLUMNS, TableRowLayout } from './table-layout.web';
 
-const MemoizedRow = memo(LineTableRow, isDeepEqual);
+const INITIAL_ROW_COUNT = 15;
+/** The browser skips layout and paint for rows outside the viewport. */
+const ROW_STYLE: CSSProperties = { contentVisibility: 'auto', containIntrinsicHeight: 'auto 48px' };
+/** The focused row is neither clipped nor covered, since its suggestions overlap the next rows. */
+const FOCUSED_ROW_STYLE: CSSProperties = { position: 'relative', zIndex: 1 };
+
+const MemoizedRow = memo(DeferredRow, isDeepEqual);
 
 function HeaderRow({ chargesVat }: { chargesVat: boolean }): ReactNode {
   const { t } = useLocalization();
@@ -43,11 +49,13 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
   const styles = useStyles();
   const showToast = useToast();
   const [focusedLineId, setFocusedLineId] = useState<string>();
+  const focusedIndex = rows.findIndex((row) => row.line.id === focusedLineId);
   const [firstRow] = rows;
 
   function addAndFocusLines(contents: Partial<DocumentLine>[], previousLineId?: string): boolean {
+    const lineId = actions.addLines(contents, previousLineId);
     // The new row must be in the DOM before it can take the focus.
-    const lineId = flushSync(() => actions.addLines(contents, previousLineId));
+    flushSync(() => setFocusedLineId(lineId));
     focusCell(lineId, contents.at(-1)?.unit ? 'qty' : 'description');
     return lineId !== undefined;
   }
@@ -88,11 +96,6 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
     }
   }
 
-  function handleFocus({ target }: FocusEvent, line: DocumentLine): void {
-    if (target instanceof HTMLInputElement) target.select();
-    setFocusedLineId(line.id);
-  }
-
   return (
     <View style={styles.raised}>
       <LinesSection onAdd={(content) => addAndFocusLines([content])} error={error}>
@@ -103,13 +106,15 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
               {rows.map((row, index) => (
                 <div
                   key={row.line.id}
-                  // The focused row is raised, so that its suggestions cover the rows below.
-                  style={{ position: 'relative', zIndex: row.line.id === focusedLineId ? 1 : 0 }}
+                  style={index === focusedIndex ? FOCUSED_ROW_STYLE : ROW_STYLE}
                   onKeyDownCapture={(event) => handleKeyDown(event, row.line, index)}
                   onPaste={(event) => handlePaste(event, row.line)}
-                  onFocus={(event) => handleFocus(event, row.line)}
+                  onFocus={() => setFocusedLineId(row.line.id)}
                 >
-                  <MemoizedRow {...row} />
+                  <MemoizedRow
+                    {...row}
+                    isRequired={index < INITIAL_ROW_COUNT || Math.abs(index - focusedIndex) <= 1}
+                  />
                 </div>
               ))}
             </div>

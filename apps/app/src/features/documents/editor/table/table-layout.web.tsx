@@ -50,6 +50,6 @@ const useStyles = createStyles(({ colors, controlHeight }) => ({
   unitPrice: { width: 86 },
   discountPct: { width: 62 },
   vatRate: { width: 76 },
-  total: { width: 82 },
+  total: { minWidth: 82 },
   menu: { width: controlHeight },
 }));
