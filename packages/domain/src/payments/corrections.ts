@@ -49,10 +49,9 @@ export function createCreditNoteContent(invoice: Document): DraftContent {
 
 /** Checks a credit note that `account` does not count yet. */
 export function listCreditNoteProblems(
-  account: InvoiceAccount | null,
+  account: InvoiceAccount,
   creditNote: Pick<Document, 'currency' | 'total'>,
 ): Problem[] {
-  if (!account || !isEffective(account.invoice)) return [createProblem('invoiceNotEffective')];
   const { currency } = account.invoice;
   const { amount } = calculateDueSplit(account);
   return creditNote.currency !== currency || compareDecimals(creditNote.total, amount) > 0

@@ -79,3 +79,15 @@ export function calculateOpenAmount(account: InvoiceAccount): string {
   const bookedAmount = sumAmounts(listOwnEntries(account).map((entry) => entry.amount));
   return subtractAmount(calculateDueSplit(account).amount, bookedAmount);
 }
+
+/** What was open at the end of the day `date`. */
+export function calculateOpenAmountOn(account: InvoiceAccount, date: string): string {
+  const dueAmounts = [account.invoice, ...account.creditNotes]
+    .filter((document) => isPosted(document) && document.date <= date)
+    .filter(({ cancelledAt }) => cancelledAt === null || cancelledAt > date)
+    .map((document) => calculateTurnover(document).amount);
+  const bookedAmounts = listOwnEntries(account)
+    .filter((entry) => entry.date <= date)
+    .map((entry) => entry.amount);
+  return subtractAmount(sumAmounts(dueAmounts), sumAmounts(bookedAmounts));
+}

@@ -8,7 +8,7 @@ import {
   subtractAmount,
 } from '../money/decimal';
 import { deriveId } from '../records/derive-id';
-import { createFailure, createSuccess, type Result } from '../result';
+import { createFailure, createProblem, createSuccess, type Problem, type Result } from '../result';
 import { findConfirmation, findImportedPayment, type DatedAmount } from './bank-confirmation';
 import { allocateAmount, createAccountEntry, deriveNextEntryId } from './create-account-entry';
 import {
@@ -48,13 +48,17 @@ export function planMarkPaid(account: InvoiceAccount, date: string): EntryPlan {
   return createSuccess([createOriginalEntry(account, { id, source: 'markedPaid', date, amount })]);
 }
 
+export function listPaymentProblems(account: InvoiceAccount, payment: Payment): Problem[] {
+  if (!isPositive(payment.amount)) return [createProblem('amountNotPositive', { field: 'amount' })];
+  const isImported = !payment.isAdditional && findImportedPayment(account, payment) !== undefined;
+  return isImported ? [createProblem('paymentAlreadyImported', { field: 'amount' })] : [];
+}
+
 export function planPayment(account: InvoiceAccount, payment: Payment): EntryPlan {
+  const problems = listPaymentProblems(account, payment);
+  if (problems.length > 0) return { ok: false, problems };
   const { date } = payment;
   const amount = roundAmount(payment.amount);
-  if (!isPositive(amount)) return createFailure('amountNotPositive', { field: 'amount' });
-  if (!payment.isAdditional && findImportedPayment(account, payment)) {
-    return createFailure('paymentAlreadyImported', { field: 'amount' });
-  }
   const id = deriveNextEntryId(account, 'payment', date, amount);
   return createSuccess([createOriginalEntry(account, { id, source: 'payment', date, amount })]);
 }

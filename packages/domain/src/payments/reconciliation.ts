@@ -86,6 +86,17 @@ export function planCorrections(account: InvoiceAccount): AccountEntry[] {
   return corrected.entries.slice(account.entries.length);
 }
 
+/** An invoice that credit notes alone have settled has no payment. */
+function getLastPaymentDate(account: InvoiceAccount): string {
+  const payments = listOwnEntries(account).filter((entry) => isPositive(entry.amount));
+  return (
+    payments
+      .map((entry) => entry.date)
+      .sort()
+      .pop() ?? getLastEventDate(account)
+  );
+}
+
 /** Derives the status fields of an uncancelled invoice. It is paid when nothing is open. */
 export function derivePaymentStatus(
   account: InvoiceAccount,
@@ -94,5 +105,5 @@ export function derivePaymentStatus(
   const settledAmount = subtractAmount(account.invoice.total, openAmount);
   return isPositive(openAmount)
     ? { status: 'sent', paidAt: null, settledAmount }
-    : { status: 'paid', paidAt: getLastEventDate(account), settledAmount };
+    : { status: 'paid', paidAt: getLastPaymentDate(account), settledAmount };
 }

@@ -7,6 +7,8 @@ export const bankTransactionFields = type({
   date: plainDate,
   direction: "'credit' | 'debit'",
   amount: decimal,
+  /** The bank's reference of this line, or empty. */
+  transactionReference: shortText,
   /** The amount and the bank's reference of the statement entry that contains this line. */
   entryAmount: decimal,
   entryReference: shortText,

@@ -9,7 +9,7 @@ function getNewestFirstKey(entry: LedgerEntry): string[] {
 export const ledgerEntryIndexes = {
   indexes: {
     byDate: getNewestFirstKey,
-    byDocument: (entry) => (entry.documentId === null ? null : [entry.documentId]),
+    byDocument: (entry) => (entry.documentId === null ? null : [entry.documentId, entry.createdAt]),
     byProject: (entry) =>
       entry.projectId === null ? null : [entry.projectId, ...getNewestFirstKey(entry)],
   },

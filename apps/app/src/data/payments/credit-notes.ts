@@ -7,9 +7,9 @@ import { calculateDueSplit } from '@craftsman/domain/payments/invoice-account';
 import { createAmountShare } from '@craftsman/domain/payments/share-lines';
 import type { Document } from '@craftsman/domain/records/document';
 import { ProblemError } from '@craftsman/domain/result';
-import { createDraft, getDocument } from '../documents/drafts';
+import { createDraft } from '../documents/drafts';
 import type { Store } from '../store/store';
-import { loadInvoiceAccount } from './load-invoice-account';
+import { getEffectiveAccount } from './load-invoice-account';
 import { createShareContent } from './share-content';
 
 /** Creates a draft for `amount`, which includes VAT. The invoice's total credits all of its lines. */
@@ -18,10 +18,10 @@ export async function createCreditNote(
   invoiceId: string,
   amount: string,
 ): Promise<Document> {
-  const invoice = await getDocument(store, invoiceId);
-  const account = await loadInvoiceAccount(store, invoiceId);
+  const account = await getEffectiveAccount(store, invoiceId);
+  const { invoice } = account;
   const problems = listCreditNoteProblems(account, { currency: invoice.currency, total: amount });
-  if (!account || problems.length > 0) throw new ProblemError(...problems);
+  if (problems.length > 0) throw new ProblemError(...problems);
 
   const content = createCreditNoteContent(invoice);
   if (compareDecimals(amount, invoice.total) === 0) return createDraft(store, content);

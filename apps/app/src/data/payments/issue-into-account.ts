@@ -4,7 +4,7 @@ import { ProblemError } from '@craftsman/domain/result';
 import { getDocument } from '../documents/drafts';
 import type { Store } from '../store/store';
 import { listAffectedInvoiceIds } from './list-affected-invoice-ids';
-import { loadInvoiceAccount } from './load-invoice-account';
+import { getEffectiveAccount } from './load-invoice-account';
 import { changeInvoiceAccount } from './reconcile-invoice';
 
 /**
@@ -22,7 +22,10 @@ export async function issueIntoAccount(
   await changeInvoiceAccount(store, invoiceId, async () => {
     const { kind, status } = await getDocument(store, document.id);
     if (kind === 'creditNote' && status === 'draft') {
-      const problems = listCreditNoteProblems(await loadInvoiceAccount(store, invoiceId), document);
+      const problems = listCreditNoteProblems(
+        await getEffectiveAccount(store, invoiceId),
+        document,
+      );
       if (problems.length > 0) throw new ProblemError(...problems);
     }
     await write();

@@ -1,8 +1,10 @@
+import { isEffective } from '@craftsman/domain/documents/document-status';
 import {
   deriveReplacementId,
   type InvoiceAccount,
 } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
+import { createProblem, ProblemError } from '@craftsman/domain/result';
 import { listDerivedDocuments } from '../documents/billing';
 import { findRecord } from '../store/record-commands';
 import type { StoreReader } from '../store/store';
@@ -45,4 +47,14 @@ export async function loadInvoiceAccount(
     entries: entries.flat(),
     bankTransactions: bankTransactions.flat(),
   };
+}
+
+/** Rejects with the problem `invoiceNotEffective` unless the invoice can take payments. */
+export async function getEffectiveAccount(
+  store: StoreReader,
+  invoiceId: string,
+): Promise<InvoiceAccount> {
+  const account = await loadInvoiceAccount(store, invoiceId);
+  if (account && isEffective(account.invoice)) return account;
+  throw new ProblemError(createProblem('invoiceNotEffective'));
 }

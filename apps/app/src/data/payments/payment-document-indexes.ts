@@ -10,7 +10,7 @@ function getPaymentStateKey(document: Document): string[] | null {
   if (document.cancelledAt !== null) return ['cancelled', document.cancelledAt];
   if (isOpenItem(document)) return ['open', getDueDate(document)];
   const awaitsAnswer = document.kind === 'quote' && document.status === 'sent';
-  return awaitsAnswer ? ['awaitingAnswer', document.date] : null;
+  return awaitsAnswer ? ['awaitingAnswer', document.dueDate ?? 'unlimited'] : null;
 }
 
 /** The indexes of the documents collection that bookkeeping reads. */

@@ -1,4 +1,3 @@
-import { isEffective } from '@craftsman/domain/documents/document-status';
 import type { DatedAmount } from '@craftsman/domain/payments/bank-confirmation';
 import type { InvoiceAccount } from '@craftsman/domain/payments/invoice-account';
 import {
@@ -10,10 +9,10 @@ import {
   type EntryPlan,
   type Payment,
 } from '@craftsman/domain/payments/payment-entries';
-import { createProblem, ProblemError, unwrapResult } from '@craftsman/domain/result';
+import { unwrapResult } from '@craftsman/domain/result';
 import { getToday } from '../store/record-commands';
 import type { Store } from '../store/store';
-import { loadInvoiceAccount } from './load-invoice-account';
+import { getEffectiveAccount } from './load-invoice-account';
 import { changeInvoiceAccount, insertEntries } from './reconcile-invoice';
 
 function bookEntries(
@@ -22,10 +21,7 @@ function bookEntries(
   planEntries: (account: InvoiceAccount) => EntryPlan,
 ): Promise<void> {
   return changeInvoiceAccount(store, invoiceId, async () => {
-    const account = await loadInvoiceAccount(store, invoiceId);
-    if (!account || !isEffective(account.invoice)) {
-      throw new ProblemError(createProblem('invoiceNotEffective'));
-    }
+    const account = await getEffectiveAccount(store, invoiceId);
     await insertEntries(store, unwrapResult(planEntries(account)));
   });
 }

@@ -1,0 +1,1 @@
+export { LedgerLayout as default } from '../../../features/ledger/ledger-list';

@@ -1,0 +1,1 @@
+export { LedgerIndex as default } from '../../../features/ledger/ledger-list';

@@ -1,0 +1,1 @@
+export { BankImportScreen as default } from '../../../features/bank/bank-import-screen';

@@ -1,0 +1,1 @@
+export { OpenItemsScreen as default } from '../../../features/money/open-items-screen';

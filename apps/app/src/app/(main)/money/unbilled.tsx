@@ -1,0 +1,1 @@
+export { UnbilledWorkScreen as default } from '../../../features/money/unbilled-work-screen';

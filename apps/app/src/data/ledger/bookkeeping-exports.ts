@@ -1,0 +1,150 @@
+import { isVatRegistered } from '@craftsman/domain/company/vat';
+import type { Period } from '@craftsman/domain/ledger/period';
+import { calculateSummaries, listTurnoverEvents } from '@craftsman/domain/ledger/summary';
+import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
+import type { Document } from '@craftsman/domain/records/document';
+import type { FileMime } from '@craftsman/domain/records/file-asset';
+import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import type { Translate } from '@craftsman/i18n/translator';
+import {
+  createOpenItemsCsv,
+  createTurnoverCsv,
+} from '@craftsman/paperwork/exports/bookkeeping/invoice-csvs';
+import {
+  createJournalCsv,
+  type JournalItem,
+} from '@craftsman/paperwork/exports/bookkeeping/journal-csv';
+import { createSummaryCsv } from '@craftsman/paperwork/exports/bookkeeping/summary-csv';
+import { streamZip, type ZipEntry } from '@craftsman/paperwork/exports/zip';
+import { sanitizeFileName } from '../../platform/outgoing-file';
+import { readFileContent, requestFileContent } from '../files/file-content';
+import { listOpenItemsOn } from '../payments/open-items';
+import type { Store } from '../store/store';
+import { loadPeriodRecords, type PeriodRecords } from './summary';
+
+const EXTENSIONS: Record<FileMime, string> = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+};
+
+interface ArchiveOptions {
+  t: Translate;
+  renderDocument: (document: Document) => Promise<Uint8Array>;
+  onProgress: (fraction: number) => void;
+}
+
+/** Returns a function that makes safe file names, and numbers those that would be equal. */
+function createFileNamer(): (parts: (string | null)[], extension: string) => string {
+  const useCounts = new Map<string, number>();
+  return (parts, extension) => {
+    const baseName = sanitizeFileName(joinNonEmpty(parts, ' '));
+    const useCount = (useCounts.get(baseName.toLowerCase()) ?? 0) + 1;
+    useCounts.set(baseName.toLowerCase(), useCount);
+    return useCount === 1 ? `${baseName}.${extension}` : `${baseName} (${useCount}).${extension}`;
+  };
+}
+
+async function loadJournalItems(store: Store, entries: LedgerEntry[]): Promise<JournalItem[]> {
+  const projects = await store.getMany(
+    'projects',
+    entries.map((entry) => entry.projectId),
+  );
+  const receipts = await store.getMany(
+    'files',
+    entries.map((entry) => entry.receiptFileId),
+  );
+  const createFileName = createFileNamer();
+  return entries.map((entry) => {
+    const { date, amount, supplier, receiptFileId } = entry;
+    const extension = EXTENSIONS[receipts.get(receiptFileId)?.mime ?? 'image/jpeg'];
+    return {
+      entry,
+      projectTitle: projects.get(entry.projectId)?.title ?? '',
+      receiptName:
+        receiptFileId === null ? '' : createFileName([date, amount, supplier], extension),
+    };
+  });
+}
+
+export async function exportSummary(
+  store: Store,
+  period: Period,
+  t: Translate,
+): Promise<Uint8Array> {
+  const records = await loadPeriodRecords(store, period);
+  return createSummaryCsv(calculateSummaries(records), period, {
+    t,
+    showsVat: isVatRegistered(records.company),
+  });
+}
+
+export async function exportJournal(
+  store: Store,
+  period: Period,
+  t: Translate,
+): Promise<Uint8Array> {
+  const { company, entries } = await loadPeriodRecords(store, period);
+  return createJournalCsv(await loadJournalItems(store, entries), {
+    t,
+    showsVat: isVatRegistered(company),
+  });
+}
+
+async function createTables(
+  store: Store,
+  records: PeriodRecords,
+  items: JournalItem[],
+  t: Translate,
+): Promise<ZipEntry[]> {
+  const { company, period, documents } = records;
+  const options = { t, showsVat: isVatRegistered(company) };
+  const tables = [
+    ['summary.summary', createSummaryCsv(calculateSummaries(records), period, options)],
+    ['summary.journal', createJournalCsv(items, options)],
+    ['navigation.invoices', createTurnoverCsv(listTurnoverEvents(documents, period), options)],
+    ['money.openItems', createOpenItemsCsv(await listOpenItemsOn(store, period.endDate), options)],
+  ] as const;
+  return tables.map(([nameKey, bytes]) => ({
+    path: sanitizeFileName(`${t(nameKey)}.csv`),
+    bytes,
+    compress: true,
+  }));
+}
+
+async function* generateArchiveEntries(
+  store: Store,
+  period: Period,
+  { t, renderDocument, onProgress }: ArchiveOptions,
+): AsyncGenerator<ZipEntry> {
+  const records = await loadPeriodRecords(store, period);
+  const items = await loadJournalItems(store, records.entries);
+  await requestFileContent(
+    store,
+    records.entries.flatMap((entry) => entry.receiptFileId ?? []),
+  );
+  yield* await createTables(store, records, items, t);
+
+  // Receipts come first, so a missing one fails the export before the slow rendering starts.
+  for (const { entry, receiptName } of items) {
+    if (entry.receiptFileId === null) continue;
+    const bytes = await readFileContent(store, entry.receiptFileId);
+    yield { path: `${t('summary.receipts')}/${receiptName}`, bytes };
+  }
+  const createFileName = createFileNamer();
+  for (const [index, document] of records.documents.entries()) {
+    const name = createFileName([document.number, getRecipientName(document)], 'pdf');
+    yield { path: `${t('navigation.invoices')}/${name}`, bytes: await renderDocument(document) };
+    onProgress((index + 1) / records.documents.length);
+  }
+}
+
+/** Yields the accountant's ZIP archive in chunks. */
+export function exportArchive(
+  store: Store,
+  period: Period,
+  options: ArchiveOptions,
+): AsyncGenerator<Uint8Array> {
+  return streamZip(generateArchiveEntries(store, period, options));
+}

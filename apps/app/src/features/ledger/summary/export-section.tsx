@@ -1,0 +1,78 @@
+import type { Period } from '@craftsman/domain/ledger/period';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState, type ReactNode } from 'react';
+import { createDocumentPdf } from '../../../data/pdf/document-pdf';
+import type { Store } from '../../../data/store/store';
+import { exportFile } from '../../../platform/export-file';
+import { exportStream } from '../../../platform/export-stream';
+import { ListCard, Section } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { useLocalization } from '../../../ui/localization';
+import { ProgressBar } from '../../../ui/progress';
+import { useCommand } from '../../common/use-command';
+
+const TABLES = ['summary', 'journal'] as const;
+
+export function ExportSection({ period }: { period: Period }): ReactNode {
+  const { t } = useLocalization();
+  const runCommand = useCommand();
+  const [archiveProgress, setArchiveProgress] = useState<number>();
+  const periodName = `${period.startDate} ${period.endDate}`;
+
+  async function shareTable(store: Store, table: (typeof TABLES)[number]): Promise<void> {
+    const { exportJournal, exportSummary } =
+      await import('../../../data/ledger/bookkeeping-exports');
+    const bytes = await (table === 'summary' ? exportSummary : exportJournal)(store, period, t);
+    await exportFile({
+      name: `${t(`summary.${table}`)} ${periodName}.csv`,
+      mime: 'text/csv',
+      bytes,
+    });
+  }
+
+  async function shareArchive(store: Store): Promise<void> {
+    const { exportArchive } = await import('../../../data/ledger/bookkeeping-exports');
+    const chunks = exportArchive(store, period, {
+      t,
+      renderDocument: async ({ id }) => (await createDocumentPdf(store, id)).bytes,
+      onProgress: setArchiveProgress,
+    });
+    await exportStream(
+      { name: `${t('navigation.ledger')} ${periodName}.zip`, mime: 'application/zip' },
+      chunks,
+    );
+  }
+
+  async function handleArchivePress(): Promise<void> {
+    setArchiveProgress(0);
+    await runCommand(shareArchive);
+    setArchiveProgress(undefined);
+  }
+
+  return (
+    <Section title={t('summary.export')}>
+      <ListCard>
+        {TABLES.map((table) => (
+          <ListRow
+            key={table}
+            icon={FileSpreadsheet}
+            title={t(`summary.${table}`)}
+            subtitle={t('summary.csvHint')}
+            onPress={() => runCommand(shareTable, table)}
+          />
+        ))}
+        <ListRow
+          icon={FileArchive}
+          title={t('summary.archive')}
+          subtitle={t('summary.archiveHint')}
+          disabled={archiveProgress !== undefined}
+          onPress={handleArchivePress}
+        />
+      </ListCard>
+      {archiveProgress !== undefined && (
+        <ProgressBar label={t('summary.archive')} fraction={archiveProgress} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Money } from '@craftsman/domain/payments/open-items';
+import type { ComponentProps, ReactNode } from 'react';
+import { useCompany } from '../../data/company/use-company';
+import { Column } from '../../ui/layout';
+import { useLocalization } from '../../ui/localization';
+import { Text } from '../../ui/text';
+
+/** One line per currency, since currencies are never added together. */
+export function MoneySums({
+  sums,
+  ...textProps
+}: { sums: Money[] } & ComponentProps<typeof Text>): ReactNode {
+  const { formats } = useLocalization();
+  const zero = { currency: useCompany().currency, amount: '0' };
+  return (
+    <Column>
+      {(sums.length > 0 ? sums : [zero]).map(({ currency, amount }) => (
+        <Text key={currency} numeric {...textProps}>
+          {formats.formatMoney(amount, currency)}
+        </Text>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import { isPositive, isZero } from '@craftsman/domain/money/decimal';
+import {
+  calculateDueSplit,
+  calculateOpenAmount,
+  type InvoiceAccount,
+} from '@craftsman/domain/payments/invoice-account';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coins from 'lucide-react-native/icons/coins';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { ButtonBar } from '../../ui/button-bar';
+import { useLocalization } from '../../ui/localization';
+import { ActionMenu, type MenuAction } from '../../ui/overlays/action-menu';
+import { CreditNoteSheet } from './credit-note-sheet';
+import { MarkPaidSheet, PaymentSheet, RefundSheet, WriteOffSheet } from './payment-sheets';
+import { ReminderSheet } from './reminder-sheet';
+import { useCancellationActions } from './use-cancellation-actions';
+
+/** Each name is also the catalog key `payments.<name>`. */
+const SHEETS = {
+  markPaid: { Sheet: MarkPaidSheet, icon: CircleCheck },
+  payment: { Sheet: PaymentSheet, icon: Coins },
+  refund: { Sheet: RefundSheet, icon: HandCoins },
+  writeOff: { Sheet: WriteOffSheet, icon: Eraser },
+  creditNote: { Sheet: CreditNoteSheet, icon: FileMinus },
+  reminder: { Sheet: ReminderSheet, icon: BellRing },
+};
+type SheetName = keyof typeof SHEETS;
+
+export function AccountActions({ account }: { account: InvoiceAccount }): ReactNode {
+  const { t } = useLocalization();
+  const [sheetName, setSheetName] = useState<SheetName>();
+  const { cancel, cancelAndCopy } = useCancellationActions(account.invoice);
+  const openAmount = calculateOpenAmount(account);
+  const isUnpaid = isPositive(openAmount);
+  const OpenSheet = sheetName && SHEETS[sheetName].Sheet;
+
+  function createSheetAction(name: SheetName): MenuAction {
+    return {
+      label: t(`payments.${name}`),
+      icon: SHEETS[name].icon,
+      onPress: () => setSheetName(name),
+    };
+  }
+
+  return (
+    <>
+      <ButtonBar>
+        <ActionMenu
+          title={t('payments.correct')}
+          actions={[
+            !isZero(openAmount) && createSheetAction('writeOff'),
+            isPositive(calculateDueSplit(account).amount) && createSheetAction('creditNote'),
+            cancelAndCopy,
+            { ...cancel, destructive: true },
+          ]}
+          renderTrigger={(openMenu) => (
+            <Button label={t('payments.correct')} icon={Wrench} onPress={openMenu} />
+          )}
+        />
+        {isUnpaid && <Button {...createSheetAction('reminder')} />}
+        <Button {...createSheetAction('payment')} />
+        {!isZero(openAmount) && (
+          <Button variant="primary" {...createSheetAction(isUnpaid ? 'markPaid' : 'refund')} />
+        )}
+      </ButtonBar>
+      {OpenSheet && <OpenSheet account={account} onClose={() => setSheetName(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Reminder } from '@craftsman/domain/records/document';
+
+export function getReminderHref(invoiceId: string, level: Reminder['level']): string {
+  return `/reminders/${invoiceId}?level=${level}`;
+}

@@ -1,0 +1,156 @@
+import { calculatePercentage, compareDecimals, subtractAmount, sumAmounts } from '../money/decimal';
+import { calculateTurnover, isPosted } from '../payments/invoice-account';
+import type { CompanyFields } from '../records/company';
+import type { Document, VatAmount } from '../records/document';
+import type { Currency } from '../records/field-types';
+import type { LedgerEntryFields } from '../records/ledger-entry';
+import { groupBy } from './group-by';
+import { getCategory, type Category } from './manual-entry';
+import { isInPeriod, type Period } from './period';
+import { negateSplit, sumSplits, sumVat, type SplitAmount } from './vat-split';
+
+export interface SummaryInput {
+  company: Pick<CompanyFields, 'currency' | 'vatMethod' | 'netTaxRate'>;
+  period: Period;
+  /** The entries dated in `period`. */
+  entries: LedgerEntryFields[];
+  /** Contains the invoices and credit notes that were issued or cancelled in `period`. */
+  documents: Document[];
+}
+
+export interface VatSummary {
+  /** What is taxable in the period under the company's method. */
+  turnover: SplitAmount;
+  purchases: VatAmount[];
+  collected: string;
+  input: string;
+  owed: string;
+}
+
+export interface CashTotals {
+  income: string;
+  expenses: string;
+}
+
+/** Income and expenses exclude VAT if the company deducts input VAT, and include it otherwise. */
+export interface Summary extends CashTotals {
+  currency: Currency;
+  profit: string;
+  gross: CashTotals;
+  /** Only the months that have entries, oldest first. */
+  months: (CashTotals & { month: string })[];
+  /** Largest first. */
+  expenseCategories: { category: Category; amount: string }[];
+  /** `null` if the company is not registered for VAT. */
+  vat: VatSummary | null;
+}
+
+export interface TurnoverEvent extends SplitAmount {
+  date: string;
+  document: Document;
+  isCancellation: boolean;
+}
+
+export function deductsInputVat({ vatMethod }: Pick<CompanyFields, 'vatMethod'>): boolean {
+  return vatMethod === 'onInvoicing' || vatMethod === 'onPayment';
+}
+
+/** A document counts on its date. Its cancellation takes that back on the day of cancelling. */
+export function listTurnoverEvents(documents: Document[], period: Period): TurnoverEvent[] {
+  return documents
+    .filter((document) => document.kind !== 'quote' && isPosted(document))
+    .flatMap((document) => {
+      const { date, cancelledAt } = document;
+      const turnover = calculateTurnover(document);
+      const issue = { ...turnover, date, document, isCancellation: false };
+      if (cancelledAt === null) return [issue];
+      return [
+        issue,
+        { ...negateSplit(turnover), date: cancelledAt, document, isCancellation: true },
+      ];
+    })
+    .filter((event) => isInPeriod(event.date, period));
+}
+
+function calculateTaxableTurnover({
+  company,
+  period,
+  entries,
+  documents,
+}: SummaryInput): SplitAmount {
+  const income = entries.filter((entry) => entry.kind === 'income');
+  if (company.vatMethod === 'onPayment') return sumSplits(income);
+  return sumSplits([
+    ...listTurnoverEvents(documents, period),
+    ...income.filter((entry) => entry.documentId === null),
+    ...entries.filter((entry) => entry.kind === 'writeOff').map(negateSplit),
+  ]);
+}
+
+function calculateVat(input: SummaryInput): VatSummary | null {
+  const { company, entries } = input;
+  if (company.vatMethod === 'notRegistered') return null;
+
+  const turnover = calculateTaxableTurnover(input);
+  const collected = sumVat(turnover.vatSplit);
+  if (company.vatMethod === 'netTaxRate') {
+    const owed = calculatePercentage(turnover.amount, company.netTaxRate);
+    return { turnover, purchases: [], collected, input: '0.00', owed };
+  }
+  const purchases = sumSplits(entries.filter((entry) => entry.kind === 'expense')).vatSplit;
+  const inputVat = sumVat(purchases);
+  return {
+    turnover,
+    purchases,
+    collected,
+    input: inputVat,
+    owed: subtractAmount(collected, inputVat),
+  };
+}
+
+export function calculateCashTotals(
+  entries: LedgerEntryFields[],
+  excludesVat: boolean,
+): CashTotals {
+  function sumKind(kind: LedgerEntryFields['kind']): string {
+    const entriesOfKind = entries.filter((entry) => entry.kind === kind);
+    const vat = excludesVat ? sumVat(entriesOfKind.flatMap((entry) => entry.vatSplit)) : '0';
+    return subtractAmount(sumAmounts(entriesOfKind.map((entry) => entry.amount)), vat);
+  }
+  return { income: sumKind('income'), expenses: sumKind('expense') };
+}
+
+function summarizeCurrency(input: SummaryInput, currency: Currency): Summary {
+  const entries = input.entries.filter((entry) => entry.currency === currency);
+  const documents = input.documents.filter((document) => document.currency === currency);
+  const excludesVat = deductsInputVat(input.company);
+  const totals = calculateCashTotals(entries, excludesVat);
+  const entriesByMonth = groupBy(entries, (entry) => [entry.date.slice(0, 7)]);
+  const expensesByCategory = groupBy(
+    entries.filter((entry) => entry.kind === 'expense'),
+    (entry) => [getCategory(entry)],
+  );
+  return {
+    ...totals,
+    currency,
+    profit: subtractAmount(totals.income, totals.expenses),
+    gross: calculateCashTotals(entries, false),
+    months: Array.from(entriesByMonth, ([month, monthEntries]) => ({
+      month,
+      ...calculateCashTotals(monthEntries, excludesVat),
+    })).sort((left, right) => (left.month < right.month ? -1 : 1)),
+    expenseCategories: Array.from(expensesByCategory, ([category, expenses]) => ({
+      category,
+      amount: calculateCashTotals(expenses, excludesVat).expenses,
+    })).sort((left, right) => compareDecimals(right.amount, left.amount)),
+    vat: calculateVat({ ...input, entries, documents }),
+  };
+}
+
+/** Returns a summary for the company's currency, and one for each other currency in use. */
+export function calculateSummaries(input: SummaryInput): Summary[] {
+  const records = [input.company, ...input.entries, ...input.documents];
+  return Array.from(new Set(records.map((record) => record.currency)), (currency) =>
+    summarizeCurrency(input, currency),
+  );
+}

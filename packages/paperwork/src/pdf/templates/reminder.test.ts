@@ -1,0 +1,39 @@
+import { buildDocumentFields } from '@craftsman/domain/test/document-builders';
+import { buildRecord } from '@craftsman/domain/test/record-builders';
+import { expect, test } from 'vitest';
+import { decodePdfQrCode, extractPdfText } from '../../../test/read-pdf';
+import { buildLetterhead, renderTemplate } from '../../../test/render-pdf';
+import { createReminderLayout } from './reminder';
+
+const REFERENCE = '210000000003139471430009017';
+const invoice = buildRecord(
+  'documents',
+  buildDocumentFields({
+    status: 'sent',
+    number: 'R-2027-0001',
+    reference: REFERENCE,
+    settledAmount: '60.00',
+  }),
+);
+
+function renderReminder(level, language = 'de') {
+  const reminder = { level, date: '2027-02-15', dueDate: '2027-02-25' };
+  return renderTemplate(
+    createReminderLayout,
+    { invoice, reminder },
+    buildLetterhead({}, { language }),
+  );
+}
+
+test('the slip asks for the open amount under the reference of the invoice', async () => {
+  const payload = await decodePdfQrCode(await renderReminder(1));
+  expect([payload[18], payload[28]]).toEqual(['48.10', REFERENCE]);
+});
+
+test.each([
+  [1, 'de', 'Zahlungserinnerung'],
+  [2, 'de', '2. Mahnung'],
+  [3, 'en', 'Final reminder'],
+])('level %i in the language %s is titled %s', async (level, language, title) => {
+  expect(await extractPdfText(await renderReminder(level, language))).toContain(title);
+});
