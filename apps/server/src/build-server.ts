@@ -10,6 +10,7 @@ import { registerAuthentication } from './auth/register-authentication';
 import { registerSignInRoutes } from './auth/sign-in-routes';
 import { registerFileRoutes } from './files/file-routes';
 import { logSerializers } from './http/log-serializers';
+import { registerGracefulShutdown } from './http/register-graceful-shutdown';
 import { registerJsonParser } from './http/register-json-parser';
 import { registerSecurityHeaders } from './http/register-security-headers';
 import { registerWebApp } from './http/register-web-app';
@@ -64,6 +65,7 @@ export async function buildServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
   server.setErrorHandler(sendError);
+  registerGracefulShutdown(server);
   registerJsonParser(server);
   await registerSecurityHeaders(server, settings.PUBLIC_URL);
   await server.register(fastifyCors, {

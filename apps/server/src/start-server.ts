@@ -6,11 +6,9 @@ import { createDependencies, type ServerDependencies } from './server-dependenci
 import type { Settings } from './settings';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
-const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 export interface RunningServer extends ServerDependencies {
   url: string;
-  /** Lets running requests finish, for at most `SHUTDOWN_TIMEOUT_MS`. */
   close: () => Promise<void>;
 }
 
@@ -44,11 +42,7 @@ export async function startServer(
     url,
     async close() {
       clearInterval(cleanupInterval);
-      const timeout = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      // Otherwise a connection with a running request would stay open after its response.
-      server.server.keepAliveTimeout = 1;
       await server.close();
-      clearTimeout(timeout);
       await dependencies.pool.end();
     },
   };

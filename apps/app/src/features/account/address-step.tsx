@@ -56,6 +56,11 @@ export function AddressStep({
   const submitForm = (): Promise<void> =>
     handleSubmit((fields) => request.run(() => sendFields(fields)))();
 
+  function changeMode(newMode: SignInMode): void {
+    request.reset();
+    onChangeMode(newMode);
+  }
+
   const alternatives = (
     <Column gap="xs">
       {(usesPassword ? MAIL_MODES : (['password'] as const)).map((otherMode) => (
@@ -63,7 +68,7 @@ export function AddressStep({
           key={otherMode}
           variant="plain"
           label={t(`account.modes.${otherMode}`)}
-          onPress={() => onChangeMode(otherMode)}
+          onPress={() => changeMode(otherMode)}
         />
       ))}
     </Column>

@@ -10,6 +10,8 @@ type Task = () => Promise<unknown>;
 export interface ServerRequest {
   /** Never rejects. It replaces a task that is waiting for a retry. */
   run: (task: Task) => Promise<void>;
+  /** Clears the error and cancels a pending retry. */
+  reset: () => void;
   errorMessage: string | undefined;
 }
 
@@ -43,5 +45,5 @@ export function useServerRequest({ retriesWhileOffline = false } = {}): ServerRe
     return () => clearTimeout(timeout);
   }, [failure, run]);
 
-  return { run, errorMessage: failure?.message };
+  return { run, reset: () => setFailure(undefined), errorMessage: failure?.message };
 }

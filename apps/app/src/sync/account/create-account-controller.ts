@@ -92,13 +92,17 @@ export function createAccountController(
     void scheduleUpdate();
   });
 
-  // The registry changes after the session, so a failed or interrupted step hides and erases nothing.
   return {
     async signIn(session, { joinsLocalData }) {
       await runExclusive(LOCK_NAME, async () => {
-        await auth.signIn(session);
+        // Other tabs react to the session, so the registry has to name its store before.
+        const previousRegistry = readRegistry(preferences);
         const assignStore = joinsLocalData ? joinLocalStore : addAccountStore;
         updateRegistry(preferences, (registry) => assignStore(registry, session));
+        await auth.signIn(session).catch((error: unknown) => {
+          updateRegistry(preferences, () => previousRegistry);
+          throw error;
+        });
       });
       await scheduleUpdate();
     },

@@ -85,7 +85,7 @@ export async function removePendingStores(
     preferences.removePreferences(`draft/${name}/`);
     updateRegistry(preferences, (registry) => ({
       ...registry,
-      pendingRemovals: registry.pendingRemovals.slice(1),
+      pendingRemovals: registry.pendingRemovals.filter((removal) => removal.name !== name),
     }));
   }
 }
