@@ -1,6 +1,8 @@
 import type { Store } from '../../src/data/store/store';
 import { insertSampleDirectory, type SampleDirectory } from './sample-directory';
 import { insertSampleDocuments } from './sample-documents';
+import { insertSampleFiles } from './sample-files';
+import { insertSampleMoney } from './sample-money';
 import { insertSamplePhotos } from './sample-photos';
 import { insertSampleSite } from './sample-site';
 import { insertSampleTakeOffs } from './sample-take-offs';
@@ -11,6 +13,8 @@ export async function insertSampleFirm(store: Store): Promise<SampleDirectory> {
   await insertSampleSite(store, directory);
   await insertSamplePhotos(store, directory);
   await insertSampleTakeOffs(store, directory);
+  await insertSampleFiles(store, directory);
+  await insertSampleMoney(store, directory);
   await insertSampleDocuments(store, directory);
   return directory;
 }

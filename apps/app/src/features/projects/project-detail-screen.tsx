@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RouteRecord } from '../common/route-record';
 import { ProjectDocumentsTab } from '../documents/list/project-documents-tab';
+import { ProjectFilesTab } from '../files/project-files-tab';
 import { ProjectPhotosTab } from '../photos/project-photos-tab';
 import { ProjectReportsTab } from '../reports/project-reports-tab';
 import { ProjectTakeOffsTab } from '../take-offs/project-take-offs-tab';
@@ -12,6 +13,7 @@ const TAB_COMPONENTS = new Map<ProjectTab, (props: ProjectTabProps) => ReactNode
   ['overview', ProjectOverviewTab],
   ['reports', ProjectReportsTab],
   ['photos', ProjectPhotosTab],
+  ['files', ProjectFilesTab],
   ['takeOffs', ProjectTakeOffsTab],
   ['documents', ProjectDocumentsTab],
 ]);

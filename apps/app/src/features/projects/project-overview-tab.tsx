@@ -16,6 +16,7 @@ import { RecordActions } from '../common/record-actions';
 import { useCommand } from '../common/use-command';
 import { useDeleteWithUndo } from '../common/use-delete-with-undo';
 import { ContactCard } from '../customers/contact-card';
+import { ProjectFigures } from '../money/project-figures';
 import { ProjectTabScreen, type ProjectTabProps } from './project-tab-screen';
 
 export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
@@ -61,6 +62,7 @@ export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
         )}
       </ContactCard>
       <NotesSection notes={project.notes} />
+      <ProjectFigures project={project} />
       <ProjectAppointments project={project} />
     </ProjectTabScreen>
   );

@@ -7,6 +7,7 @@ import { Column } from '../../ui/layout';
 import { Navigator } from '../../ui/navigation/navigator';
 import { ScreenChromeContext, type ScreenChrome } from '../../ui/screen-chrome';
 import { useTheme } from '../../ui/theme';
+import { PdfSupport } from '../pdf/pdf-support';
 import { SearchButton, SearchProvider } from '../search/search-provider';
 import { FirstSyncProgress } from '../sync/first-sync-progress';
 import { RecordNoticeBanner } from '../sync/record-notice-banner';
@@ -56,6 +57,7 @@ export function MainLayout(): ReactNode {
           </SafeAreaInsetsContext>
         </Column>
         {activeTab && <TabBar activeTab={activeTab} />}
+        <PdfSupport />
       </View>
     </SearchProvider>
   );
