@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './src/platform/polyfills';
 import { createServices } from '@craftsman/api-client/create-services';
 import { readLanguage } from './src/features/shell/localized-ui';
 import { getAppOrigin, getDeviceName } from './src/platform/device-info';

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '../src/platform/polyfills';
 import { findCompany } from '../src/data/company/company';
 import { openDeviceStore } from '../src/data/store/open-device-store';
 import type { Store } from '../src/data/store/store';

@@ -1,4 +1,3 @@
-import './platform/polyfills';
 import type { Services } from '@craftsman/domain/services/services';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';

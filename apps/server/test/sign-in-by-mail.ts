@@ -7,9 +7,9 @@ export function createEmail() {
 }
 
 export function parseSignInMail({ text }: Mail) {
-  const link = text.match(/^http\S+/m)[0];
+  const link = text.match(/^http\S+/m)![0];
   const linkToken = new URLSearchParams(new URL(link).hash.slice(1)).get('token');
-  return { code: text.match(/^\d{8}$/m)[0], link, linkToken };
+  return { code: text.match(/^\d{8}$/m)![0], link, linkToken };
 }
 
 /** Sends `json` as the body, and returns the status and the parsed body of the response. */
@@ -17,7 +17,7 @@ export async function sendJson(
   serverUrl: string,
   method: string,
   path: string,
-  { json, token, headers } = {},
+  { json, token, headers }: { json?: unknown; token?: string; headers?: object } = {},
 ) {
   const response = await fetch(serverUrl + path, {
     method,
@@ -35,7 +35,7 @@ export async function sendJson(
 export async function requestSignInMail(serverUrl: string, mails: Mail[], email: string) {
   const { status } = await sendJson(serverUrl, 'POST', '/auth/magic', { json: { email } });
   if (status !== 200) throw new Error(`POST /auth/magic returned status ${status}`);
-  return parseSignInMail(mails.findLast((mail) => mail.to === email));
+  return parseSignInMail(mails.filter((mail) => mail.to === email).at(-1)!);
 }
 
 /** Signs in through the real routes. The first sign-in of `email` creates its account. */

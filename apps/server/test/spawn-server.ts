@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
@@ -11,7 +11,7 @@ export const BUILT_ENTRY = [fileURLToPath(new URL('../dist/main.js', import.meta
 export async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  const { port } = listener.address();
+  const { port } = listener.address() as AddressInfo;
   await once(listener.close(), 'close');
   return port;
 }

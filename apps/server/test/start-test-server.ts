@@ -11,7 +11,7 @@ export async function startTestServer(overrides: Record<string, string> = {}) {
   const backend = await createTestBackend((mail) => mails.push(mail));
   const environment = { ...backend.environment, ...overrides };
   const server = await startServer(parseSettings(environment));
-  const childProcesses = [];
+  const childProcesses: Awaited<ReturnType<typeof spawnServer>>[] = [];
 
   return {
     ...server,
@@ -19,7 +19,7 @@ export async function startTestServer(overrides: Record<string, string> = {}) {
     mails,
     signIn: (email?: string) => signInByMail(server.url, mails, email),
     requestSignInMail: (email: string) => requestSignInMail(server.url, mails, email),
-    sendJson: (method: string, path: string, options?) =>
+    sendJson: (method: string, path: string, options?: Parameters<typeof sendJson>[3]) =>
       sendJson(server.url, method, path, options),
     /** Starts the production entry as a child process on the same database and files. */
     async startSecondProcess(processOverrides: Record<string, string> = {}) {

@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import { setTimeout } from 'node:timers';
 import type { FastifyInstance } from 'fastify';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
