@@ -1,6 +1,6 @@
 import { createLine } from '../documents/create-line';
 import type { DocumentLine } from '../records/document';
-import { createFailure, createProblem, createResult, type Problem, type Result } from '../result';
+import { createProblem, createResult, type Problem, type Result } from '../result';
 import { joinNonEmpty } from '../text/join-non-empty';
 import {
   listFilledRooms,
@@ -14,8 +14,11 @@ export function describePosition({ line, item }: Position): string {
   return joinNonEmpty([line.label.trim(), item?.name], ' – ');
 }
 
-function listRoomProblems(room: CalculatedRoom): Problem[] {
-  return room.positions.flatMap(({ line, deductions, problem }) =>
+/** Lists what prevents quoting or printing the take-off. */
+export function listTakeOffProblems(calculation: TakeOffCalculation): Problem[] {
+  const positions = listFilledRooms(calculation).flatMap((room) => room.positions);
+  if (positions.length === 0) return [createProblem('takeOffEmpty')];
+  return positions.flatMap(({ line, deductions, problem }) =>
     [line, ...deductions].every(isMeasured) ? (problem ?? []) : createProblem('measurementMissing'),
   );
 }
@@ -44,11 +47,10 @@ export function convertTakeOffToLines(
   defaultVatRate: string,
 ): Result<DocumentLine[]> {
   const rooms = listFilledRooms(calculation);
-  if (rooms.length === 0) return createFailure('takeOffEmpty');
   // Lines without a heading come first, or they would count towards the previous room's subtotal.
   rooms.sort((left, right) => Number(left.name.trim() !== '') - Number(right.name.trim() !== ''));
   return createResult(
     rooms.flatMap((room) => convertRoom(room, defaultVatRate)),
-    rooms.flatMap(listRoomProblems),
+    listTakeOffProblems(calculation),
   );
 }

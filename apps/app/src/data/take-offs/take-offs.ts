@@ -1,15 +1,23 @@
+import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import type { TakeOff, TakeOffLine } from '@craftsman/domain/records/take-off';
 import {
   calculateTakeOff,
   type CatalogItemsById,
   type TakeOffCalculation,
 } from '@craftsman/domain/take-offs/calculate-take-off';
+import { loadLetterhead } from '../company/company';
 import type { Edit } from '../store/create-autosaver';
-import { getToday } from '../store/record-commands';
+import { findRecord, getToday } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
 
 export type TakeOffListItem = Pick<TakeOff, 'id' | 'title' | 'date'> &
   Pick<TakeOffCalculation, 'quantities' | 'total'>;
+
+interface TakeOffSheet {
+  takeOff: TakeOff;
+  calculation: TakeOffCalculation;
+  letterhead: Letterhead;
+}
 
 export function listCatalogItemIds(lines: TakeOffLine[]): string[] {
   return [...new Set(lines.flatMap((line) => line.catalogItemId ?? []))].sort();
@@ -31,6 +39,19 @@ export async function loadCalculation(
     takeOff,
     await loadCatalogItems(store, listCatalogItemIds(takeOff.lines)),
   );
+}
+
+export async function loadTakeOffSheet(
+  store: StoreReader,
+  takeOffId: string,
+): Promise<TakeOffSheet | null> {
+  const takeOff = await findRecord(store, 'takeOffs', takeOffId);
+  if (!takeOff) return null;
+  return {
+    takeOff,
+    calculation: await loadCalculation(store, takeOff),
+    letterhead: await loadLetterhead(store, takeOff),
+  };
 }
 
 /** The newest take-off comes first. */

@@ -12,6 +12,7 @@ import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 import { createStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable, type PressTarget } from '../../ui/touchable';
+import { UploadBadge } from '../account/upload-badge';
 import { MarkedUpImage } from './marked-up-image';
 
 const BADGE_APPEARANCES = {
@@ -47,6 +48,7 @@ export function PhotoTile({ photo, checked, href, onPress }: PhotoTileProps): Re
             {checked && <Icon glyph={Check} color={colors.onPrimary} size={18} />}
           </View>
         )}
+        <UploadBadge fileId={photo.fileId} />
         {status !== 'progress' && <Badge {...BADGE_APPEARANCES[status]} label={statusText} />}
       </View>
       <Text variant="caption" color="secondaryText" numberOfLines={1}>
@@ -81,6 +83,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   frame: {
     aspectRatio: 1,
     justifyContent: 'flex-end',
+    gap: 2,
     padding: SPACING.xs,
     overflow: 'hidden',
     borderRadius: RADIUS.control,

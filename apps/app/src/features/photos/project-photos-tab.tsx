@@ -50,12 +50,12 @@ export function ProjectPhotosTab({ project }: ProjectTabProps): ReactNode {
   ) : (
     <ButtonBar>
       <Button
-        icon={hasSidebar ? FileText : undefined}
+        icon={FileText}
         label={t('photos.report')}
         disabled={!photos.items?.length}
         onPress={() => setIsSelecting(true)}
       />
-      <Button {...galleryAction} icon={hasSidebar ? galleryAction.icon : undefined} />
+      <Button {...galleryAction} iconOnly={!hasSidebar} />
       <Button variant="primary" {...cameraAction} />
     </ButtonBar>
   );

@@ -51,7 +51,7 @@ export function usePhotoImport(projectId: string, onImport?: (photo: Photo) => v
     pickerElement: (
       <>
         {picker.pickerElement}
-        <DropZone onDrop={importFiles} hintHidden />
+        <DropZone onDrop={importFiles} />
         {progress.totalCount > 0 && (
           <ProgressBar
             label={t('photos.importing', {

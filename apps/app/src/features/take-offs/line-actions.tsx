@@ -46,17 +46,17 @@ export function PositionMenu({ line, editor }: LineProps): ReactNode {
         title={t('takeOffs.actionsFor', { name })}
         actions={[
           {
-            label: t('takeOffs.duplicate'),
+            label: t('documents.duplicate'),
             icon: Copy,
             onPress: () => applyEdit(duplicatePosition, line.id, createId()),
           },
           {
-            label: t('takeOffs.moveUp'),
+            label: t('documents.lines.moveUp'),
             icon: ArrowUp,
             onPress: () => applyEdit(moveLine, line.id, -1),
           },
           {
-            label: t('takeOffs.moveDown'),
+            label: t('documents.lines.moveDown'),
             icon: ArrowDown,
             onPress: () => applyEdit(moveLine, line.id, 1),
           },

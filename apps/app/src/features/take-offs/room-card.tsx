@@ -54,7 +54,7 @@ export function RoomCard({ room, editor, isNew, children }: RoomCardProps): Reac
           title={t('takeOffs.actionsFor', { name })}
           actions={[
             {
-              label: t('takeOffs.duplicate'),
+              label: t('documents.duplicate'),
               icon: Copy,
               onPress: () => applyEdit(duplicateRoom, room.id, createId()),
             },

@@ -1,6 +1,7 @@
 import { isVatRegistered } from '@craftsman/domain/company/vat';
 import type { TakeOff } from '@craftsman/domain/records/take-off';
 import type { TakeOffCalculation } from '@craftsman/domain/take-offs/calculate-take-off';
+import { listTakeOffProblems } from '@craftsman/domain/take-offs/convert-take-off';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
@@ -33,24 +34,28 @@ export function TakeOffFooter({
   hasInvalidInputs,
 }: TakeOffFooterProps): ReactNode {
   const localization = useLocalization();
-  const { t, formats } = localization;
+  const { t, formats, translateProblem } = localization;
   const company = useCompany();
   const runCommand = useCommand();
   const showToast = useToast();
   const Layout = useTheme().hasSidebar ? Row : Column;
   const takeOffId = autosave.record.id;
 
-  async function saveInputs(): Promise<boolean> {
-    if (hasInvalidInputs) showToast({ message: t('takeOffs.invalidInput'), isError: true });
-    return !hasInvalidInputs && autosave.flushEdits();
+  async function validateAndSave(): Promise<boolean> {
+    const messages = hasInvalidInputs
+      ? [t('takeOffs.invalidInput')]
+      : listTakeOffProblems(calculation).map(translateProblem);
+    if (messages.length === 0) return autosave.flushEdits();
+    showToast({ message: [...new Set(messages)].join('\n'), isError: true });
+    return false;
   }
 
   async function openSheet(): Promise<void> {
-    if (await saveInputs()) router.push(`/take-offs/${takeOffId}/sheet`);
+    if (await validateAndSave()) router.push(`/take-offs/${takeOffId}/sheet`);
   }
 
   async function convertToQuote(): Promise<void> {
-    if (!(await saveInputs())) return;
+    if (!(await validateAndSave())) return;
     const quote = await runCommand(convertTakeOffToQuote, takeOffId);
     if (quote.ok) router.push(getDocumentHref(quote.value));
   }

@@ -1,0 +1,1 @@
+export { PhotoReportScreen as default } from '../../../features/photos/photo-report-screen';

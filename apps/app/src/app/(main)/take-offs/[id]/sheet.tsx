@@ -1,0 +1,1 @@
+export { TakeOffSheetScreen as default } from '../../../../features/take-offs/take-off-sheet-screen';
