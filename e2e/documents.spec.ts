@@ -1,8 +1,16 @@
 import { buildLine } from '@craftsman/domain/test/record-builders';
+import { loadTranslator } from '@craftsman/i18n/translator';
 import { createDraft } from '../apps/app/src/data/documents/drafts';
 import { issueDocument, signDocument } from '../apps/app/src/data/documents/issue-document';
 import { buildSignatureInput } from '../apps/app/test/signature-builders';
-import { fillFields, getControl, getField, goOffline, pressControl } from './support/actions';
+import {
+  fillFields,
+  getControl,
+  getField,
+  goOffline,
+  pressControl,
+  setInterfaceLanguage,
+} from './support/actions';
 import { addLine, getValueRow, insertFirmWithDraft } from './support/documents';
 import { expect, offlineTest, test } from './support/fixtures';
 import { insertMinimalFirm, seedDevice } from './support/seed-device';
@@ -64,6 +72,22 @@ offlineTest(
     await expect(descriptions).toContainText(['Wände streichen', 'Decke streichen']);
   },
 );
+
+offlineTest('acceptance 11: the editor is mirrored in Arabic', async ({ page }) => {
+  const { t } = await loadTranslator('ar');
+  const quote = await seedDevice(page, insertFirmWithDraft);
+  await setInterfaceLanguage(page, 'ar');
+  await goOffline(page, `/quotes/${quote.id}`);
+  const getLeft = async (locator) => (await locator.boundingBox()).x;
+  const totalRow = getValueRow(page, t('fields.total'));
+
+  expect(await getLeft(getControl(page, t('common.back')))).toBeGreaterThan(
+    await getLeft(getControl(page, t('common.moreActions'))),
+  );
+  expect(await getLeft(totalRow.getByText(t('fields.total')))).toBeGreaterThan(
+    await getLeft(totalRow.getByText('108.10')),
+  );
+});
 
 test('signing requires a stroke and a name @phone', async ({ page }) => {
   const quote = await seedDevice(page, insertFirmWithDraft);

@@ -10,7 +10,7 @@ import {
 import type { Document, DocumentContent } from '@craftsman/domain/records/document';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import { getCompany } from '../company/company';
-import { findRecord, getToday } from '../store/record-commands';
+import { findRecord, getToday, restoreRecord } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
 import { loadDeductions } from './billing';
 import { loadStandardTexts } from './standard-texts';
@@ -44,6 +44,9 @@ export async function createDraft(
 ): Promise<Document> {
   const project = await store.get('projects', content.projectId ?? null);
   const customerId = content.customerId ?? project?.customerId ?? null;
+  // A copy of an old quote may refer to a customer who has since been deleted.
+  const customer = await store.get('customers', customerId);
+  if (customer?.deleted) await restoreRecord(store, 'customers', customer.id);
   const texts = await loadStandardTexts(store, { kind: content.kind, customerId });
   const fields = createDraftFields(await getCompany(store), getToday(store), {
     ...texts,

@@ -15,7 +15,7 @@ import { DEVICE_PREFIX_KEY, getNextNumber, NUMBERING_LOCK } from './numbering';
 import { saveSignature } from './save-signature';
 
 /** Returns the document as issued, without storing it. Rejects with every problem that prevents it. */
-export async function prepareIssue(store: Store, id: string): Promise<PrintableDocument> {
+async function prepareIssue(store: Store, id: string): Promise<PrintableDocument> {
   const printable = await loadPrintableDocument(store, id, getToday(store));
   if (!printable) throw new ProblemError(createProblem('recordNotFound'));
   if (printable.document.status !== 'draft') return printable;

@@ -58,7 +58,14 @@ describe('convertQuoteToInvoice', () => {
     expect((await billQuote()).number).toBe('R-2027-0002');
   });
 
-  it('rejects a rejected quote', async () => {
+  it('restores a deleted customer', async () => {
+    const { store, customer, convertQuote } = await openStoreWithQuote();
+    await deleteRecord(store, 'customers', customer.id);
+    await convertQuote();
+    expect((await store.get('customers', customer.id)).deleted).toBe(false);
+  });
+
+  it('fails for a rejected quote', async () => {
     const { store, quote, convertQuote } = await openStoreWithQuote();
     await answerQuote(store, quote.id, 'rejected');
     await expect(convertQuote()).rejects.toThrow('statusForbids');

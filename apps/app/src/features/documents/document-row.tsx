@@ -1,4 +1,4 @@
-import { getCustomerName } from '@craftsman/domain/customers/customer-text';
+import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { ReactNode } from 'react';
@@ -20,10 +20,6 @@ interface DocumentRowProps {
   /** Replaces the status badge. */
   badge?: ReactNode;
   onPress?: () => void;
-}
-
-function getRecipientName({ snapshot }: Document): string {
-  return snapshot?.customer ? getCustomerName(snapshot.customer) : '';
 }
 
 export function DocumentRow({

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../../ui/theme';
 import { RouteRecord } from '../common/route-record';
+import { DocumentPreview } from '../export/document-preview';
 import { DocumentEditor } from './editor/document-editor';
 import { DocumentView } from './view/document-view';
 
@@ -25,7 +26,9 @@ export function DocumentScreen(): ReactNode {
               <DocumentView document={document} />
             )}
             {hasPreviewPane && (
-              <View style={[styles.previewPane, showsEditor && styles.besideEditor]}></View>
+              <View style={[styles.previewPane, showsEditor && styles.besideEditor]}>
+                <DocumentPreview documentId={document.id} />
+              </View>
             )}
           </View>
         );
@@ -37,5 +40,5 @@ export function DocumentScreen(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   previewPane: { width: '44%', borderStartWidth: 1, borderColor: colors.divider },
-  besideEditor: { width: '32%' },
+  besideEditor: { width: '30%' },
 }));

@@ -14,6 +14,7 @@ import { createStyles, FIXED_COLORS, RADIUS, SPACING } from '../../ui/theme';
 interface SignaturePadProps {
   strokes: Point[][];
   onChange: Dispatch<SetStateAction<Point[][]>>;
+  onDrawingChange: (isDrawing: boolean) => void;
   error?: string;
 }
 
@@ -22,13 +23,24 @@ function formatPathData(stroke: Point[]): string {
   return stroke.map(({ x, y }, index) => (index === 0 ? `M${x} ${y}` : '') + `L${x} ${y}`).join('');
 }
 
-export function SignaturePad({ strokes, onChange, error }: SignaturePadProps): ReactNode {
+export function SignaturePad({
+  strokes,
+  onChange,
+  onDrawingChange,
+  error,
+}: SignaturePadProps): ReactNode {
   const { t } = useLocalization();
   const styles = useStyles();
   const controlStyles = useControlStyles();
   const [activeStroke, setActiveStroke] = useState<Point[]>([]);
 
+  function extendStroke(stroke: Point[]): void {
+    onDrawingChange(true);
+    setActiveStroke(stroke);
+  }
+
   function addStroke(stroke: Point[]): void {
+    onDrawingChange(false);
     setActiveStroke([]);
     onChange((previousStrokes) => [...previousStrokes, stroke]);
   }
@@ -54,7 +66,7 @@ export function SignaturePad({ strokes, onChange, error }: SignaturePadProps): R
       </Row>
       <StrokeSurface
         label={t('signing.signature')}
-        onStrokeChange={(points) => setActiveStroke(points)}
+        onStrokeChange={extendStroke}
         onStrokeEnd={addStroke}
         style={[styles.surface, error !== undefined && controlStyles.invalid]}
       >

@@ -45,6 +45,8 @@ interface SignatureSheetProps extends SignatureFormProps {
 
 function SignatureForm({ defaultSignerName = '', onSign }: SignatureFormProps): ReactNode {
   const { t } = useLocalization();
+  const styles = useStyles();
+  const [isDrawing, setIsDrawing] = useState(false);
   const [strokes, setStrokes] = useState<Point[][]>([]);
   const [signerName, setSignerName] = useState(defaultSignerName);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -57,7 +59,12 @@ function SignatureForm({ defaultSignerName = '', onSign }: SignatureFormProps): 
   }
 
   return (
-    <>
+    <ScrollView
+      scrollEnabled={!isDrawing}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
       <TextField
         label={t('signing.signerName')}
         value={signerName}
@@ -68,14 +75,19 @@ function SignatureForm({ defaultSignerName = '', onSign }: SignatureFormProps): 
         autoComplete="off"
         autoCorrect={false}
       />
-      <SignaturePad strokes={strokes} onChange={setStrokes} error={getFieldError('strokes')} />
+      <SignaturePad
+        strokes={strokes}
+        onChange={setStrokes}
+        onDrawingChange={setIsDrawing}
+        error={getFieldError('strokes')}
+      />
       <Button
         variant="primary"
         icon={Check}
         label={t('signing.confirm')}
         onPress={submitSignature}
       />
-    </>
+    </ScrollView>
   );
 }
 
@@ -119,14 +131,9 @@ export function SignatureSheet({
               <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.summary}>
                 {children}
               </ScrollView>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                style={[styles.formPane, isLandscape ? styles.paneAtEnd : styles.paneAtBottom]}
-                contentContainerStyle={styles.form}
-              >
+              <View style={[styles.formPane, isLandscape ? styles.paneAtEnd : styles.paneAtBottom]}>
                 <SignatureForm {...formProps} />
-              </ScrollView>
+              </View>
             </View>
           </SafeAreaView>
           <ToastOutlet />

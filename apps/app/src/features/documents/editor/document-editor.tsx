@@ -18,6 +18,7 @@ import { useFieldErrors } from '../../common/use-field-errors';
 import { SaveProblemsBanner } from '../../forms/save-problems-banner';
 import { useAutosave } from '../../forms/use-autosave';
 import { useInvalidInputs } from '../../forms/use-invalid-inputs';
+import { UnbilledReportsBanner } from '../../payments/unbilled-reports-banner';
 import { DocumentFrame } from '../document-frame';
 import { SourceDocumentRow } from '../source-document-row';
 import { getInvalidLineTexts, hasInvalidInput } from './invalid-inputs';
@@ -72,6 +73,7 @@ export function DocumentEditor({ storedDraft }: { storedDraft: Document }): Reac
       toolbar={<SaveProblemsBanner saveProblems={saveProblems} flushEdits={flushEdits} />}
     >
       <SourceDocumentRow content={draft} />
+      <UnbilledReportsBanner draft={draft} />
       <PartyFields draft={draft} editDraft={editRecord} getFieldError={getFieldError} />
       <LinesEditor rows={rows} actions={lineActions} error={getFieldError('lines')} />
       <TotalsCard draft={draft} totals={totals} editDraft={editRecord} {...invalidInputs} />

@@ -13,6 +13,8 @@ import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
 import { useCommand } from '../../common/use-command';
+import { InvoicePaymentsSection } from '../../payments/invoice-payments-section';
+import { QuoteBillingSection } from '../../payments/quote-billing-section';
 import { SECTIONS } from '../../shell/sections';
 import { SignatureSection } from '../../signing/signature-section';
 import { DocumentFrame } from '../document-frame';
@@ -77,6 +79,11 @@ export function DocumentView({ document }: { document: Document }): ReactNode {
       <DocumentParties document={document} />
       <SourceDocumentRow content={document} />
       {isQuote && document.status === 'sent' && <QuoteAnswerSection quoteId={document.id} />}
+      {isQuote ? (
+        <QuoteBillingSection quote={document} />
+      ) : (
+        <InvoicePaymentsSection invoice={document} />
+      )}
       <DocumentBody document={document} />
       <SignatureSection signature={document} />
     </DocumentFrame>

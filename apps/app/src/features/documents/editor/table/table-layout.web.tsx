@@ -46,7 +46,7 @@ const useStyles = createStyles(({ colors, controlHeight }) => ({
   shaded: { backgroundColor: colors.hover },
   description: { flex: 1, zIndex: 1 },
   qty: { width: 70 },
-  unit: { width: 68 },
+  unit: { width: 76 },
   unitPrice: { width: 86 },
   discountPct: { width: 62 },
   vatRate: { width: 76 },
