@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { createSyncTransport } from '@craftsman/api-client/create-sync-transport';
 import { createHttpClient } from '@craftsman/api-client/http-client';
 import { deriveId } from '@craftsman/domain/records/derive-id';
@@ -26,6 +27,8 @@ import { addDraft, addReport, USER_ACTIONS } from './user-actions';
 
 export class SimulatedFault extends Error {}
 
+const hashFunction = async (text: string) => hash('sha256', text);
+
 /** The app's real store, commands and sync, with a disk, a clock and a network that can fail. */
 export async function createSimulatedDevice(name: string, seed: number, session: Session) {
   const random = createRandom(`${seed}/${name}`);
@@ -45,6 +48,9 @@ export async function createSimulatedDevice(name: string, seed: number, session:
 
   async function openDriver(databaseName: string) {
     const driver = await createSqlJsDriverFactory(databases)(databaseName);
+    // sql.js emulates its file system in JavaScript, which is slow.
+    await driver.execute('PRAGMA locking_mode = EXCLUSIVE');
+    await driver.execute('PRAGMA journal_mode = MEMORY');
     const execute = (sql: string, params) =>
       sql === 'COMMIT' && commitsUntilCrash-- <= 0
         ? Promise.reject(new SimulatedFault('crash'))
@@ -54,7 +60,12 @@ export async function createSimulatedDevice(name: string, seed: number, session:
 
   async function startApp() {
     commitsUntilCrash = Infinity;
-    const options = { name, storage: createSqliteStorage(openDriver), multiInstance: false };
+    const options = {
+      name,
+      storage: createSqliteStorage(openDriver),
+      multiInstance: false,
+      hashFunction,
+    };
     const openedStore = await openStore(options, environment);
     await reconcileQueuedInvoices(openedStore);
     return openedStore;

@@ -24,7 +24,8 @@ export const createSyncTables: Migration = {
         data json not null,
         primary key (account_id, collection, id)
       ) with (toast_tuple_target = 8160);
-      create index on records (account_id, collection, revision);
+      -- The condition is always true. It keeps the planner from scanning this index to find an id.
+      create index on records (account_id, collection, revision) where revision > 0;
       create index on records (account_id, number_hash) where number_hash is not null;
 
       create table commits (

@@ -23,7 +23,7 @@ export async function pullRecords(
       select revision, data::text as json from (
         select revision, data,
           sum(size_bytes) over (order by revision rows unbounded preceding) - size_bytes as start_offset
-        from records where account_id = $1 and collection = $2 and revision > $3
+        from records where account_id = $1 and collection = $2 and revision > 0 and revision > $3
         order by revision limit $4
       ) page where start_offset < $5 order by revision`,
     values: [accountId, collection, afterRevision, limit, MAX_PAGE_BYTES],
@@ -51,7 +51,7 @@ export async function countChanges(
     name: 'count-changes',
     text: `
       select name, (select count(*)::integer from records
-        where account_id = $1 and collection = name and revision > after_revision) as count
+        where account_id = $1 and collection = name and revision > 0 and revision > after_revision) as count
       from unnest($2::text[], $3::bigint[]) as checkpoints (name, after_revision)`,
     values: [accountId, COLLECTION_NAMES, COLLECTION_NAMES.map((name) => revisions[name] ?? 0)],
   });

@@ -24,5 +24,8 @@ export function createConflict<Name extends CollectionName>(
   const { type, collection, lost, groups } = conflict;
   const values = splitIntoGroups(collection, lost);
   const lostValues = groups.map((group) => [group, getStamp(lost, group), values.get(group)]);
-  return { id: deriveId(type, collection, lost.id, JSON.stringify(lostValues)), ...conflict };
+  // A delete hides the whole record, so every further edit is a new loss.
+  const hiddenStamps = groups.includes('deleted') ? lost.stamps : null;
+  const id = deriveId(type, collection, lost.id, JSON.stringify([lostValues, hiddenStamps]));
+  return { id, ...conflict };
 }

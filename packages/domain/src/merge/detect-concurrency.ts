@@ -82,7 +82,10 @@ export function filterConcurrentDecisions<Name extends CollectionName>(
         !isIncomingWinner || !isDeepEqual(storedValues.get(group) ?? null, replacedValues[group])
       );
     }
-    if (sender.restoredAfterMs !== null) return (origin?.timeMs ?? 0) > sender.restoredAfterMs;
+    if (sender.restoredAfterMs !== null) {
+      const isLostToLock = !isIncomingWinner && incomingStamp > storedStamp;
+      return isLostToLock || (origin?.timeMs ?? 0) > sender.restoredAfterMs;
+    }
     // The sender did not change this group, so it wins only by a lock.
     return isIncomingWinner;
   });
