@@ -64,6 +64,6 @@ test('imports an XLSX with an assigned column, and exports it again @phone', asy
   await expect(page.getByText('Entries imported: 1')).toBeVisible();
 
   await page.goto('/settings/export');
-  const { bytes } = await captureDownload(page, () => pressControl(page, 'Save as CSV: Catalogue'));
+  const { bytes } = await captureDownload(page, () => pressControl(page, 'Catalogue Save as CSV'));
   expect(bytes.toString()).toContain(';Wände streichen;m2;18.50;8.1');
 });

@@ -26,6 +26,20 @@ export function listHeaderCandidates({ rows }: Sheet): number[] {
   return indexes;
 }
 
+/** A "No." that does not follow the street is a customer number. */
+function recognizeLabels(
+  { fields }: Definition,
+  headings: string[],
+  labels: FieldLabels,
+): ColumnMapping<ImportField> {
+  const mapping = headings.map(
+    (heading) => fields.find((field) => labels[field] === heading) ?? null,
+  );
+  return mapping.map((field, index) =>
+    field === 'houseNo' && mapping[index - 1] !== 'street' ? null : field,
+  );
+}
+
 export function createLayout(
   definition: Definition,
   { rows }: Sheet,
@@ -38,12 +52,12 @@ export function createLayout(
     return { headerIndex, mapping: Array(columnCount).fill(null) };
   }
 
-  const exportMapping = headings.map(
-    (heading) => definition.fields.find((field) => labels[field] === heading) ?? null,
-  );
-  // A leading "No." is a customer number.
-  const isExport = !exportMapping.includes(null) && exportMapping[0] !== 'houseNo';
-  return { headerIndex, mapping: isExport ? exportMapping : definition.recognizeColumns(headings) };
+  const knownMapping = definition.recognizeColumns(headings);
+  const exportMapping = recognizeLabels(definition, headings, labels);
+  const isExport =
+    !exportMapping.includes(null) ||
+    countMappedFields(exportMapping) > countMappedFields(knownMapping);
+  return { headerIndex, mapping: isExport ? exportMapping : knownMapping };
 }
 
 /** Takes the row with the most known headings as the header, which skips titles above it. */
