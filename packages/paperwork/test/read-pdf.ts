@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createCanvas } from '@napi-rs/canvas';
-import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, OPS, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 const MM_PER_PT = 25.4 / 72;
@@ -87,4 +87,17 @@ export async function decodeQrCode(image: Parameters<typeof readBarcodes>[0]) {
 /** Scans the last page. */
 export async function decodePdfQrCode(bytes: Uint8Array) {
   return decodeQrCode(await rasterizePdfPage(bytes, -1, 8));
+}
+
+/** Counts the characters that print as a box, which is glyph 0 of a font. */
+export function countMissingGlyphs(bytes: Uint8Array) {
+  return readDocument(bytes, async (pdf) => {
+    let missingCount = 0;
+    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+      const { fnArray, argsArray } = await (await pdf.getPage(pageNumber)).getOperatorList();
+      const glyphs = argsArray.filter((_, index) => fnArray[index] === OPS.showText).flat(2);
+      missingCount += glyphs.filter((glyph) => glyph.originalCharCode === 0).length;
+    }
+    return missingCount;
+  });
 }

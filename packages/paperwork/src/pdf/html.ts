@@ -16,8 +16,8 @@ export function escapeHtml(text: string): string {
     text
       .replace(UNPRINTABLE_CHARACTERS, ' ')
       .replace(THAI_LINE_END, '$&\u200b')
-      // The engine maps the glyph before a line feed to both characters, which breaks text search.
-      .replaceAll('\n', ' \n')
+      // The engine also ignores a line feed after a space.
+      .replace(/ +\n/g, '\n')
       .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
   );
 }
