@@ -29,18 +29,24 @@ export async function dragAcross(element: Locator, start: Fractions, end: Fracti
   const page = element.page();
   await element.hover();
   const box = await element.boundingBox();
-  const [firstPoint, ...laterPoints] = [0, 0.25, 0.5, 0.75, 1].map((progress) => ({
+  if (!box) throw new Error('element is not visible');
+  const getPoint = (progress: number) => ({
     x: box.x + box.width * (start[0] + progress * (end[0] - start[0])),
     y: box.y + box.height * (start[1] + progress * (end[1] - start[1])),
-  }));
+  });
+  const firstPoint = getPoint(0);
+  const laterPoints = [0.25, 0.5, 0.75, 1].map(getPoint);
 
   if (await page.evaluate(() => navigator.maxTouchPoints > 0)) {
     const session = await page.context().newCDPSession(page);
-    const sendTouch = (type, touchPoints) =>
-      session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await sendTouch('touchStart', [firstPoint]);
-    for (const point of laterPoints) await sendTouch('touchMove', [point]);
-    await sendTouch('touchEnd', []);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [firstPoint],
+    });
+    for (const point of laterPoints) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   } else {
     await page.mouse.move(firstPoint.x, firstPoint.y);
     await page.mouse.down();
@@ -54,7 +60,9 @@ export async function readDisplayedPhoto(page: Page) {
   const bytes = await page
     .getByRole('img', { name: 'Photo', exact: true })
     .locator('img')
-    .evaluate(async (image) => Array.from(await (await fetch(image.src)).bytes()));
+    .evaluate(async (image: HTMLImageElement) =>
+      Array.from(await (await fetch(image.src)).bytes()),
+    );
   return Buffer.from(bytes);
 }
 
