@@ -56,6 +56,7 @@ export function PaymentCodeButton({
       <Button
         label={label}
         icon={QrCodeIcon}
+        variant={hasSidebar ? 'secondary' : 'plain'}
         iconOnly={!hasSidebar}
         onPress={async () => setIsOpen(await ensureIssued())}
       />

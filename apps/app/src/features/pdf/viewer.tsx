@@ -93,7 +93,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   spinner: { position: 'absolute', alignSelf: 'center' },
   controls: {
     position: 'absolute',
-    alignSelf: 'center',
+    end: SPACING.lg,
     bottom: SPACING.md,
     borderWidth: 1,
     borderColor: colors.divider,
