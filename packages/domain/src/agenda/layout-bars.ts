@@ -12,7 +12,7 @@ export interface Bar {
   continuesAfter: boolean;
 }
 
-export interface BarLayout {
+interface BarLayout {
   bars: Bar[];
   days: { date: string; appointmentCount: number; hiddenCount: number }[];
 }

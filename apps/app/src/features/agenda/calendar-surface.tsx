@@ -15,16 +15,18 @@ export function CalendarSurface({
   children,
 }: AgendaProps & Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const { direction } = useTheme();
-  const { panHandlers } = useMemo(() => {
-    let stepCount = 0;
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture(_event, { dx, dy }) {
-        stepCount = Math.sign(direction === 'rtl' ? dx : -dx);
-        return Math.abs(dx) > Math.max(SWIPE_START_DISTANCE, 2 * Math.abs(dy));
-      },
-      onPanResponderRelease: () => router.setParams({ date: shiftDate(date, view, stepCount) }),
-    });
-  }, [date, view, direction]);
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
+          Math.abs(dx) > Math.max(SWIPE_START_DISTANCE, 2 * Math.abs(dy)),
+        onPanResponderRelease(_event, { dx }) {
+          const stepCount = Math.sign(direction === 'rtl' ? dx : -dx);
+          router.setParams({ date: shiftDate(date, view, stepCount) });
+        },
+      }),
+    [date, view, direction],
+  );
 
   return (
     <Card {...panHandlers} style={[styles.surface, style]}>

@@ -14,7 +14,7 @@ import type { ReportEditor } from './use-report-editor';
 type ListName = 'timeEntries' | 'materials';
 type EntryOf<Name extends ListName> = WorkReport[Name][number];
 
-export interface EntryList<Name extends ListName> {
+interface EntryList<Name extends ListName> {
   addEntry: (entry: NewEntry<EntryOf<Name>>) => void;
   /** Appends copies of another report's entries. */
   copyEntries: (entries: EntryOf<Name>[]) => void;

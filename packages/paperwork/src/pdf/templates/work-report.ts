@@ -95,6 +95,8 @@ export function createWorkReportLayout(
       blocks: [
         createParagraph(report.description),
         createEntriesTable(printable, localization),
+        report.locked &&
+          createParagraph(t('reports.confirmation'), 'muted', { keepWithNext: true }),
         createSignatureBlock(report, localization),
         photos.length > 0 && createParagraph(t('projects.tabs.photos'), 'heading'),
         ...createPhotoBlocks(photos, localization),
