@@ -1,5 +1,4 @@
 import type { Socket } from 'node:net';
-import { setTimeout } from 'node:timers';
 import type { FastifyInstance } from 'fastify';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -8,6 +7,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 export function registerGracefulShutdown(server: FastifyInstance): void {
   const httpServer = server.server;
   const sockets = new Set<Socket>();
+  let timeout: ReturnType<typeof setTimeout> | undefined;
   httpServer.on('connection', (socket) => {
     sockets.add(socket);
     socket.once('close', () => sockets.delete(socket));
@@ -18,6 +18,7 @@ export function registerGracefulShutdown(server: FastifyInstance): void {
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
     // Otherwise a connection with a running request would stay open after its response.
     httpServer.keepAliveTimeout = 1;
-    setTimeout(() => sockets.forEach((socket) => socket.destroy()), SHUTDOWN_TIMEOUT_MS).unref();
+    timeout = setTimeout(() => sockets.forEach((socket) => socket.destroy()), SHUTDOWN_TIMEOUT_MS);
   });
+  server.addHook('onClose', async () => clearTimeout(timeout));
 }
