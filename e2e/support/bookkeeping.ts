@@ -12,8 +12,8 @@ export function seedInvoice(page: Page) {
   });
 }
 
-/** Matches a text that ends in `amount`, whatever its thousands separator is. */
-export function createAmountPattern(amount: string) {
+/** Matches `amount`, whatever its thousands separator is. */
+function createAmountPattern(amount: string) {
   return new RegExp(`(?<![-\\d])${amount.replace(/\B(?=\d{3}\.)/, '\\D?')}(?!\\d)`);
 }
 

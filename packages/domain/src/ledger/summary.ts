@@ -36,7 +36,6 @@ export interface CashTotals {
 export interface Summary extends CashTotals {
   currency: Currency;
   profit: string;
-  gross: CashTotals;
   /** Only the months that have entries, oldest first. */
   months: (CashTotals & { month: string })[];
   /** Largest first. */
@@ -124,24 +123,26 @@ function summarizeCurrency(input: SummaryInput, currency: Currency): Summary {
   const entries = input.entries.filter((entry) => entry.currency === currency);
   const documents = input.documents.filter((document) => document.currency === currency);
   const excludesVat = deductsInputVat(input.company);
-  const totals = calculateCashTotals(entries, excludesVat);
   const entriesByMonth = groupBy(entries, (entry) => [entry.date.slice(0, 7)]);
+  const months = Array.from(entriesByMonth, ([month, monthEntries]) => ({
+    month,
+    ...calculateCashTotals(monthEntries, excludesVat),
+  })).sort((left, right) => (left.month < right.month ? -1 : 1));
+  const income = sumAmounts(months.map((totals) => totals.income));
+  const expenses = sumAmounts(months.map((totals) => totals.expenses));
   const expensesByCategory = groupBy(
     entries.filter((entry) => entry.kind === 'expense'),
     (entry) => [getCategory(entry)],
   );
   return {
-    ...totals,
     currency,
-    profit: subtractAmount(totals.income, totals.expenses),
-    gross: calculateCashTotals(entries, false),
-    months: Array.from(entriesByMonth, ([month, monthEntries]) => ({
-      month,
-      ...calculateCashTotals(monthEntries, excludesVat),
-    })).sort((left, right) => (left.month < right.month ? -1 : 1)),
-    expenseCategories: Array.from(expensesByCategory, ([category, expenses]) => ({
+    income,
+    expenses,
+    profit: subtractAmount(income, expenses),
+    months,
+    expenseCategories: Array.from(expensesByCategory, ([category, categoryEntries]) => ({
       category,
-      amount: calculateCashTotals(expenses, excludesVat).expenses,
+      amount: calculateCashTotals(categoryEntries, excludesVat).expenses,
     })).sort((left, right) => compareDecimals(right.amount, left.amount)),
     vat: calculateVat({ ...input, entries, documents }),
   };

@@ -157,6 +157,15 @@ describe('booking once', () => {
     });
   });
 
+  test('one entry does not account for two credits', async () => {
+    await markInvoicePaid(store, invoice.id);
+    const proposals = await previewEntries(store, [
+      buildCredit(),
+      buildCredit({ id: 'T2', reference: '' }),
+    ]);
+    expect(proposals.map(({ action }) => action.type)).toEqual(['payInvoice', 'skip']);
+  });
+
   test('an undone line can be booked again', async () => {
     await importEntries(store, buildCredit());
     await undoEntry(store, invoice.id, (await store.list('ledgerEntries', 'byDate'))[0].id);

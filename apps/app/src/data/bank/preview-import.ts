@@ -73,8 +73,13 @@ export async function previewImport(
   const bookedLines = createLineSet(transactions);
   const proposePayment = createPaymentProposer(store);
   const suggestInvoices = createInvoiceSuggester(await listOpenInvoices(store));
+  const unconfirmedEntries = await listUnconfirmedEntries(store, lines, transactions);
+  // The entries of a referenced invoice are left for the lines that carry its reference.
+  const referencedIds = new Set<string | null>(
+    Array.from(referencedInvoices.values(), (invoice) => invoice.id),
+  );
   const findManualEntry = createManualEntryMatcher(
-    await listUnconfirmedEntries(store, lines, transactions),
+    unconfirmedEntries.filter((entry) => !referencedIds.has(entry.documentId)),
   );
 
   function proposeWithoutReference(line: StatementLine): LineProposal {

@@ -61,7 +61,7 @@ async function reconcileAccount(store: Store, invoiceId: string): Promise<void> 
 }
 
 /** Makes the invoice's status and its ledger entries agree. It writes nothing if they already do. */
-export function reconcileInvoice(store: Store, invoiceId: string): Promise<void> {
+function reconcileInvoice(store: Store, invoiceId: string): Promise<void> {
   return store.runExclusive(LOCK_NAME, () => reconcileAccount(store, invoiceId));
 }
 

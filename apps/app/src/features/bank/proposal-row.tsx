@@ -3,15 +3,18 @@ import { getSignedAmount } from '@craftsman/domain/bank/statement-line';
 import { getCategory } from '@craftsman/domain/ledger/manual-entry';
 import type { Currency } from '@craftsman/domain/records/field-types';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import type { Localization } from '@craftsman/i18n/localization';
 import type { Translate } from '@craftsman/i18n/translator';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Badge, type BadgeAppearance } from '../../ui/badge';
-import { Column } from '../../ui/layout';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
@@ -43,10 +46,16 @@ function describeOutcome(
   }
 }
 
-function getRemark({ action, blocker, remark }: LineProposal, t: Translate): string | undefined {
-  const name = action.type === 'confirmEntry' ? 'bookedByHand' : (blocker ?? remark);
-  if (name === undefined || name === 'imported') return undefined;
-  return t(`bank.remarks.${name}`);
+function getRemark(
+  { action, blocker, remark }: LineProposal,
+  { t, formats }: Localization,
+): string | undefined {
+  if (action.type === 'confirmEntry') {
+    const { date, supplier, note } = action.entry;
+    return joinNonEmpty([formats.formatDate(date), supplier || note]);
+  }
+  const name = blocker ?? remark;
+  return name === undefined || name === 'imported' ? undefined : t(`bank.remarks.${name}`);
 }
 
 /** A statement line with what booking would do to it. */
@@ -57,18 +66,25 @@ export function ProposalRow({
   proposal: LineProposal;
   onPress?: () => void;
 }): ReactNode {
-  const { t, formats } = useLocalization();
+  const localization = useLocalization();
+  const { t, formats } = localization;
   const { line } = proposal;
   const date = formats.formatDate(line.date);
   const [title = date, ...details] = [line.counterparty, line.message, date].filter(Boolean);
-  const remark = getRemark(proposal, t);
+  const remark = getRemark(proposal, localization);
+  const handlePress = proposal.blocker ? undefined : onPress;
   return (
     <ListRow
       title={title}
       subtitle={joinNonEmpty(details.reverse())}
-      onPress={proposal.blocker ? undefined : onPress}
+      onPress={handlePress}
       trailing={
-        <Text numeric>{formats.formatMoney(getSignedAmount(line), line.currency as Currency)}</Text>
+        <Row gap="xs">
+          <Text numeric>
+            {formats.formatMoney(getSignedAmount(line), line.currency as Currency)}
+          </Text>
+          {handlePress && <Icon glyph={ChevronRight} />}
+        </Row>
       }
     >
       <Column gap="xs" style={{ marginTop: SPACING.xs }}>

@@ -1,6 +1,6 @@
 import { isEffective } from '@craftsman/domain/documents/document-status';
 import { deriveReplacementId } from '@craftsman/domain/payments/invoice-account';
-import type { Document } from '@craftsman/domain/records/document';
+import type { Deduction, Document } from '@craftsman/domain/records/document';
 import type { ReactNode } from 'react';
 import { loadInvoiceAccount } from '../../data/payments/load-invoice-account';
 import { useQuery } from '../../data/store/use-query';
@@ -8,12 +8,10 @@ import { useRecord } from '../../data/store/use-record';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
-import { Card, Section } from '../../ui/card';
 import { useLocalization } from '../../ui/localization';
 import { getDocumentHref } from '../documents/document-href';
-import { AccountActions } from './account-actions';
 import { AccountHistory } from './account-history';
-import { OpenAmountRow } from './open-amount-row';
+import { AccountSection } from './account-section';
 import { useCancellationActions } from './use-cancellation-actions';
 
 function CancellationBanner({ document }: { document: Document }): ReactNode {
@@ -33,6 +31,19 @@ function CancellationBanner({ document }: { document: Document }): ReactNode {
   );
 }
 
+/** One device can cancel an invoice on account while another one issues the final invoice. */
+function CancelledDeductionBanner({ deduction }: { deduction: Deduction }): ReactNode {
+  const { t } = useLocalization();
+  const deductedInvoice = useRecord('documents', deduction.invoiceId);
+  if (deductedInvoice?.status !== 'cancelled') return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t('payments.deductionCancelled', { number: deduction.number })}
+    />
+  );
+}
+
 function CancelButton({ document }: { document: Document }): ReactNode {
   const { cancel } = useCancellationActions(document);
   return (
@@ -44,7 +55,6 @@ function CancelButton({ document }: { document: Document }): ReactNode {
 
 /** What is open on an issued invoice, and all that can be booked on it. A credit note can only be cancelled. */
 export function InvoicePaymentsSection({ invoice }: { invoice: Document }): ReactNode {
-  const { t } = useLocalization();
   const account = useQuery(loadInvoiceAccount, invoice.id);
   if (invoice.kind === 'creditNote') {
     return isEffective(invoice) ? (
@@ -55,17 +65,20 @@ export function InvoicePaymentsSection({ invoice }: { invoice: Document }): Reac
   }
   if (!account || invoice.conflictOfId !== null) return null;
 
-  return (
-    <Section title={t('payments.title')}>
-      {isEffective(invoice) ? (
-        <Card>
-          <OpenAmountRow account={account} />
-          <AccountActions account={account} />
-        </Card>
-      ) : (
+  if (!isEffective(invoice)) {
+    return (
+      <>
         <CancellationBanner document={invoice} />
-      )}
-      <AccountHistory account={account} />
-    </Section>
+        <AccountHistory account={account} />
+      </>
+    );
+  }
+  return (
+    <>
+      {invoice.deductions.map((deduction) => (
+        <CancelledDeductionBanner key={deduction.invoiceId} deduction={deduction} />
+      ))}
+      <AccountSection account={account} />
+    </>
   );
 }

@@ -14,9 +14,12 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
+import { Card, Section } from '../../ui/card';
 import { useLocalization } from '../../ui/localization';
 import { ActionMenu, type MenuAction } from '../../ui/overlays/action-menu';
+import { AccountHistory } from './account-history';
 import { CreditNoteSheet } from './credit-note-sheet';
+import { OpenAmountRow } from './open-amount-row';
 import { MarkPaidSheet, PaymentSheet, RefundSheet, WriteOffSheet } from './payment-sheets';
 import { ReminderSheet } from './reminder-sheet';
 import { useCancellationActions } from './use-cancellation-actions';
@@ -32,7 +35,8 @@ const SHEETS = {
 };
 type SheetName = keyof typeof SHEETS;
 
-export function AccountActions({ account }: { account: InvoiceAccount }): ReactNode {
+/** The account of an invoice that is not cancelled, with everything that can be booked on it. */
+export function AccountSection({ account }: { account: InvoiceAccount }): ReactNode {
   const { t } = useLocalization();
   const [sheetName, setSheetName] = useState<SheetName>();
   const { cancel, cancelAndCopy } = useCancellationActions(account.invoice);
@@ -48,28 +52,35 @@ export function AccountActions({ account }: { account: InvoiceAccount }): ReactN
     };
   }
 
+  const correctionMenu = (
+    <ActionMenu
+      title={t('payments.correct')}
+      actions={[
+        !isZero(openAmount) && createSheetAction('writeOff'),
+        isPositive(calculateDueSplit(account).amount) && createSheetAction('creditNote'),
+        cancelAndCopy,
+        { ...cancel, destructive: true },
+      ]}
+      renderTrigger={(openMenu) => (
+        <Button variant="plain" label={t('payments.correct')} icon={Wrench} onPress={openMenu} />
+      )}
+    />
+  );
+
   return (
-    <>
-      <ButtonBar>
-        <ActionMenu
-          title={t('payments.correct')}
-          actions={[
-            !isZero(openAmount) && createSheetAction('writeOff'),
-            isPositive(calculateDueSplit(account).amount) && createSheetAction('creditNote'),
-            cancelAndCopy,
-            { ...cancel, destructive: true },
-          ]}
-          renderTrigger={(openMenu) => (
-            <Button label={t('payments.correct')} icon={Wrench} onPress={openMenu} />
+    <Section title={t('payments.title')} action={correctionMenu}>
+      <Card>
+        <OpenAmountRow account={account} />
+        <ButtonBar>
+          {isUnpaid && <Button {...createSheetAction('reminder')} />}
+          <Button {...createSheetAction('payment')} />
+          {!isZero(openAmount) && (
+            <Button variant="primary" {...createSheetAction(isUnpaid ? 'markPaid' : 'refund')} />
           )}
-        />
-        {isUnpaid && <Button {...createSheetAction('reminder')} />}
-        <Button {...createSheetAction('payment')} />
-        {!isZero(openAmount) && (
-          <Button variant="primary" {...createSheetAction(isUnpaid ? 'markPaid' : 'refund')} />
-        )}
-      </ButtonBar>
+        </ButtonBar>
+      </Card>
+      <AccountHistory account={account} />
       {OpenSheet && <OpenSheet account={account} onClose={() => setSheetName(undefined)} />}
-    </>
+    </Section>
   );
 }
