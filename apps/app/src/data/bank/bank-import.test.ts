@@ -106,6 +106,17 @@ describe('booking once', () => {
     expect((await previewEntry(buildCredit())).blocker).toBe('imported');
   });
 
+  test('a second device books a line under the same entry id', async () => {
+    await importEntries(store, buildCredit());
+    const [{ id }] = await store.list('ledgerEntries', 'byDate');
+    await store.close();
+
+    const { store: secondStore } = await openSeededStore();
+    await secondStore.modifyMany('documents', [invoice.id], () => invoice);
+    await importEntries(secondStore, buildCredit());
+    expect(await secondStore.list('ledgerEntries', 'byDate')).toMatchObject([{ id }]);
+  });
+
   test('one preview booked twice books once', async () => {
     const proposals = await previewEntries(store, [buildCredit()]);
     await Promise.all([bookImport(store, proposals), bookImport(store, proposals)]);
