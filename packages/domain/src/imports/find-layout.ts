@@ -14,7 +14,7 @@ export interface SheetLayout {
 }
 
 /** The headings that an export writes in the interface language. */
-export type FieldLabels = Partial<Record<ImportField, string>>;
+type FieldLabels = Partial<Record<ImportField, string>>;
 
 /** Returns the indexes of the first non-empty rows, which may hold the headings. */
 export function listHeaderCandidates({ rows }: Sheet): number[] {

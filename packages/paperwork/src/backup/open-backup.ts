@@ -20,7 +20,7 @@ const MANIFEST_PATH = /(?:^|\/)manifest\.json$/;
 const PAGE_PATH = /(?:^|\/)records\/(\w+)\/\d+\.jsonl$/;
 const FILE_PATH = /(?:^|\/)files\/([0-9a-f-]{36})\.\w+$/;
 
-export type BackupPart =
+type BackupPart =
   | { fileId: string; bytes: Uint8Array }
   | { [Name in CollectionName]: { collection: Name; records: RecordOf<Name>[] } }[CollectionName];
 

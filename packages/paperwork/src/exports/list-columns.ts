@@ -13,7 +13,7 @@ import { getFieldLabels } from './field-labels';
 
 export type ListColumn<Item> = [heading: string, getCell: (item: Item) => string];
 
-export interface ListContext {
+interface ListContext {
   t: Translate;
   showsVat: boolean;
   today: string;

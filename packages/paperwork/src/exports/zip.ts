@@ -1,7 +1,5 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
-export const ZIP_MIME = 'application/zip';
-
 export interface ZipEntry {
   /** Uses `/` between directories. User text in it must be sanitised. */
   path: string;

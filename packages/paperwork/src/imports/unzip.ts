@@ -8,7 +8,7 @@ export function isZip(bytes: Uint8Array): boolean {
 }
 
 /** Checks the sizes in the archive's directory, without inflating anything. */
-export function checkUnpackedSize(bytes: Uint8Array): Result<null> {
+function checkUnpackedSize(bytes: Uint8Array): Result<null> {
   let unpackedSize = 0;
   function addEntrySize({ size, originalSize }: UnzipFileInfo): false {
     unpackedSize += Math.max(size, originalSize);

@@ -8,7 +8,7 @@ const NEXT_REMINDER_KEY = 'nextBackupReminderDate';
 const REMINDER_AGE_DAYS = 7;
 const POSTPONEMENT_DAYS = 3;
 
-export interface BackupStatus {
+interface BackupStatus {
   /** `null` if this device has neither made nor restored a backup. */
   ageDays: number | null;
   isReminderDue: boolean;

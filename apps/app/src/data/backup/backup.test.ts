@@ -1,4 +1,9 @@
-import { buildCompanyFields, buildLine, QR_IBAN } from '@craftsman/domain/test/record-builders';
+import {
+  buildCompanyFields,
+  buildCustomerFields,
+  buildLine,
+  QR_IBAN,
+} from '@craftsman/domain/test/record-builders';
 import { unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { createBackupBytes, dumpStore, restoreBackupBytes } from '../../../test/backup-helpers';
@@ -59,6 +64,18 @@ describe('restoring on a fresh install', () => {
     const store = await openTestStore();
     await restoreBackupBytes(store, bytes);
     expect(await dumpStore(store)).toEqual(dump);
+  });
+
+  it('brings back a collection that fills several pages', async () => {
+    const { store: source } = await openSeededStore();
+    for (let index = 0; index < 15; index += 1) {
+      await source.insert('customers', buildCustomerFields({ notes: 'ü'.repeat(50_000) }));
+    }
+    const bytes = await createBackupBytes(source);
+    await source.close();
+    const store = await openTestStore();
+    await restoreBackupBytes(store, bytes);
+    expect(await store.count('customers', 'byName')).toBe(16);
   });
 
   it.each(['R-2027-0041', '41'])('continues after the last number %j', async (lastNumber) => {

@@ -6,7 +6,7 @@ export const IMPORT_LOCK = 'import';
 const LAST_IMPORT_KEY = 'lastImport';
 const BATCH_KEY_PREFIX = 'importJournal/';
 
-export interface LastImport {
+interface LastImport {
   collection: ImportCollection;
   fileName: string;
   /** An instant with the device's UTC offset. */

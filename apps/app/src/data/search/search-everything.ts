@@ -5,7 +5,7 @@ import type { StoreReader } from '../store/store';
 const SEARCHED_COLLECTIONS = ['customers', 'projects', 'documents', 'catalogItems'] as const;
 const DEFAULT_LIMIT = 5;
 
-export type SearchedCollection = (typeof SEARCHED_COLLECTIONS)[number];
+type SearchedCollection = (typeof SEARCHED_COLLECTIONS)[number];
 export type SearchLimits = Partial<Record<SearchedCollection, number>>;
 
 export type SearchHit = {
