@@ -38,7 +38,7 @@ async function renderFile([inputPath, outputPath]: string[]): Promise<void> {
   if (obstacles.length > 0)
     throw new Error(['The QR slip is impossible:', ...obstacles].join('\n  '));
 
-  const renderLayout = await createPdfEngine(loadNodeAsset);
+  const renderLayout = createPdfEngine(loadNodeAsset);
   const layout = await applyTemplate(createDocumentLayout, data, letterhead);
   await writeFile(outputPath, await renderLayout(layout, []));
 }

@@ -9,10 +9,10 @@ import {
 } from '@craftsman/domain/test/record-builders';
 import { createCanvas } from '@napi-rs/canvas';
 import { loadNodeAsset } from '../cli/load-node-asset';
-import { createPdfEngine, type RenderLayout } from '../src/pdf/engine/pdf-engine';
+import { createPdfEngine } from '../src/pdf/engine/pdf-engine';
 import { applyTemplate, type PdfTemplate } from '../src/pdf/layout';
 
-let enginePromise: Promise<RenderLayout> | undefined;
+const renderLayout = createPdfEngine(loadNodeAsset);
 
 /** Renders through the real engine. Images are embedded as given, without downscaling. */
 export async function renderTemplate<Data>(
@@ -21,8 +21,6 @@ export async function renderTemplate<Data>(
   letterhead: Letterhead = buildLetterhead(),
   imagesByFileId: Record<string, Uint8Array> = {},
 ) {
-  enginePromise ??= createPdfEngine(loadNodeAsset);
-  const renderLayout = await enginePromise;
   const images = Object.entries(imagesByFileId).map(([fileId, bytes]) => ({ fileId, bytes }));
   return renderLayout(await applyTemplate(template, data, letterhead), images);
 }

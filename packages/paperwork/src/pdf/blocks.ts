@@ -1,14 +1,13 @@
 import type { Signature } from '@craftsman/domain/records/field-types';
 import type { Localization } from '@craftsman/i18n/localization';
-import { html, type Html } from './html';
-import { renderImage } from './images';
-import { isolateText } from './isolate-text';
-import type { Block, RowStyle, TableBlock } from './layout';
+import type { Html } from './html';
+import type { Block, TableBlock } from './layout';
+import type { RowStyle } from './row-styles';
 
 const SUMMARY_INDENT_MM = 70;
 const SIGNATURE_BOX = { widthMm: 70, heightMm: 22 };
 
-export function createTable(table: Omit<TableBlock, 'type'>): Block {
+export function createTable(table: Omit<TableBlock, 'type'>): TableBlock {
   return { type: 'table', ...table };
 }
 
@@ -48,17 +47,21 @@ export function createSummary(rows: SummaryRow[]): Block {
 /** The signature with the signer's name and the time, or `null` for an unsigned record. */
 export function createSignatureBlock(
   { signatureFileId, signerName, signedAt }: Signature,
-  { t, formats, direction }: Localization,
+  { t, formats }: Localization,
 ): Block | null {
   if (signatureFileId === null || signedAt === null) return null;
-  const position = direction === 'rtl' ? 'right bottom' : 'left bottom';
-  return createHtmlBlock(html`
-    <div class="columns">
-      <div style="width:${SIGNATURE_BOX.widthMm}mm">
-        ${renderImage(signatureFileId, SIGNATURE_BOX, position)}
-        <div class="signer">${isolateText(signerName, direction)}</div>
-        <div class="caption">${t('pdf.signedAt', { time: formats.formatDateTime(signedAt) })}</div>
-      </div>
-    </div>
-  `);
+  const caption = createTable({
+    widthMm: SIGNATURE_BOX.widthMm,
+    columns: [{ width: 'fill' }],
+    rows: [
+      { cells: [''], style: 'signatureSpace' },
+      { cells: [signerName] },
+      { cells: [t('pdf.signedAt', { time: formats.formatDateTime(signedAt) })], style: 'caption' },
+    ],
+  });
+  return {
+    type: 'frame',
+    tables: [caption],
+    graphic: { content: { imageFileId: signatureFileId }, side: 'start', ...SIGNATURE_BOX },
+  };
 }

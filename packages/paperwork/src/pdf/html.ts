@@ -1,3 +1,5 @@
+import { cleanText } from './clean-text';
+
 /** Markup in which all text is escaped, with the ids of the stored images that it uses. */
 export interface Html {
   markup: string;
@@ -6,20 +8,8 @@ export interface Html {
 
 type HtmlValue = Html | string | number | false | null | undefined | HtmlValue[];
 
-/** Control characters other than the line feed, and unpaired surrogates, have no glyph. */
-const UNPRINTABLE_CHARACTERS = /[^\P{Cc}\n]|\p{Cs}/gu;
-/** The engine ignores a line feed after Thai text unless a zero-width space precedes it. */
-const THAI_LINE_END = /[\u0e00-\u0e7f] *(?=\n)/g;
-
 export function escapeHtml(text: string): string {
-  return (
-    text
-      .replace(UNPRINTABLE_CHARACTERS, ' ')
-      .replace(THAI_LINE_END, '$&\u200b')
-      // The engine also ignores a line feed after a space.
-      .replace(/ +\n/g, '\n')
-      .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
-  );
+  return cleanText(text).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function appendValue(target: Html, value: HtmlValue): void {

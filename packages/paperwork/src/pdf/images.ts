@@ -5,13 +5,6 @@ interface Box {
   heightMm: number;
 }
 
-/** Fits a stored image into `box`. `position` is a CSS `object-position`. */
-export function renderImage(fileId: string, box: Box, position = 'center'): Html {
-  const style = `display:block;width:${box.widthMm}mm;height:${box.heightMm}mm;object-fit:contain;object-position:${position}`;
-  const { markup } = html`<img src="${getImageSource(fileId)}" style="${style}" />`;
-  return { markup, imageFileIds: [fileId] };
-}
-
 /**
  * Renders a photo as large as `maxBox` allows. Its stored bytes are embedded unchanged.
  * `overlay` holds SVG shapes in the photo's pixel coordinates.
@@ -33,7 +26,8 @@ export function renderPhoto(
     >
       ${overlay}
     </svg>`;
-  return html`<div style="position:relative;${sizeStyle}">
-    ${[renderImage(fileId, box), overlaySvg]}
+  const { markup } = html`<div style="position:relative;${sizeStyle}">
+    <img src="${getImageSource(fileId)}" style="display:block;${sizeStyle}" />${overlaySvg}
   </div>`;
+  return { markup, imageFileIds: [fileId] };
 }

@@ -4,9 +4,14 @@ import type { TextDirection } from '@craftsman/i18n/languages';
 const STRONG_CHARACTER = /[\p{L}\u200e\u200f]/u;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]|\u200f/;
 
+/** Returns the direction of the first letter. A text without letters runs left to right. */
+export function detectDirection(text: string): TextDirection {
+  return RIGHT_TO_LEFT_CHARACTER.test(STRONG_CHARACTER.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
+}
+
 function isolateLine(line: string, pageDirection: TextDirection): string {
-  const isRightToLeft = RIGHT_TO_LEFT_CHARACTER.test(STRONG_CHARACTER.exec(line)?.[0] ?? '');
-  if (isRightToLeft) return pageDirection === 'rtl' ? line : `\u2067${line}\u2069`;
+  if (detectDirection(line) === 'rtl')
+    return pageDirection === 'rtl' ? line : `\u2067${line}\u2069`;
   return pageDirection === 'ltr' ? line : isolateLeftToRight(line);
 }
 

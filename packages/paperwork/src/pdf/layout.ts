@@ -3,19 +3,9 @@ import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import type { TextDirection } from '@craftsman/i18n/languages';
 import { loadLocalization, type Localization } from '@craftsman/i18n/localization';
 import type { Html } from './html';
+import type { RowStyle } from './row-styles';
 
 export const CONTENT_WIDTH_MM = 170;
-
-export type RowStyle =
-  | 'body'
-  | 'compact'
-  | 'strong'
-  | 'muted'
-  | 'title'
-  | 'heading'
-  | 'columnHeadings'
-  | 'subtotal'
-  | 'total';
 
 export interface TableColumn {
   /** The headings are repeated on every page. A table without any has no header. */
@@ -23,6 +13,7 @@ export interface TableColumn {
   /** Millimetres, or `fill` for the remaining width. By default a column is as wide as its texts. */
   width?: number | 'fill';
   align?: 'start' | 'end';
+  isMuted?: boolean;
 }
 
 /** Plain text, which may contain line breaks. `span` is the number of columns that it covers. */
@@ -42,7 +33,27 @@ export interface TableBlock {
   columns: TableColumn[];
   rows: TableRow[];
   carriedSumLabel?: string;
+  /** The distance from the start of the line. */
   indentMm?: number;
+  /** By default a table reaches the end of the line. */
+  widthMm?: number;
+}
+
+export interface Graphic {
+  /** An image stands in the top corner of its box. */
+  content: { imageFileId: string } | { qrPayload: string };
+  side: 'start' | 'end';
+  widthMm: number;
+  heightMm: number;
+}
+
+/** Tables and a graphic side by side. It stays on one page. */
+export interface FrameBlock {
+  type: 'frame';
+  tables: TableBlock[];
+  graphic?: Graphic | null;
+  minHeightMm?: number;
+  keepWithNext?: boolean;
 }
 
 /** Stays on one page, so it must not contain text of unlimited length. */
@@ -52,7 +63,7 @@ export interface HtmlBlock {
   keepWithNext?: boolean;
 }
 
-export type Block = TableBlock | HtmlBlock;
+export type Block = TableBlock | FrameBlock | HtmlBlock;
 
 /** A JSON value, so that it can be sent to the worker or the web view that hosts the engine. */
 export interface PdfLayout {
@@ -85,9 +96,12 @@ export async function applyTemplate<Data>(
   return template(data, letterhead, localization);
 }
 
+function listBlockImageFileIds(block: Block): string[] {
+  if (block.type === 'html') return block.content.imageFileIds;
+  const content = block.type === 'frame' && block.graphic?.content;
+  return content && 'imageFileId' in content ? [content.imageFileId] : [];
+}
+
 export function listImageFileIds(layout: PdfLayout): string[] {
-  const fileIds = layout.blocks.flatMap((block) =>
-    block.type === 'html' ? block.content.imageFileIds : [],
-  );
-  return [...new Set(fileIds)];
+  return [...new Set(layout.blocks.flatMap(listBlockImageFileIds))];
 }

@@ -7,14 +7,16 @@ import type { QrBill } from '@craftsman/domain/qr-bill/qr-bill';
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Localization } from '@craftsman/i18n/localization';
-import { createHtmlBlock, createTable } from './blocks';
-import { renderDetails, type Detail } from './details';
-import { html } from './html';
-import { renderImage } from './images';
-import { isolateText } from './isolate-text';
-import type { Block, PdfLayout, TableRow } from './layout';
+import { createTable } from './blocks';
+import { createDetailsTable, type Detail } from './details';
+import { CONTENT_WIDTH_MM, type Block, type PdfLayout, type TableRow } from './layout';
 
 const LOGO_BOX = { widthMm: 60, heightMm: 24 };
+const SENDER_WIDTH_MM = 105;
+const RECIPIENT_WIDTH_MM = 72;
+/** With the page's margin, this puts the address into the envelope's window. */
+const SENDER_HEIGHT_MM = 33;
+const ADDRESS_HEIGHT_MM = 32;
 const DETAILS_WIDTH_MM = 76;
 
 export interface Letter {
@@ -33,7 +35,7 @@ function isInternational({ company, customer }: Letterhead): boolean {
   return customer !== null && customer.country !== company.country;
 }
 
-function createSenderBlock(letterhead: Letterhead, { direction, formats }: Localization): Block {
+function createSenderBlock(letterhead: Letterhead, { formats }: Localization): Block {
   const { company } = letterhead;
   const country = isInternational(letterhead) && formats.formatCountry(company.country);
   const lines = [
@@ -41,16 +43,21 @@ function createSenderBlock(letterhead: Letterhead, { direction, formats }: Local
     joinNonEmpty([company.phone, company.email]),
     company.website,
   ];
-  const logoPosition = direction === 'rtl' ? 'left top' : 'right top';
-  return createHtmlBlock(html`
-    <div class="columns sender">
-      <div class="sender-text">
-        <div class="sender-name">${isolateText(company.name, direction)}</div>
-        <div class="caption">${isolateText(joinNonEmpty(lines, '\n'), direction)}</div>
-      </div>
-      ${company.logoFileId && renderImage(company.logoFileId, LOGO_BOX, logoPosition)}
-    </div>
-  `);
+  const sender = createTable({
+    widthMm: SENDER_WIDTH_MM,
+    columns: [{ width: 'fill' }],
+    rows: [
+      { cells: [company.name], style: 'sender' },
+      { cells: [joinNonEmpty(lines, '\n')], style: 'caption' },
+    ],
+  });
+  const imageFileId = company.logoFileId;
+  return {
+    type: 'frame',
+    tables: [sender],
+    graphic: imageFileId === null ? null : { content: { imageFileId }, side: 'end', ...LOGO_BOX },
+    minHeightMm: SENDER_HEIGHT_MM,
+  };
 }
 
 function formatRecipient(letterhead: Letterhead, { formats }: Localization): string {
@@ -74,19 +81,26 @@ function createAddressBlock(
   letterhead: Letterhead,
   localization: Localization,
 ): Block {
-  const { t, direction } = localization;
+  const { t } = localization;
   const allDetails: Detail[] = [
     ...details,
     [t('fields.project'), letterhead.projectTitle],
     [t('pdf.site'), letterhead.siteAddress],
   ];
-  const recipientText = isolateText(formatRecipient(letterhead, localization), direction);
-  const recipient = html`<div class="recipient">${recipientText}</div>`;
-  const detailList = renderDetails(allDetails, DETAILS_WIDTH_MM, direction);
   // The envelope's window is on the same side whatever the direction of the text.
-  const isWindowAtStart = (letterhead.company.addressWindow === 'left') === (direction === 'ltr');
-  const columns = isWindowAtStart ? [recipient, detailList] : [detailList, recipient];
-  return createHtmlBlock(html`<div class="columns address-zone">${columns}</div>`);
+  const isWindowAtStart =
+    (letterhead.company.addressWindow === 'left') === (localization.direction === 'ltr');
+  const recipient = createTable({
+    indentMm: isWindowAtStart ? 0 : CONTENT_WIDTH_MM - RECIPIENT_WIDTH_MM,
+    widthMm: RECIPIENT_WIDTH_MM,
+    columns: [{ width: 'fill' }],
+    rows: [{ cells: [formatRecipient(letterhead, localization)], style: 'recipient' }],
+  });
+  const detailsTable = createDetailsTable(allDetails, {
+    indentMm: isWindowAtStart ? CONTENT_WIDTH_MM - DETAILS_WIDTH_MM : 0,
+    widthMm: DETAILS_WIDTH_MM,
+  });
+  return { type: 'frame', tables: [recipient, detailsTable], minHeightMm: ADDRESS_HEIGHT_MM };
 }
 
 /** Puts the sender, the logo, the address and the title before the blocks of `letter`. */

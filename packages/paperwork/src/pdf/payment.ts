@@ -6,12 +6,11 @@ import { formatReference } from '@craftsman/domain/qr-bill/print-formats';
 import { createQrBill, type QrBill } from '@craftsman/domain/qr-bill/qr-bill';
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import type { Localization } from '@craftsman/i18n/localization';
-import { createHtmlBlock } from './blocks';
-import { renderDetails, type Detail } from './details';
-import { html, type Html } from './html';
-import { isolateText } from './isolate-text';
+import { createDetailsTable, type Detail } from './details';
 import type { Block } from './layout';
-import { renderQrCodePath } from './qr-code';
+
+const BANK_DETAILS_WIDTH_MM = 130;
+const EPC_CODE_BOX = { widthMm: 30, heightMm: 30 };
 
 /** At most one of the two is set. */
 export interface PaymentSection {
@@ -20,27 +19,12 @@ export interface PaymentSection {
   bankDetails: Block | null;
 }
 
-function renderEpcCode(payload: string, { t }: Localization): Html {
-  return html`
-    <div style="width:30mm">
-      <svg
-        xmlns="http://www.w3.org/2000/svg"
-        viewBox="0 0 30 32"
-        style="display:block;width:30mm;height:32mm"
-      >
-        ${renderQrCodePath(payload, 30)}
-      </svg>
-      <div class="caption">${t('pdf.scanToPay')}</div>
-    </div>
-  `;
-}
-
 function createBankDetails(
   payment: PaymentRequest,
   { company }: Letterhead,
   localization: Localization,
 ): Block | null {
-  const { t, direction } = localization;
+  const { t } = localization;
   const target = findPlainTarget(company, payment);
   if (!target || !isPositive(payment.amount)) return null;
 
@@ -53,13 +37,16 @@ function createBankDetails(
     [t('company.bic'), company.bic],
     [t('pdf.reference'), formatReference(target.reference)],
   ];
-  const epcPayload = createEpcPayload(company, payment);
-  return createHtmlBlock(html`
-    <div class="columns">
-      ${renderDetails(details, 130, direction)}
-      ${epcPayload && renderEpcCode(epcPayload, localization)}
-    </div>
-  `);
+  const table = createDetailsTable(details, { widthMm: BANK_DETAILS_WIDTH_MM });
+  const qrPayload = createEpcPayload(company, payment);
+  if (qrPayload === null) return { type: 'frame', tables: [table] };
+
+  table.rows.push({ cells: [{ text: t('pdf.scanToPay'), span: 2 }], style: 'muted' });
+  return {
+    type: 'frame',
+    tables: [table],
+    graphic: { content: { qrPayload }, side: 'end', ...EPC_CODE_BOX },
+  };
 }
 
 /** Returns the QR slip if `prefersSlip` and the data allows one, and the bank details otherwise. */

@@ -1,20 +1,12 @@
 import { ProblemError } from '@craftsman/domain/result';
 import type { CjkLanguage } from '@craftsman/paperwork/pdf/cjk-languages';
 import { listCjkSlices } from '@craftsman/paperwork/pdf/engine/fonts';
-import { createPdfEngine, type RenderLayout } from '@craftsman/paperwork/pdf/engine/pdf-engine';
+import { createPdfEngine } from '@craftsman/paperwork/pdf/engine/pdf-engine';
 import { findAsset } from './find-asset';
 import { loadAsset } from './load-asset';
 import { FONT_CACHE_NAME, type WorkerRequest, type WorkerResponse } from './worker-protocol';
 
-let enginePromise: Promise<RenderLayout> | undefined;
-
-function getEngine(): Promise<RenderLayout> {
-  enginePromise ??= createPdfEngine(loadAsset).catch((error: unknown) => {
-    enginePromise = undefined;
-    throw error;
-  });
-  return enginePromise;
-}
+const renderLayout = createPdfEngine(loadAsset);
 
 async function cacheFonts(language: CjkLanguage): Promise<void> {
   const cache = await caches.open(FONT_CACHE_NAME);
@@ -27,7 +19,6 @@ async function cacheFonts(language: CjkLanguage): Promise<void> {
 async function handleRequest(request: WorkerRequest): Promise<WorkerResponse<unknown>> {
   try {
     if (request.type === 'cacheFonts') return { value: await cacheFonts(request.language) };
-    const renderLayout = await getEngine();
     return { value: await renderLayout(request.layout, request.images) };
   } catch (error) {
     return error instanceof ProblemError ? { problems: error.problems } : { error: String(error) };

@@ -1,7 +1,13 @@
 import { BROWSER_CSS } from '@craftsman/paperwork/pdf/engine/browser-html';
 import { createMeasurer } from '@craftsman/paperwork/pdf/engine/measurer';
-import { createPdfEngine, type RenderLayout } from '@craftsman/paperwork/pdf/engine/pdf-engine';
-import { renderPages } from '@craftsman/paperwork/pdf/engine/render-pages';
+import {
+  createPdfEngine,
+  type LoadAsset,
+  type RenderLayout,
+} from '@craftsman/paperwork/pdf/engine/pdf-engine';
+import { loadBaseFonts } from '@craftsman/paperwork/pdf/engine/base-fonts';
+import { composePages } from '@craftsman/paperwork/pdf/engine/compose-pages';
+import { renderMarkup } from '@craftsman/paperwork/pdf/engine/render-markup';
 import type { PdfLayout } from '@craftsman/paperwork/pdf/layout';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { inspectPdf } from '../viewer/open-pdf.dom';
@@ -15,17 +21,18 @@ export type RenderResult = { pdfBase64: string } | { pagesMarkup: string };
 
 let engine: RenderLayout | undefined;
 
-async function paginateInBrowser(layout: PdfLayout): Promise<string> {
+async function paginateInBrowser(layout: PdfLayout, loadAsset: LoadAsset): Promise<string> {
+  const baseFonts = await loadBaseFonts(loadAsset);
   const style = Object.assign(document.createElement('style'), { textContent: BROWSER_CSS });
   const container = document.createElement('div');
   container.style.width = 'max-content';
   document.body.append(style, container);
-  const measurer = createMeasurer(async (markup) => {
+  const measurer = createMeasurer(baseFonts, async (markup) => {
     container.innerHTML = markup;
     return container.getBoundingClientRect();
   });
   try {
-    return await renderPages(layout, measurer, { hasSeparateSlipPage: true });
+    return renderMarkup(await composePages(layout, measurer, { hasSeparateSlipPage: true }));
   } finally {
     style.remove();
     container.remove();
@@ -38,9 +45,9 @@ export async function runJob(
 ): Promise<RenderResult | string> {
   if (job.type === 'inspect') return inspectPdf(await readBytes(job.key));
   if (typeof WebAssembly === 'undefined')
-    return { pagesMarkup: await paginateInBrowser(job.layout) };
+    return { pagesMarkup: await paginateInBrowser(job.layout, readBytes) };
 
-  engine ??= await createPdfEngine(readBytes);
+  engine ??= createPdfEngine(readBytes);
   const images = await Promise.all(
     job.images.map(async ({ fileId, key }) => ({ fileId, bytes: await readBytes(key) })),
   );

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { getImageSource } from '../html';
-import { PAGE_CSS } from './page-style';
 import type { PdfImage } from './pdf-engine';
+import { PAGE_CSS } from './render-markup';
 
 const PNG_FIRST_BYTE = 0x89;
 
@@ -13,7 +13,7 @@ export const BROWSER_CSS = `
   ${PAGE_CSS}
 `;
 
-/** Wraps the result of `renderPages` in a document that a browser can print instead of the engine. */
+/** Wraps the result of `renderMarkup` in a document that a browser can print instead of the engine. */
 export function createBrowserHtml(pagesMarkup: string, images: PdfImage[]): string {
   const body = images.reduce((markup, { fileId, bytes }) => {
     const mime = bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg';

@@ -1,6 +1,8 @@
-import type { TableBlock, TableRow } from '../layout';
+import type { TableColumn, TableRow } from '../layout';
+import { getRowMetrics } from '../row-styles';
+import { COLUMN_GAP, PX_PER_MM, sumLengths } from './geometry';
 import type { Measurer } from './measurer';
-import { COLUMN_GAP, CONTENT_WIDTH, PX_PER_MM, ROW_METRICS } from './page-style';
+import { splitParagraphs } from './wrap-text';
 
 const MAX_AUTOMATIC_WIDTH = 50 * PX_PER_MM;
 const MIN_FILL_WIDTH = 35 * PX_PER_MM;
@@ -9,10 +11,6 @@ interface IndexedCell {
   text: string;
   columnIndex: number;
   span: number;
-}
-
-export function sumLengths(lengths: number[]): number {
-  return lengths.reduce((sum, length) => sum + length, 0);
 }
 
 export function indexCells(row: TableRow): IndexedCell[] {
@@ -25,44 +23,46 @@ export function indexCells(row: TableRow): IndexedCell[] {
   });
 }
 
-export function getTableIndent(table: TableBlock): number {
-  return Math.round((table.indentMm ?? 0) * PX_PER_MM);
-}
-
-async function estimateTextWidths(rows: TableRow[], measurer: Measurer): Promise<number[]> {
+async function measureAutomaticWidths(
+  columns: TableColumn[],
+  rows: TableRow[],
+  measurer: Measurer,
+): Promise<number[]> {
   const widths: number[] = [];
   for (const row of rows) {
     for (const { text, columnIndex, span } of indexCells(row)) {
-      if (span > 1) continue;
-      const width = await measurer.estimateTextWidth(text, ROW_METRICS[row.style ?? 'body']);
-      widths[columnIndex] = Math.max(widths[columnIndex] ?? 0, width);
+      if (span > 1 || columns[columnIndex]?.width !== undefined) continue;
+      for (const paragraph of splitParagraphs(text)) {
+        const width = await measurer.measureTextWidth(paragraph, getRowMetrics(row.style));
+        widths[columnIndex] = Math.max(widths[columnIndex] ?? 0, width);
+      }
     }
   }
   return widths;
 }
 
-/** Returns whole pixels. If the columns need more than the page offers, they shrink in proportion. */
+/** If the columns need more than `tableWidth`, they shrink in proportion. */
 export async function calculateColumnWidths(
-  table: TableBlock,
-  header: TableRow,
+  columns: TableColumn[],
+  rows: TableRow[],
+  tableWidth: number,
   measurer: Measurer,
 ): Promise<number[]> {
-  const { columns, rows } = table;
-  const textWidths = await estimateTextWidths([header, ...rows], measurer);
+  const automaticWidths = await measureAutomaticWidths(columns, rows, measurer);
   const minWidths = columns.map(({ width }, index) => {
     if (width === 'fill') return MIN_FILL_WIDTH;
     if (width !== undefined) return width * PX_PER_MM;
-    return Math.min(textWidths[index] ?? 0, MAX_AUTOMATIC_WIDTH);
+    return Math.min(automaticWidths[index] ?? 0, MAX_AUTOMATIC_WIDTH);
   });
 
-  const availableWidth = CONTENT_WIDTH - getTableIndent(table) - COLUMN_GAP * (columns.length - 1);
+  const availableWidth = tableWidth - COLUMN_GAP * (columns.length - 1);
   const requiredWidth = sumLengths(minWidths);
   if (requiredWidth > availableWidth)
-    return minWidths.map((width) => Math.floor((width * availableWidth) / requiredWidth));
+    return minWidths.map((width) => (width * availableWidth) / requiredWidth);
 
   const fillColumnCount = columns.filter((column) => column.width === 'fill').length;
   const extraWidth = (availableWidth - requiredWidth) / fillColumnCount;
   return minWidths.map((width, index) =>
-    Math.round(columns[index]?.width === 'fill' ? width + extraWidth : width),
+    columns[index]?.width === 'fill' ? width + extraWidth : width,
   );
 }

@@ -74,7 +74,7 @@ test('a Korean name needs only a few slices', () => {
 });
 
 test('a font that cannot be loaded fails the render', async () => {
-  const renderLayout = await createPdfEngine((fileName) =>
+  const renderLayout = createPdfEngine((fileName) =>
     fileName.includes('-kr-') ? Promise.reject(new Error('offline')) : loadNodeAsset(fileName),
   );
   const layout = await applyTemplate(

@@ -1,30 +1,22 @@
-import { sumLengths } from './column-widths';
-import type { PageItem } from './measure-blocks';
-import { CONTENT_HEIGHT, PX_PER_MM } from './page-style';
-import type { LayoutContext, MeasuredRow } from './rows';
-import { splitRow } from './split-row';
+import { CONTENT_HEIGHT, PX_PER_MM } from './geometry';
+import { createRowItem, getStackHeight, type PageItem } from './page-item';
+import { splitRow, type Row } from './rows';
 
 /** A lower row moves to the next page as a whole. */
 const MIN_SPLIT_ROW_HEIGHT = 40 * PX_PER_MM;
 const MIN_FRAGMENT_HEIGHT = 20 * PX_PER_MM;
 
-export type Page = PageItem[];
-
-export function getPageHeight(page: Page): number {
-  return sumLengths(page.map((item) => (item.gapBefore ?? 0) + item.content.height));
+function isSplittable(item: PageItem): item is PageItem & { content: Row } {
+  return !Array.isArray(item.content) && item.height >= MIN_SPLIT_ROW_HEIGHT;
 }
 
-function isSplittable(content: PageItem['content']): content is MeasuredRow {
-  return 'cells' in content && content.height >= MIN_SPLIT_ROW_HEIGHT;
-}
-
-/** The height left for the content of `item` below `usedHeight`, with room for its carried sum. */
+/** The height left for `item` below `usedHeight`, with room for its carried sum. */
 function getAvailableHeight(usedHeight: number, item: PageItem): number {
   return CONTENT_HEIGHT - usedHeight - (item.gapBefore ?? 0) - (item.carriedSum?.height ?? 0);
 }
 
 function canStartItem(usedHeight: number, item: PageItem): boolean {
-  const minHeight = isSplittable(item.content) ? MIN_FRAGMENT_HEIGHT : item.content.height;
+  const minHeight = isSplittable(item) ? MIN_FRAGMENT_HEIGHT : item.height;
   return minHeight <= getAvailableHeight(usedHeight, item);
 }
 
@@ -33,15 +25,15 @@ function canStartGroup(usedHeight: number, items: PageItem[]): boolean {
   let height = usedHeight;
   for (const item of items) {
     if (!canStartItem(height, item)) return false;
-    if (!item.keepWithNext || isSplittable(item.content)) break;
-    height += getPageHeight([item]);
+    if (!item.keepWithNext || isSplittable(item)) break;
+    height += getStackHeight([item]);
   }
   return true;
 }
 
 /** Packs `items` into pages. A table that breaks repeats its header and carries its sum over. */
-export async function paginateItems(items: PageItem[], context: LayoutContext): Promise<Page[]> {
-  let page: Page = [];
+export function paginateItems(items: PageItem[]): PageItem[][] {
+  let page: PageItem[] = [];
   const pages = [page];
 
   function appendItem(item: PageItem): void {
@@ -50,15 +42,15 @@ export async function paginateItems(items: PageItem[], context: LayoutContext): 
 
   function startPage({ header }: PageItem): void {
     const carriedSum = header && page.at(-1)?.carriedSum;
-    if (carriedSum) appendItem({ content: carriedSum });
+    if (carriedSum) appendItem(carriedSum);
     page = [];
     pages.push(page);
-    if (header) appendItem({ content: header });
-    if (carriedSum) appendItem({ content: carriedSum });
+    if (header) appendItem(header);
+    if (carriedSum) appendItem(carriedSum);
   }
 
   for (const [index, item] of items.entries()) {
-    const usedHeight = getPageHeight(page);
+    const usedHeight = getStackHeight(page);
     const remainingItems = items.slice(index);
     // A group that no page can hold is not kept together.
     const fitsPage = canStartGroup(0, remainingItems)
@@ -67,13 +59,13 @@ export async function paginateItems(items: PageItem[], context: LayoutContext): 
     if (!fitsPage && page.length > 0) startPage(item);
 
     let remainder = item;
-    while (isSplittable(remainder.content)) {
-      const availableHeight = getAvailableHeight(getPageHeight(page), remainder);
-      if (remainder.content.height <= availableHeight) break;
-      const [head, tail] = await splitRow(remainder.content, availableHeight, context);
-      appendItem({ ...remainder, content: head });
+    while (isSplittable(remainder)) {
+      const availableHeight = getAvailableHeight(getStackHeight(page), remainder);
+      if (remainder.height <= availableHeight) break;
+      const [head, tail] = splitRow(remainder.content, availableHeight);
+      appendItem({ ...remainder, ...createRowItem(head) });
       startPage(item);
-      remainder = { ...item, content: tail, gapBefore: 0 };
+      remainder = { ...item, ...createRowItem(tail), gapBefore: 0 };
     }
     appendItem(remainder);
   }

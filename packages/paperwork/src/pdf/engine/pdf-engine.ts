@@ -1,14 +1,13 @@
-import initializeWasm, { PdfRenderer } from 'takumi-pdf/no-init';
-import { getImageSource } from '../html';
 import type { PdfLayout } from '../layout';
-import { selectFonts } from './fonts';
-import { createMeasurer, type Measurer } from './measurer';
-import { PAGE_CSS } from './page-style';
-import { renderPages } from './render-pages';
+import { createImageConverter } from '../writer/raster-image';
+import { writePdf } from '../writer/write-pdf';
+import { loadBaseFonts } from './base-fonts';
+import { composePages } from './compose-pages';
+import { createMeasurer } from './measurer';
+import { renderMarkup } from './render-markup';
+import { loadTakumi, openTakumiSession } from './takumi-renderer';
 
-export const ENGINE_FILE_NAME = 'takumi_pdf_wasm_bg.wasm';
-
-/** Reads a font or the engine's WebAssembly module by its file name. */
+/** Reads a font or a WebAssembly module by its file name. */
 export type LoadAsset = (fileName: string) => Promise<Uint8Array>;
 
 export interface PdfImage {
@@ -19,46 +18,38 @@ export interface PdfImage {
 /** The interface of the engine in Node, in the web worker and in the phone's web view. */
 export type RenderLayout = (layout: PdfLayout, images: PdfImage[]) => Promise<Uint8Array>;
 
-/** Loads each asset on first use. If `loadAsset` rejects, so does that render, and the next retries. */
-export async function createPdfEngine(loadAsset: LoadAsset): Promise<RenderLayout> {
-  await initializeWasm({ module_or_path: (await loadAsset(ENGINE_FILE_NAME)) as BufferSource });
-  const renderer = new PdfRenderer();
-  let cached: { fontKey: string; measurer: Measurer } | undefined;
+/** Calls `load` on first use, and again only after a failure. */
+function loadOnce<Value>(load: () => Promise<Value>): () => Promise<Value> {
+  let promise: Promise<Value> | undefined;
+  return () =>
+    (promise ??= load().catch((error: unknown) => {
+      promise = undefined;
+      throw error;
+    }));
+}
 
-  async function registerFonts(layout: PdfLayout): Promise<string[]> {
-    const fonts = selectFonts(JSON.stringify(layout), layout.language);
-    await Promise.all(
-      fonts.map(({ family, fileName, weight }) =>
-        renderer.registerFont({
-          key: fileName,
-          name: family,
-          weight,
-          data: () => loadAsset(fileName),
-        }),
-      ),
-    );
-    return [...new Set(fonts.map((font) => font.family))];
-  }
+/**
+ * Most documents need no text shaping, and `writePdf` writes those many times faster than
+ * takumi-pdf, which is loaded only for the others. If `loadAsset` rejects, so does that render.
+ */
+export function createPdfEngine(loadAsset: LoadAsset): RenderLayout {
+  const getBaseFonts = loadOnce(() => loadBaseFonts(loadAsset));
+  const getTakumi = loadOnce(() => loadTakumi(loadAsset));
+  const convertImage = createImageConverter();
 
   return async (layout, images) => {
-    const fontFamilies = await registerFonts(layout);
-    const options = { size: 'a4', css: PAGE_CSS, fontFamilies, lang: layout.language } as const;
-    // Measurements hold only for the fonts with which they were taken.
-    const fontKey = [layout.language, ...fontFamilies].join();
-    if (cached?.fontKey !== fontKey)
-      cached = { fontKey, measurer: createMeasurer((markup) => renderer.measure(markup, options)) };
-
-    return renderer.render(await renderPages(layout, cached.measurer), {
-      ...options,
-      margin: 0,
-      tagged: false,
-      // A character of a script without a font shows as a box rather than disappearing.
-      uncoveredText: 'placeholder',
-      metadata: { title: layout.title, authors: [layout.author] },
-      images: {
-        cache: 'none',
-        sources: images.map(({ fileId, bytes }) => ({ src: getImageSource(fileId), data: bytes })),
-      },
-    });
+    const baseFonts = await getBaseFonts();
+    const getSession = loadOnce(async () =>
+      openTakumiSession(await getTakumi(), layout, loadAsset),
+    );
+    const measurer = createMeasurer(baseFonts, async (markup) =>
+      (await getSession()).measureMarkup(markup),
+    );
+    const pages = await composePages(layout, measurer);
+    const rasterImages = new Map(images.map((image) => [image.fileId, convertImage(image)]));
+    return (
+      writePdf(pages, layout, baseFonts, rasterImages) ??
+      (await getSession()).renderPdf(renderMarkup(pages), images)
+    );
   };
 }

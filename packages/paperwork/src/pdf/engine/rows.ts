@@ -1,85 +1,63 @@
-import type { TextDirection } from '@craftsman/i18n/languages';
-import { escapeHtml } from '../html';
-import { isolateText } from '../isolate-text';
-import type { RowStyle } from '../layout';
-import type { Measurer } from './measurer';
-import { formatFontCss, getRowInset, ROW_METRICS } from './page-style';
+import { COLORS, type RowMetrics } from '../row-styles';
+import type { FillElement, PageElement, Rectangle, TextElement } from './elements';
+import type { TextLine } from './wrap-text';
 
-export interface Cell {
-  text: string;
-  width: number;
-  align: 'start' | 'end';
+export interface Cell extends Pick<TextElement, 'x' | 'width' | 'align' | 'color'> {
+  lines: TextLine[];
 }
 
 export interface Row {
+  x: number;
+  width: number;
   cells: Cell[];
-  style: RowStyle;
-  indent: number;
+  metrics: RowMetrics;
 }
 
-export interface MeasuredRow extends Row {
-  height: number;
-  /** False if every text fits its cell without automatic line breaks. */
-  wraps: boolean;
+export function getRowHeight({ cells, metrics: { lineHeight, padding = [0, 0] } }: Row): number {
+  const lineCount = Math.max(0, ...cells.map((cell) => cell.lines.length));
+  return padding[0] + lineCount * lineHeight + padding[1];
 }
 
-export interface LayoutContext {
-  measurer: Measurer;
-  direction: TextDirection;
+/** Splits `row` between two lines, so that the first part is at most `maxHeight` high. */
+export function splitRow(row: Row, maxHeight: number): [head: Row, tail: Row] {
+  const { lineHeight, padding = [0, 0] } = row.metrics;
+  const lineCount = Math.max(1, Math.floor((maxHeight - padding[0] - padding[1]) / lineHeight));
+  const sliceRow = (start: number, end?: number): Row => ({
+    ...row,
+    cells: row.cells.map((cell) => ({ ...cell, lines: cell.lines.slice(start, end) })),
+  });
+  return [sliceRow(0, lineCount), sliceRow(lineCount)];
 }
 
-export function measureCellHeight(
-  { text, width }: Cell,
-  style: RowStyle,
-  { measurer, direction }: LayoutContext,
-): Promise<number> {
-  const metrics = ROW_METRICS[style];
-  const css = `width:${width}px;line-height:${metrics.lineHeight}px;${formatFontCss(metrics)}`;
-  return measurer.measureHeight(
-    `<div dir="${direction}" style="${css}">${escapeHtml(isolateText(text, direction))}</div>`,
-  );
+export function drawCell(
+  { lines, x, width, align, color }: Cell,
+  font: RowMetrics,
+  top: number,
+): TextElement[] {
+  const height = font.lineHeight;
+  return lines.flatMap(({ text, direction }, index) => {
+    const y = top + index * height;
+    return text === ''
+      ? []
+      : { type: 'text', text, direction, x, y, width, height, align, font, color };
+  });
 }
 
-export async function measureRow(row: Row, context: LayoutContext): Promise<MeasuredRow> {
-  const metrics = ROW_METRICS[row.style];
-  let textHeight = 0;
-  let wraps = false;
-  for (const cell of row.cells) {
-    const cellWraps = (await context.measurer.estimateTextWidth(cell.text, metrics)) > cell.width;
-    const cellHeight = cellWraps
-      ? await measureCellHeight(cell, row.style, context)
-      : cell.text.split('\n').length * metrics.lineHeight;
-    textHeight = Math.max(textHeight, cellHeight);
-    wraps ||= cellWraps;
-  }
-  return { ...row, height: textHeight + getRowInset(row.style), wraps };
+function drawBorders(row: Row): FillElement[] {
+  const { borders, borderColor: color = COLORS.ink } = row.metrics;
+  if (!borders) return [];
+  const [topWidth, bottomWidth] = borders;
+  const rectangles: Rectangle[] = [];
+  if (topWidth > 0) rectangles.push([0, 0, row.width, topWidth]);
+  if (bottomWidth > 0)
+    rectangles.push([0, getRowHeight(row) - bottomWidth, row.width, bottomWidth]);
+  return [{ type: 'fill', x: row.x, y: 0, scale: 1, color, rectangles }];
 }
 
-function renderCell({ text, width, align }: Cell, direction: TextDirection): string {
-  const side = (align === 'start') === (direction === 'ltr') ? 'left' : 'right';
-  return `<div class="${side}" style="width:${width}px">${escapeHtml(isolateText(text, direction))}</div>`;
-}
-
-export function renderRow(row: MeasuredRow, direction: TextDirection, extraCss = ''): string {
-  const className = `columns row-${row.style} ${row.wraps ? '' : 'unwrapped'}`;
-  const indentCss = `margin-${direction === 'ltr' ? 'left' : 'right'}:${row.indent}px`;
-  const cells = row.cells.map((cell) => renderCell(cell, direction)).join('');
-  return `<div class="${className}" style="${indentCss};${extraCss}">${cells}</div>`;
-}
-
-/**
- * Renders single-line rows of equal columns as one text per column. The result looks the same,
- * and takes the engine half the time, which it spends mostly per text node.
- */
-export function renderMergedRows(
-  rows: [MeasuredRow, ...MeasuredRow[]],
-  direction: TextDirection,
-): string {
-  const [firstRow] = rows;
-  const cells = firstRow.cells.map((cell, index) => ({
-    ...cell,
-    text: rows.map((row) => row.cells[index]?.text).join('\n'),
-  }));
-  const css = `padding:0;line-height:${firstRow.height}px;height:${firstRow.height * rows.length}px`;
-  return renderRow({ ...firstRow, cells }, direction, css);
+export function drawRow(row: Row): PageElement[] {
+  const textTop = row.metrics.padding?.[0] ?? 0;
+  return [
+    ...drawBorders(row),
+    ...row.cells.flatMap((cell) => drawCell(cell, row.metrics, textTop)),
+  ];
 }

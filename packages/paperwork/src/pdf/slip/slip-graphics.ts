@@ -1,64 +1,86 @@
 import { createSwissPayload } from '@craftsman/domain/qr-bill/payload';
 import type { QrBill } from '@craftsman/domain/qr-bill/qr-bill';
-import { html, type Html } from '../html';
-import { renderQrCodePath } from '../qr-code';
+import type {
+  FillElement,
+  PageElement,
+  Polyline,
+  Rectangle,
+  StrokeElement,
+} from '../engine/elements';
+import { PX_PER_MM } from '../engine/geometry';
+import { drawQrCode } from '../engine/qr-code';
+import { COLORS } from '../row-styles';
 
-// All lengths are millimetres.
-const CODE_SIZE = 46;
+// All coordinates in this file are millimetres from the slip's top left corner.
+const MILLIMETRE_SPACE = { x: 0, y: 0, scale: PX_PER_MM };
+const CODE = { left: 67, top: 17, size: 46 };
 const CORNER_LENGTH = 3;
-const CORNER_STROKE_WIDTH = 0.265;
+const CIRCLE_SEGMENT_COUNT = 16;
 
-const SWISS_CROSS = html`
-  <g transform="translate(19.5 19.5)">
-    <rect width="7" height="7" fill="#fff" />
-    <rect x="0.5" y="0.5" width="6" height="6" />
-    <path d="M3.5 1.55v3.9M1.55 3.5h3.9" stroke="#fff" stroke-width="1.17" />
-  </g>
-`;
-
-const SCISSORS = html`
-  <circle cx="0" cy="-0.95" r="0.6" />
-  <circle cx="0" cy="0.95" r="0.6" />
-  <path d="M0.5 -0.65L4.2 1M0.5 0.65L4.2 -1" />
-`;
-
-/** An empty field with corner marks, for the payer to fill in by hand. */
-export function renderBlankBox(width: number, height: number): Html {
-  const inset = CORNER_STROKE_WIDTH / 2;
-  const [right, bottom] = [width - inset, height - inset];
-  const corners = [
-    `M${inset} ${CORNER_LENGTH}V${inset}H${CORNER_LENGTH}`,
-    `M${width - CORNER_LENGTH} ${inset}H${right}V${CORNER_LENGTH}`,
-    `M${right} ${height - CORNER_LENGTH}V${bottom}H${width - CORNER_LENGTH}`,
-    `M${CORNER_LENGTH} ${bottom}H${inset}V${height - CORNER_LENGTH}`,
-  ];
-  return html`
-    <svg
-      xmlns="http://www.w3.org/2000/svg"
-      viewBox="0 0 ${width} ${height}"
-      style="display:block;width:${width}mm;height:${height}mm"
-    >
-      <path d="${corners}" fill="none" stroke="#000" stroke-width="${CORNER_STROKE_WIDTH}" />
-    </svg>
-  `;
+function drawLines(polylines: Polyline[], strokeWidth: number): StrokeElement {
+  return { type: 'stroke', ...MILLIMETRE_SPACE, color: COLORS.black, polylines, strokeWidth };
 }
 
-/** The cut lines and the Swiss QR code. The drawing starts 2 mm above the slip, for the scissors. */
-export function renderSlipGraphics(bill: QrBill): Html {
-  return html`
-    <svg
-      xmlns="http://www.w3.org/2000/svg"
-      viewBox="0 -2 210 106"
-      style="position:absolute;left:0;top:-2mm;width:210mm;height:106mm"
-    >
-      <g fill="none" stroke="#000" stroke-width="0.25">
-        <path d="M0 0H210M62 0V105" stroke-width="0.15" />
-        <g transform="translate(8 0)">${SCISSORS}</g>
-        <g transform="translate(62 7) rotate(90)">${SCISSORS}</g>
-      </g>
-      <g transform="translate(67 17)">
-        ${renderQrCodePath(createSwissPayload(bill), CODE_SIZE)} ${SWISS_CROSS}
-      </g>
-    </svg>
-  `;
+function createLine(startX: number, startY: number, endX: number, endY: number): Polyline {
+  return [
+    [startX, startY],
+    [endX, endY],
+  ];
+}
+
+function createCircle(x: number, y: number, radius: number): Polyline {
+  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / CIRCLE_SEGMENT_COUNT;
+    return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
+  });
+}
+
+/** An empty field with corner marks, for the payer to fill in by hand. */
+export function drawBlankBox([left, top, width, height]: Rectangle): StrokeElement {
+  const createCorner = (x: number, y: number, signX: number, signY: number): Polyline => [
+    [x + signX * CORNER_LENGTH, y],
+    [x, y],
+    [x, y + signY * CORNER_LENGTH],
+  ];
+  const [right, bottom] = [left + width, top + height];
+  return drawLines(
+    [
+      createCorner(left, top, 1, 1),
+      createCorner(right, top, -1, 1),
+      createCorner(right, bottom, -1, -1),
+      createCorner(left, bottom, 1, -1),
+    ],
+    0.265,
+  );
+}
+
+export function drawCutLines(): StrokeElement[] {
+  const horizontalScissors = [-1, 1].flatMap((sign) => [
+    createCircle(8, sign * 0.95, 0.6),
+    createLine(8.5, sign * 0.65, 12.2, -sign),
+  ]);
+  const verticalScissors = horizontalScissors.map((points): Polyline =>
+    points.map(([x, y]) => [62 + y, x]),
+  );
+  return [
+    drawLines([createLine(0, 0, 210, 0), createLine(62, 0, 62, 105)], 0.15),
+    drawLines([...horizontalScissors, ...verticalScissors], 0.25),
+  ];
+}
+
+function drawInCodeCenter(width: number, height: number, color: string): FillElement {
+  const left = CODE.left + (CODE.size - width) / 2;
+  const top = CODE.top + (CODE.size - height) / 2;
+  return { type: 'fill', ...MILLIMETRE_SPACE, color, rectangles: [[left, top, width, height]] };
+}
+
+export function drawSwissCode(bill: QrBill): PageElement[] {
+  const origin = { x: CODE.left * PX_PER_MM, y: CODE.top * PX_PER_MM };
+  const swissCross = [
+    drawInCodeCenter(7, 7, COLORS.white),
+    drawInCodeCenter(6, 6, COLORS.black),
+    drawInCodeCenter(3.9, 1.17, COLORS.white),
+    drawInCodeCenter(1.17, 3.9, COLORS.white),
+  ];
+  return [drawQrCode(createSwissPayload(bill), origin, CODE.size * PX_PER_MM), ...swissCross];
 }

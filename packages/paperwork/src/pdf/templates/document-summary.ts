@@ -3,7 +3,8 @@ import type { PricedContent, Totals } from '@craftsman/domain/money/totals';
 import type { VatAmount } from '@craftsman/domain/records/document';
 import type { Localization } from '@craftsman/i18n/localization';
 import { createSummary, type SummaryRow } from '../blocks';
-import type { Block, RowStyle } from '../layout';
+import type { Block } from '../layout';
+import type { RowStyle } from '../row-styles';
 
 function sumNetAmounts(amounts: VatAmount[]): string {
   return sumAmounts(amounts.map((amount) => amount.net));

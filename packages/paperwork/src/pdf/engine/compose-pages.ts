@@ -1,0 +1,78 @@
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { isolateText } from '../isolate-text';
+import type { PdfLayout } from '../layout';
+import { COLORS } from '../row-styles';
+import { drawSlip } from '../slip/draw-slip';
+import type { PageElement, TextElement } from './elements';
+import {
+  CONTENT_HEIGHT_ABOVE_SLIP,
+  CONTENT_LEFT,
+  CONTENT_TOP,
+  CONTENT_WIDTH,
+  FOOTER_TOP,
+  FOOTER_TOP_ABOVE_SLIP,
+  PAGE_WIDTH,
+  PX_PER_MM,
+} from './geometry';
+import { measureBlocks } from './measure-blocks';
+import { resolveSide } from './measure-table';
+import type { Measurer } from './measurer';
+import { drawStack, getStackHeight } from './page-item';
+import { paginateItems } from './paginate';
+import { wrapText, type TextLine } from './wrap-text';
+
+const FOOTER_FONT = { fontSize: 10 };
+const MAX_RUNNING_TITLE_WIDTH = 150 * PX_PER_MM;
+
+function drawWatermark({ watermark, direction }: PdfLayout): TextElement {
+  const box = { x: 0, y: 112 * PX_PER_MM, width: PAGE_WIDTH, height: 120 };
+  const appearance = {
+    font: { fontSize: 96, isBold: true },
+    color: COLORS.watermark,
+    rotationDegrees: -24,
+  };
+  return { type: 'text', text: watermark, direction, align: 'center', ...box, ...appearance };
+}
+
+function drawFooterText(line: TextLine, align: TextElement['align'], y: number): TextElement {
+  const box = { x: CONTENT_LEFT, y, width: CONTENT_WIDTH, height: 13 };
+  return { type: 'text', ...line, ...box, align, font: FOOTER_FONT, color: COLORS.muted };
+}
+
+async function createRunningTitle(
+  { title, author, direction }: PdfLayout,
+  measurer: Measurer,
+): Promise<TextLine> {
+  const text = joinNonEmpty([title, author].map((part) => isolateText(part, direction)));
+  const [firstLine] = await wrapText(text, MAX_RUNNING_TITLE_WIDTH, FOOTER_FONT, measurer);
+  return { text: firstLine?.text ?? '', direction };
+}
+
+/** Returns the positioned elements of each A4 page of `layout`. */
+export async function composePages(
+  layout: PdfLayout,
+  measurer: Measurer,
+  { hasSeparateSlipPage = false } = {},
+): Promise<PageElement[][]> {
+  const { direction } = layout;
+  const pages = paginateItems(await measureBlocks(layout.blocks, { measurer, direction }));
+  const runningTitle = await createRunningTitle(layout, measurer);
+  const slip = layout.slip && (await drawSlip(layout.slip, layout.language, measurer));
+  const hasRoomForSlip = getStackHeight(pages.at(-1) ?? []) <= CONTENT_HEIGHT_ABOVE_SLIP;
+  if (slip && (hasSeparateSlipPage || !hasRoomForSlip)) pages.push([]);
+
+  return pages.map((items, index) => {
+    const pageSlip = index === pages.length - 1 ? slip : null;
+    const footerTop = pageSlip ? FOOTER_TOP_ABOVE_SLIP : FOOTER_TOP;
+    const pageNumber: TextLine = { text: `${index + 1} / ${pages.length}`, direction: 'ltr' };
+    return [
+      ...(layout.watermark === '' ? [] : [drawWatermark(layout)]),
+      ...drawStack(items, { x: CONTENT_LEFT, y: CONTENT_TOP }),
+      ...(index === 0
+        ? []
+        : [drawFooterText(runningTitle, resolveSide('start', direction), footerTop)]),
+      drawFooterText(pageNumber, resolveSide('end', direction), footerTop),
+      ...(pageSlip ?? []),
+    ];
+  });
+}

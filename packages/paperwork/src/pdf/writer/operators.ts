@@ -1,0 +1,72 @@
+/** Content stream operators. They expect CSS pixels from the top left, as `PAGE_TRANSFORM` sets up. */
+import type { GlyphRun } from '../engine/base-fonts';
+import type { FillElement, ImageElement, StrokeElement, TextElement } from '../engine/elements';
+import { PAGE_HEIGHT, PX_PER_PT } from '../engine/geometry';
+import type { RasterImage } from './raster-image';
+import { formatHexWord, formatNumbers } from './pdf-file';
+
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+export const PAGE_TRANSFORM = `${formatNumbers(1 / PX_PER_PT, 0, 0, -1 / PX_PER_PT, 0, PAGE_HEIGHT / PX_PER_PT)} cm`;
+
+/** `color` has the form `#rrggbb`. */
+function formatColor(color: string): string {
+  return formatNumbers(
+    ...[1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) / 255),
+  );
+}
+
+export function formatTextOperators(
+  element: TextElement,
+  { font, characters, width: textWidth }: GlyphRun,
+): string {
+  const {
+    x,
+    y,
+    width,
+    height,
+    align,
+    color,
+    font: { fontSize },
+    rotationDegrees = 0,
+  } = element;
+  // The start of the baseline, from the centre of the box.
+  const offsetX = (width - textWidth) * ALIGNMENT_FRACTIONS[align] - width / 2;
+  const offsetY = ((font.ascentEm + font.descentEm) * fontSize) / 2;
+  const cosine = Math.cos((rotationDegrees * Math.PI) / 180);
+  const sine = Math.sin((rotationDegrees * Math.PI) / 180);
+  const originX = x + width / 2 + offsetX * cosine - offsetY * sine;
+  const originY = y + height / 2 + offsetX * sine + offsetY * cosine;
+
+  const matrix = formatNumbers(cosine, sine, sine, -cosine, originX, originY);
+  const codes = characters.map((character) => formatHexWord(font.glyphs.get(character)?.id ?? 0));
+  return `BT ${formatColor(color)} rg /${font.name} ${formatNumbers(fontSize)} Tf ${matrix} Tm <${codes.join('')}> Tj ET`;
+}
+
+function formatPath(shape: FillElement | StrokeElement): string {
+  const color = formatColor(shape.color);
+  if (shape.type === 'fill') {
+    const rectangles = shape.rectangles.map((rectangle) => `${formatNumbers(...rectangle)} re`);
+    return `${color} rg ${rectangles.join('\n')} f`;
+  }
+  const segments = shape.polylines.flatMap((points) =>
+    points.map((point, index) => `${formatNumbers(...point)} ${index === 0 ? 'm' : 'l'}`),
+  );
+  return `${color} RG ${formatNumbers(shape.strokeWidth)} w ${segments.join('\n')} S`;
+}
+
+export function formatShapeOperators(shape: FillElement | StrokeElement): string {
+  return `q ${formatNumbers(shape.scale, 0, 0, shape.scale, shape.x, shape.y)} cm ${formatPath(shape)} Q`;
+}
+
+export function formatImageOperators(
+  box: ImageElement,
+  image: RasterImage,
+  resourceName: string,
+): string {
+  const scale = Math.min(box.width / image.width, box.height / image.height);
+  const width = image.width * scale;
+  const height = image.height * scale;
+  const left = box.x + (box.width - width) * ALIGNMENT_FRACTIONS[box.align];
+  return `q ${formatNumbers(width, 0, 0, -height, left, box.y + height)} cm /${resourceName} Do Q`;
+}
