@@ -1,22 +1,30 @@
 import { calculateTakeOff } from '@craftsman/domain/take-offs/calculate-take-off';
 import { buildWallWithWindows, WALL_PAINT } from '@craftsman/domain/test/take-off-builders';
 import { expect, it } from 'vitest';
-import { extractPdfText } from '../../../test/read-pdf';
+import { extractPdfText, readPdfPages } from '../../../test/read-pdf';
 import { renderTemplate } from '../../../test/render-pdf';
 import { createTakeOffLayout } from './take-off';
 
-async function renderSheetText(pricing) {
+function renderSheet(pricing) {
   const { content } = buildWallWithWindows({ catalogItemId: 'paint' });
   const calculation = calculateTakeOff(content, { paint: WALL_PAINT });
-  return extractPdfText(
-    await renderTemplate(createTakeOffLayout, {
-      title: '',
-      date: '2027-01-08',
-      calculation,
-      pricing,
-    }),
-  );
+  return renderTemplate(createTakeOffLayout, {
+    title: '',
+    date: '2027-01-08',
+    calculation,
+    pricing,
+  });
 }
+
+async function renderSheetText(pricing) {
+  return extractPdfText(await renderSheet(pricing));
+}
+
+it('aligns the quantities of rows with and without a price', async () => {
+  const [{ items }] = await readPdfPages(await renderSheet({ currency: 'CHF', excludesVat: true }));
+  const getRightEdge = (text) => items.find((item) => item.text === text).right;
+  expect(getRightEdge('15')).toBeCloseTo(getRightEdge('12.6'), 0);
+});
 
 it('shows each step from the measurements to the amount', async () => {
   expect(await renderSheetText({ currency: 'CHF', excludesVat: true })).toMatch(

@@ -15,6 +15,8 @@ import { createSummary, createTable, type SummaryRow } from '../blocks';
 import type { Block, PdfLayout, TableColumn, TableRow } from '../layout';
 import { createLetter, type Letter } from '../letter';
 
+const NO_PRICE_CELLS = ['', ''];
+
 export interface TakeOffPdfData {
   title: string;
   date: string;
@@ -30,7 +32,7 @@ function listPositionRows(position: Position, { t, formats }: Localization): Tab
   const priceCells =
     item && total !== null
       ? [formats.formatPrice(item.unitPrice), formats.formatAmount(total)]
-      : [];
+      : NO_PRICE_CELLS;
 
   function createCells(description: string, part: TakeOffLine): string[] {
     const sign = part.type === 'deduction' ? '-' : '';
@@ -48,10 +50,14 @@ function listPositionRows(position: Position, { t, formats }: Localization): Tab
     const description = label
       ? t('takeOffs.deductionOf', { label })
       : t('takeOffs.types.deduction');
-    return { cells: createCells(description, deduction), style: 'muted', keepWithNext: true };
+    return {
+      cells: [...createCells(description, deduction), ...NO_PRICE_CELLS],
+      style: 'muted',
+      keepWithNext: true,
+    };
   });
   return [
-    { cells: lineCells, keepWithNext: true },
+    { cells: [...lineCells, ...NO_PRICE_CELLS], keepWithNext: true },
     ...deductionRows,
     {
       cells: [t('takeOffs.net'), '', formats.formatQuantity(netQuantity), unitName, ...priceCells],
