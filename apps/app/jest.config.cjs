@@ -15,6 +15,10 @@ const TRANSPILED_PACKAGES = [
   'uuid',
   'ibantools',
   'mingo',
+  '@exodus',
+  'fast-png',
+  'iobuffer',
+  'fflate',
 ];
 
 function createProject(platform) {

@@ -40,3 +40,11 @@ jest.mock(
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+
+jest.mock('react-native-image-crop-picker', () => ({}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// DOM components run in a web view, and assets are found by Metro. Neither exists under Jest.
+jest.mock('../../src/platform/pdf/job-runner.dom', () => () => null);
+jest.mock('../../src/platform/viewer/bridged-page-list.dom', () => () => null);
+jest.mock('../../src/platform/pdf/find-asset', () => ({}));

@@ -1,12 +1,9 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
-
-configure({ asyncUtilTimeout: 60_000 });
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from './render-app';
 
 it('goes from the welcome screen to the tab bar', async () => {
   const user = userEvent.setup();
-  render(<ExpoRoot context={getMockContext('./src/app')} location="/" />);
+  renderApp('/');
 
   await user.press(await screen.findByText('Set up my company'));
   await user.paste(await screen.findByLabelText('Company name'), 'Gipserei Rossi');
