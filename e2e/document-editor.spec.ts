@@ -103,3 +103,27 @@ test('deleting a line can be undone @phone', async ({ page }) => {
   await pressControl(page, 'Undo');
   await expect(getValueRow(page, 'Total')).toContainText('CHF 108.10');
 });
+
+test('deleting a duplicate returns to the original @phone', async ({ page }) => {
+  await openDraft(page);
+  const originalUrl = page.url();
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Duplicate');
+  await expect(page).not.toHaveURL(originalUrl);
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Delete');
+  await expect(page).toHaveURL(originalUrl);
+});
+
+test('a row far down a long table becomes editable when it scrolls into view @desktop', async ({
+  page,
+}) => {
+  const lines = Array.from({ length: 60 }, (_, index) =>
+    buildLine({ description: `Raum ${index}` }),
+  );
+  await openDraft(page, { lines });
+  const row = page.getByRole('row').nth(50);
+  await row.evaluate((element) => element.scrollIntoView());
+  await fillFields(row, { Quantity: '2' });
+  await expect(getValueRow(page, 'Subtotal')).toContainText('6’100.00');
+});

@@ -41,7 +41,9 @@ const useStyles = createStyles(({ colors, controlHeight }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
+    minWidth: 64,
     maxWidth: 280,
     minHeight: controlHeight,
     paddingHorizontal: SPACING.md,

@@ -4,6 +4,7 @@ import { listDocumentSearchTexts } from '../search/document-search-texts';
 import { paymentDocumentIndexes } from '../payments/payment-document-indexes';
 import type { IndexDefinition, SearchEntry } from '../store/index-definition';
 import { invertKeyPart } from '../store/index-keys';
+import { getListedTotal } from './listed-total';
 
 const SEQUENCE_KEY_LENGTH = 10;
 
@@ -47,7 +48,7 @@ function getSearchEntry(document: Document): SearchEntry {
       date: Date.parse(document.date),
       title: document.title,
       dueDate: document.dueDate === null ? 0 : Date.parse(document.dueDate),
-      total: Number(document.total),
+      total: Number(getListedTotal(document)),
       stage: getDocumentStage(document),
     },
   };

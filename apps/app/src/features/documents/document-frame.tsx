@@ -11,7 +11,7 @@ import { Screen, type ScreenProps } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { DocumentMenu } from './document-menu';
-import { getDocumentName, getKindLabel } from './document-name';
+import { getDocumentName } from './document-name';
 import { DocumentSigning } from './document-signing';
 import { DocumentStatusBadge } from './document-status-badge';
 import { MainActions } from './main-actions';
@@ -30,8 +30,7 @@ export function DocumentFrame({
   children,
 }: DocumentFrameProps): ReactNode {
   const { t, formats, translateProblem } = useLocalization();
-  const { hasSidebar } = useTheme();
-  const FooterLayout = hasSidebar ? Row : Column;
+  const FooterLayout = useTheme().hasSidebar ? Row : Column;
   const [isSigning, setIsSigning] = useState(false);
   const billingProblems = useQuery(findDoubleBilling, document.id) ?? [];
 
@@ -41,8 +40,8 @@ export function DocumentFrame({
 
   return (
     <Screen
-      title={hasSidebar ? getDocumentName(document, t) : getKindLabel(document, t)}
-      subtitle={hasSidebar ? '' : (document.number ?? '')}
+      title={getDocumentName(document, t)}
+      subtitle={document.number === null ? undefined : formats.formatDate(document.date)}
       backHref={`/${getDocumentSection(document)}`}
       actions={<DocumentMenu document={document} flushEdits={editor?.flushEdits} />}
       toolbar={toolbar}

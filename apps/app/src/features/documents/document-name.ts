@@ -12,6 +12,12 @@ export function getDocumentName(document: Document, t: Translate): string {
   return joinNonEmpty([getKindLabel(document, t), document.number], ' ');
 }
 
+/** The title, preceded by the kind unless that is a plain quote or invoice. */
+export function getListedTitle(document: Document, t: Translate): string {
+  const hasSpecialKind = document.kind === 'creditNote' || document.invoiceType !== 'standard';
+  return joinNonEmpty([hasSpecialKind && getKindLabel(document, t), document.title]);
+}
+
 export function getDueDateLabel(kind: Document['kind'], t: Translate): string {
   return t(kind === 'quote' ? 'documents.validUntil' : 'documents.dueDate');
 }

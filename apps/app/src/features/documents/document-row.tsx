@@ -2,13 +2,14 @@ import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { ReactNode } from 'react';
+import { getListedTotal } from '../../data/documents/listed-total';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 import { RejectionBadge } from '../sync/rejection-badge';
 import { getDocumentHref } from './document-href';
-import { getKindLabel } from './document-name';
+import { getKindLabel, getListedTitle } from './document-name';
 import { DocumentStatusBadge } from './document-status-badge';
 
 interface DocumentRowProps {
@@ -25,13 +26,13 @@ interface DocumentRowProps {
 export function DocumentRow({
   document,
   customerName = getRecipientName(document),
-  amount = document.total,
+  amount = getListedTotal(document),
   badge = <DocumentStatusBadge document={document} />,
   onPress,
 }: DocumentRowProps): ReactNode {
   const { t, formats } = useLocalization();
   const kindLabel = getKindLabel(document, t);
-  const [title = kindLabel, subject] = [customerName, document.title].filter(Boolean);
+  const [title = kindLabel, subject] = [customerName, getListedTitle(document, t)].filter(Boolean);
   const details = joinNonEmpty([document.number ?? kindLabel, formats.formatDate(document.date)]);
   return (
     <ListRow

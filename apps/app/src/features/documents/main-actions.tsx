@@ -1,7 +1,5 @@
 import { canBeInvoiced, canBeSigned } from '@craftsman/domain/documents/document-status';
 import type { Document } from '@craftsman/domain/records/document';
-import Send from 'lucide-react-native/icons/send';
-import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { convertQuoteToInvoice, findQuoteInvoice } from '../../data/documents/quotes';
 import { useQuery } from '../../data/store/use-query';
@@ -31,7 +29,7 @@ function QuoteInvoiceButton({ quoteId }: { quoteId: string }): ReactNode {
 
 export function MainActions({ document, onSign, onExport }: MainActionsProps): ReactNode {
   const { t } = useLocalization();
-  const exportAction = { icon: Send, label: t('documents.export'), onPress: onExport };
+  const exportAction = { label: t('documents.export'), onPress: onExport };
   const isAcceptedQuote = canBeInvoiced(document) && document.status !== 'sent';
   return isAcceptedQuote ? (
     <ButtonBar>
@@ -40,9 +38,7 @@ export function MainActions({ document, onSign, onExport }: MainActionsProps): R
     </ButtonBar>
   ) : (
     <ButtonBar>
-      {canBeSigned(document) && (
-        <Button icon={Signature} label={t('signing.sign')} onPress={onSign} />
-      )}
+      {canBeSigned(document) && <Button label={t('signing.sign')} onPress={onSign} />}
       <Button variant="primary" {...exportAction} />
     </ButtonBar>
   );

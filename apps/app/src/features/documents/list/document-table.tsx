@@ -1,10 +1,10 @@
-import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DocumentListItem } from '../../../data/documents/list-documents';
+import { getListedTotal } from '../../../data/documents/listed-total';
 import type { SearchOrder } from '../../../data/store/store';
 import type { PagedResult } from '../../../data/store/use-query';
 import { Icon } from '../../../ui/icon';
@@ -17,21 +17,32 @@ import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { RejectionBadge } from '../../sync/rejection-badge';
 import { getDocumentHref } from '../document-href';
-import { getKindLabel } from '../document-name';
+import { getListedTitle } from '../document-name';
 import { DocumentStatusBadge } from '../document-status-badge';
 
-/** The relative width of each column, by the name of its sort value. */
-const COLUMN_WEIGHTS = {
-  number: 12,
-  date: 10,
-  'customer.name': 19,
-  title: 23,
-  dueDate: 11,
-  total: 14,
-  stage: 15,
-};
-type ColumnName = keyof typeof COLUMN_WEIGHTS;
-const COLUMN_NAMES = Object.keys(COLUMN_WEIGHTS) as ColumnName[];
+/** Named after their sort values. `width` is in multiples of the font size; the others share the rest. */
+const COLUMNS = [
+  { name: 'number', width: 8.6, isSecondary: false },
+  { name: 'date', width: 7, isSecondary: false },
+  { name: 'customer.name', width: null, isSecondary: false },
+  { name: 'title', width: null, isSecondary: true },
+  { name: 'dueDate', width: 7.4, isSecondary: true },
+  { name: 'total', width: 9.6, isSecondary: false },
+  { name: 'stage', width: 10, isSecondary: false },
+] as const;
+
+type ColumnName = (typeof COLUMNS)[number]['name'];
+
+/** A narrow window has no room for the secondary columns. */
+function useColumns(): { column: ColumnName; style: ViewStyle }[] {
+  const { hasPreviewPane, fontSizes } = useTheme();
+  return COLUMNS.filter(({ isSecondary }) => hasPreviewPane || !isSecondary).map(
+    ({ name, width }) => ({
+      column: name,
+      style: width === null ? { flex: 1 } : { width: width * fontSizes.body },
+    }),
+  );
+}
 
 type ColumnOrder = Pick<SearchOrder, 'column' | 'descending'>;
 
@@ -43,6 +54,7 @@ interface HeaderRowProps {
 
 function HeaderRow({ dueDateLabel, order, onOrderChange }: HeaderRowProps): ReactNode {
   const { t } = useLocalization();
+  const columns = useColumns();
   const { controlHeight } = useTheme();
   const { paddingHorizontal } = useScreenContentStyle();
   const direction = order.descending ? 'descending' : 'ascending';
@@ -57,14 +69,14 @@ function HeaderRow({ dueDateLabel, order, onOrderChange }: HeaderRowProps): Reac
   };
   return (
     <View role="row" style={[styles.row, { marginHorizontal: paddingHorizontal }]}>
-      {COLUMN_NAMES.map((column) => {
+      {columns.map(({ column, style }) => {
         const isSorted = column === order.column;
         return (
           <View
             key={column}
             role="columnheader"
             aria-sort={isSorted ? direction : undefined}
-            style={{ flex: COLUMN_WEIGHTS[column] }}
+            style={style}
           >
             <Touchable
               onPress={() => onOrderChange({ column, descending: isSorted && !order.descending })}
@@ -88,26 +100,23 @@ function HeaderRow({ dueDateLabel, order, onOrderChange }: HeaderRowProps): Reac
 
 function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
   const { t, formats } = useLocalization();
+  const columns = useColumns();
   const href = getDocumentHref(document);
-  const kindLabel = getKindLabel(document, t);
-  const hasSpecialKind = document.kind === 'creditNote' || document.invoiceType !== 'standard';
   const cells: Record<ColumnName, ReactNode> = {
     number: (
       <Touchable href={href}>
-        <Text bold color="primary" numberOfLines={1}>
-          {document.number ?? kindLabel}
+        <Text bold color="primary">
+          {document.number ?? t('documents.status.draft')}
         </Text>
       </Touchable>
     ),
     date: <Text numeric>{formats.formatDate(document.date)}</Text>,
     'customer.name': <Text numberOfLines={1}>{document.customerName}</Text>,
-    title: (
-      <Text numberOfLines={1}>{joinNonEmpty([hasSpecialKind && kindLabel, document.title])}</Text>
-    ),
+    title: <Text numberOfLines={1}>{getListedTitle(document, t)}</Text>,
     dueDate: <Text numeric>{document.dueDate && formats.formatDate(document.dueDate)}</Text>,
     total: (
       <Text numeric align="end">
-        {formats.formatMoney(document.total, document.currency)}
+        {formats.formatMoney(getListedTotal(document), document.currency)}
       </Text>
     ),
     stage: (
@@ -119,8 +128,8 @@ function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
   };
   return (
     <Touchable role="row" tabIndex={-1} onPress={() => router.push(href)} style={styles.row}>
-      {COLUMN_NAMES.map((column) => (
-        <View key={column} role="cell" style={{ flex: COLUMN_WEIGHTS[column] }}>
+      {columns.map(({ column, style }) => (
+        <View key={column} role="cell" style={style}>
           <View style={styles.cell}>{cells[column]}</View>
         </View>
       ))}

@@ -1,5 +1,4 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { listProjectDocuments } from '../../../data/documents/list-documents';
 import { usePagedQuery } from '../../../data/store/use-query';
@@ -22,13 +21,12 @@ export function ProjectDocumentsTab({ project }: ProjectTabProps): ReactNode {
       footer={
         <ButtonBar>
           <Button
-            icon={Plus}
             label={t('documents.invoices.new')}
             href={`/invoices/new?projectId=${project.id}`}
           />
           <Button
             variant="primary"
-            icon={Plus}
+
             label={t('documents.quotes.new')}
             href={`/quotes/new?projectId=${project.id}`}
           />

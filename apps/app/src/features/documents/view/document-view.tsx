@@ -1,8 +1,6 @@
 import { getCustomerName } from '@craftsman/domain/customers/customer-text';
 import type { Document } from '@craftsman/domain/records/document';
-import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { answerQuote } from '../../../data/documents/quotes';
 import { useRecord } from '../../../data/store/use-record';
@@ -54,12 +52,10 @@ function QuoteAnswerSection({ quoteId }: { quoteId: string }): ReactNode {
     <Section title={t('documents.answer.title')}>
       <Row wrap>
         <Button
-          icon={Check}
           label={t('documents.status.accepted')}
           onPress={() => runCommand(answerQuote, quoteId, 'accepted')}
         />
         <Button
-          icon={X}
           label={t('documents.status.rejected')}
           onPress={() => runCommand(answerQuote, quoteId, 'rejected')}
         />
