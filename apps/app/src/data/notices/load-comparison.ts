@@ -1,6 +1,6 @@
 import { getCustomerName } from '@craftsman/domain/customers/customer-text';
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
-import { copyGroups, isConflictCopy } from '@craftsman/domain/records/field-groups';
+import { copyGroups } from '@craftsman/domain/records/field-groups';
 import type { StoreReader } from '../store/store';
 import type { Notice } from './notices';
 import { listLostGroups } from './restore-version';
@@ -11,8 +11,6 @@ export interface Comparison {
   current: AnyRecord;
   /** `current` with the values that lost, or the conflict copy. */
   other: AnyRecord;
-  /** True if another device has already restored the values or settled the copy. */
-  isSettled: boolean;
   namesById: Record<string, string>;
 }
 
@@ -45,16 +43,8 @@ export async function loadComparison(store: StoreReader, notice: Notice): Promis
   const current = (await store.get(collection, kept.id)) ?? kept;
   const namesById = await loadReferencedNames(store, [current, lost]);
 
-  if (notice.type === 'frozenTwice') {
-    const copy = (await store.get(collection, lost.id)) ?? lost;
-    return { current, other: copy, isSettled: copy.deleted || !isConflictCopy(copy), namesById };
-  }
+  if (notice.type === 'frozenTwice') return { current, other: lost, namesById };
   const groups = listLostGroups(notice, current);
   const other = copyGroups(collection, { source: lost, target: current }, groups);
-  return {
-    current,
-    other,
-    isSettled: notice.type === 'overwritten' && groups.length === 0,
-    namesById,
-  };
+  return { current, other, namesById };
 }

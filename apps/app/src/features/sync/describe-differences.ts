@@ -47,7 +47,8 @@ function describeEntry(entry: EntryTexts, { t, formats }: Localization): string 
   ];
   const discount =
     discountPct && Number(discountPct) !== 0 && `−${formats.formatPercent(discountPct)}`;
-  return joinNonEmpty([text, joinNonEmpty(factors, ' × '), discount]);
+  // On a line of their own, the figures keep their order next to text of the other direction.
+  return joinNonEmpty([text, joinNonEmpty([joinNonEmpty(factors, ' × '), discount])], '\n');
 }
 
 function describeText(field: string, value: string, context: DescriptionContext): string {

@@ -1,9 +1,9 @@
+import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { discardConflictCopy, keepConflictCopy } from '../../data/notices/conflict-copies';
-import type { Comparison } from '../../data/notices/load-comparison';
 import { dismissNotices, type Notice } from '../../data/notices/notices';
 import { getRestoreMode, listLostGroups, restoreVersion } from '../../data/notices/restore-version';
 import { syncNow } from '../../sync/records/sync-requests';
@@ -46,16 +46,15 @@ function ConflictCopyActions({ notice }: { notice: Notice }): ReactNode {
 
 export function NoticeActions({
   notice,
-  comparison,
+  current,
 }: {
   notice: Notice;
-  comparison: Comparison;
+  current: RecordOf<CollectionName>;
 }): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const runCommand = useCommand();
   const showToast = useToast();
-  const { current, isSettled } = comparison;
   const restoreMode = getRestoreMode(notice, current);
   // Dismissing it would hide that this device differs from the others.
   const isStillRejected =
@@ -71,7 +70,7 @@ export function NoticeActions({
     });
   }
 
-  if (notice.type === 'frozenTwice' && !isSettled) return <ConflictCopyActions notice={notice} />;
+  if (notice.type === 'frozenTwice') return <ConflictCopyActions notice={notice} />;
   return (
     <Row wrap>
       {restoreMode !== null && (

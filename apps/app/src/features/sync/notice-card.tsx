@@ -21,7 +21,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
   if (!comparison) return null;
 
   const { collection, timeMs } = notice;
-  const { current, other, isSettled, namesById } = comparison;
+  const { current, other, namesById } = comparison;
   const { title, href } = describeRecord(collection, current, localization);
   return (
     <ListCard>
@@ -32,9 +32,9 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
       />
       <Column gap="lg" style={{ padding: SPACING.lg }}>
         <Text tone={notice.type === 'rejected' ? 'danger' : undefined}>
-          {isSettled ? localization.t('notices.settled') : describeNotice(notice, localization)}
+          {describeNotice(notice, localization)}
         </Text>
-        {!isSettled && notice.type !== 'renumbered' && (
+        {notice.type !== 'renumbered' && (
           <DifferenceTable
             differences={describeDifferences(current, other, {
               collection,
@@ -43,7 +43,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
             })}
           />
         )}
-        <NoticeActions notice={notice} comparison={comparison} />
+        <NoticeActions notice={notice} current={current} />
       </Column>
     </ListCard>
   );

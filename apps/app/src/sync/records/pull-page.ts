@@ -1,5 +1,6 @@
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { PullPage } from '@craftsman/domain/services/sync-transport';
+import { dismissSettledNotices } from '../../data/notices/dismiss-settled-notices';
 import { convertToRow, getTableName, type Row } from '../../data/store/rows';
 import { pushChanges } from './push-records';
 import { queueRepairs } from './repair-records';
@@ -28,6 +29,7 @@ export async function pullPage(
       ({ updatedAt }) => updatedAt >= (firstSyncStartedAt ?? ''),
     );
     await queueRepairs(session, collection, recentRecords);
+    await dismissSettledNotices(store, page.records);
     return page.records.map((record) => convertToRow(collection, record));
   }
 
