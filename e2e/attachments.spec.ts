@@ -62,8 +62,10 @@ offlineTest(
     await chooseFiles(page, () => pressControl(page, 'Add files'), paths);
 
     await expect(page.getByRole('alert')).toContainText(
-      /huge.pdf is larger than 50 MB.*empty.pdf is empty.*broken.pdf is damaged.*secret.pdf is protected.*notes.txt is/s,
+      /huge.pdf is larger than 50 MB.*empty.pdf is empty.*broken.pdf is damaged.*secret.pdf is protected/s,
     );
+    await pressControl(page, 'Close');
+    await expect(page.getByRole('alert')).toContainText('notes.txt is damaged');
     await expect(getControl(page, /^Schnitt.*PDF/)).toBeVisible();
     await pressControl(page, /^Farbmuster.*PNG/);
     expect(await measureRedFraction(page, await findPlanCenter(page))).toBe(1);

@@ -3,7 +3,7 @@ import type { GlyphRun } from '../engine/base-fonts';
 import type { FillElement, ImageElement, StrokeElement, TextElement } from '../engine/elements';
 import { PAGE_HEIGHT, PX_PER_PT } from '../engine/geometry';
 import type { RasterImage } from './raster-image';
-import { formatHexWord, formatNumbers } from './pdf-file';
+import { formatNumbers } from './pdf-file';
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
@@ -18,7 +18,8 @@ function formatColor(color: string): string {
 
 export function formatTextOperators(
   element: TextElement,
-  { font, characters, width: textWidth }: GlyphRun,
+  { font, width: textWidth }: GlyphRun,
+  hexCodes: string,
 ): string {
   const {
     x,
@@ -32,15 +33,14 @@ export function formatTextOperators(
   } = element;
   // The start of the baseline, from the centre of the box.
   const offsetX = (width - textWidth) * ALIGNMENT_FRACTIONS[align] - width / 2;
-  const offsetY = ((font.ascentEm + font.descentEm) * fontSize) / 2;
+  const offsetY = ((font.ascent + font.descent) / font.unitsPerEm / 2) * fontSize;
   const cosine = Math.cos((rotationDegrees * Math.PI) / 180);
   const sine = Math.sin((rotationDegrees * Math.PI) / 180);
   const originX = x + width / 2 + offsetX * cosine - offsetY * sine;
   const originY = y + height / 2 + offsetX * sine + offsetY * cosine;
 
   const matrix = formatNumbers(cosine, sine, sine, -cosine, originX, originY);
-  const codes = characters.map((character) => formatHexWord(font.glyphs.get(character)?.id ?? 0));
-  return `BT ${formatColor(color)} rg /${font.name} ${formatNumbers(fontSize)} Tf ${matrix} Tm <${codes.join('')}> Tj ET`;
+  return `BT ${formatColor(color)} rg /${font.postscriptName} ${formatNumbers(fontSize)} Tf ${matrix} Tm <${hexCodes}> Tj ET`;
 }
 
 function formatPath(shape: FillElement | StrokeElement): string {

@@ -1,8 +1,9 @@
+import type { Font } from 'fontkit';
 import { createGlyphRun, type BaseFonts } from '../engine/base-fonts';
 import type { ImageElement, PageElement, TextElement } from '../engine/elements';
 import { PAGE_HEIGHT, PAGE_WIDTH, PX_PER_PT } from '../engine/geometry';
 import type { PdfLayout } from '../layout';
-import { embedFont } from './embed-font';
+import { createFontSubset, type FontSubset } from './font-subset';
 import {
   formatImageOperators,
   formatShapeOperators,
@@ -11,7 +12,6 @@ import {
 } from './operators';
 import { createPdfFile, formatNumbers, formatTextString, type PdfFile } from './pdf-file';
 import { embedImage, type RasterImage } from './raster-image';
-import type { TrueTypeFont } from './true-type-font';
 
 type Metadata = Pick<PdfLayout, 'title' | 'author' | 'language'>;
 
@@ -52,16 +52,15 @@ export function writePdf(
   imagesByFileId: Map<string, RasterImage | null>,
 ): Uint8Array | null {
   const file = createPdfFile();
-  const charactersByFont = new Map<TrueTypeFont, Set<string>>();
+  const subsets = new Map<Font, FontSubset>();
   const imageEntries: string[] = [];
 
   function writeText(element: TextElement): string | null {
     const run = createGlyphRun(baseFonts, element.text, element.font);
     if (!run) return null;
-    const usedCharacters = charactersByFont.get(run.font) ?? new Set();
-    for (const character of run.characters) usedCharacters.add(character);
-    charactersByFont.set(run.font, usedCharacters);
-    return formatTextOperators(element, run);
+    const subset = subsets.get(run.font) ?? createFontSubset(run.font);
+    subsets.set(run.font, subset);
+    return formatTextOperators(element, run, subset.encodeText(run.characters));
   }
 
   function writeImage(element: ImageElement): string | null {
@@ -89,8 +88,8 @@ export function writePdf(
     pageContents.push(operators.join('\n'));
   }
 
-  const fontEntries = [...charactersByFont].map(
-    ([font, characters]) => `/${font.name} ${embedFont(file, font, characters)}`,
+  const fontEntries = [...subsets].map(
+    ([font, subset]) => `/${font.postscriptName} ${subset.embedFont(file)}`,
   );
   const resources = file.addObject(
     `<< /Font << ${fontEntries.join(' ')} >> /XObject << ${imageEntries.join(' ')} >> >>`,
