@@ -7,7 +7,7 @@ const ARROW_HEAD_LENGTH = 0.055;
 const ARROW_HEAD_ANGLE = Math.PI / 6;
 const ELLIPSE_SEGMENT_COUNT = 72;
 
-export interface MarkupPath {
+interface MarkupPath {
   /** SVG path data, in image pixels. */
   pathData: string;
   color: string;

@@ -24,7 +24,7 @@ const takeOffLine = type({
   parentId: optionalRecordId,
 });
 
-export const takeOffFields = type({
+const takeOffFields = type({
   projectId: recordId,
   title: shortText,
   date: plainDate,
@@ -34,7 +34,7 @@ export const takeOffFields = type({
 
 export type TakeOffRoom = typeof takeOffRoom.infer;
 export type TakeOffLine = typeof takeOffLine.infer;
-export type TakeOffFields = typeof takeOffFields.infer;
+type TakeOffFields = typeof takeOffFields.infer;
 export type TakeOffContent = Pick<TakeOffFields, 'rooms' | 'lines'>;
 export type TakeOff = StoredRecord<TakeOffFields>;
 

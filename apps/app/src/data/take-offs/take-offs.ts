@@ -10,7 +10,7 @@ import type { Edit } from '../store/create-autosaver';
 import { findRecord, getToday } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
 
-export type TakeOffListItem = Pick<TakeOff, 'id' | 'title' | 'date'> &
+type TakeOffListItem = Pick<TakeOff, 'id' | 'title' | 'date'> &
   Pick<TakeOffCalculation, 'quantities' | 'total'>;
 
 interface TakeOffSheet {

@@ -6,7 +6,7 @@ import type { PdfLayout } from '../layout';
 import { createLetter, type Letter } from '../letter';
 import { createPhotoBlocks } from './photo-blocks';
 
-export interface PhotoReportData {
+interface PhotoReportData {
   date: string;
   photos: PhotoSnapshot[];
 }

@@ -17,7 +17,7 @@ import { createLetter, type Letter } from '../letter';
 
 const NO_PRICE_CELLS = ['', ''];
 
-export interface TakeOffPdfData {
+interface TakeOffPdfData {
   title: string;
   date: string;
   calculation: TakeOffCalculation;
