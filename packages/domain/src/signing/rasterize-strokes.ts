@@ -4,7 +4,7 @@ export interface Point {
 }
 
 /** One byte per pixel, row by row: 0 is transparent and 255 is opaque. */
-export interface AlphaMask {
+interface AlphaMask {
   width: number;
   height: number;
   alpha: Uint8Array;

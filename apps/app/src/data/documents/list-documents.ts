@@ -11,7 +11,7 @@ export interface DocumentListItem extends Document {
 
 export type StageFilter = Exclude<DocumentStage, 'credited'> | 'overdue' | 'all';
 
-export interface DocumentFilter extends ListFilter {
+interface DocumentFilter extends ListFilter {
   section: DocumentSection;
   stage: StageFilter;
   today: string;
