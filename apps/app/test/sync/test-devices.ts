@@ -40,6 +40,7 @@ export function createDevice(session: Session) {
     getTime: () => ++sharedTimeMs + device.clockErrorMs,
   });
   const device = {
+    storage,
     clockErrorMs: 0,
     /** Calls `command(store, ...args)`. */
     async run(command, ...args) {

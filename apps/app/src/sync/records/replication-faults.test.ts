@@ -1,7 +1,7 @@
 import { MAX_RECORD_LENGTH } from '@craftsman/domain/services/sync-transport';
 import { buildCustomerFields, buildRecord } from '@craftsman/domain/test/record-builders';
 import { backUpAccount } from '@craftsman/server/test/back-up-account';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { listRecords, listServerRecords } from '../../../test/sync/list-records';
 import {
   closeActiveStore,
@@ -39,15 +39,28 @@ function buildCustomers(count) {
   return Array.from({ length: count }, () => buildRecord('customers', buildCustomerFields()));
 }
 
-async function setClockBackAndRestart() {
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.parse('2001-01-01') });
-  onTestFinished(() => vi.useRealTimers());
-  await closeActiveStore();
+/**
+ * Leaves the customers as a run of the app would whose clock was ahead. A fake timer cannot do
+ * that, because RxDB's clock never goes back within one process.
+ */
+async function moveWritesToFuture(store, storage) {
+  const { databaseName, collectionName, schema } = store.database.customers.storageInstance;
+  const instance = await storage.createStorageInstance({ databaseName, collectionName, schema });
+  const { documents } = await instance.getChangedDocumentsSince(1_000);
+  const _meta = { lwt: Date.parse('2099-01-01') };
+  await instance.bulkWrite(
+    documents.map((previous) => ({ previous, document: { ...previous, _meta } })),
+    'test',
+  );
+  await instance.close();
 }
 
 it('fault 3: a write after the clock is set back and a restart is pushed', async () => {
   const { session, phone, customerId } = await createFirm();
-  await setClockBackAndRestart();
+  await phone.run(moveWritesToFuture, phone.storage);
+  await phone.sync();
+
+  await closeActiveStore();
   await phone.update('customers', customerId, { notes: 'written in the past' });
   await phone.sync();
 
@@ -58,8 +71,10 @@ it('finds a record that was written after the clock was set back', async () => {
   const { phone } = await createFirm();
   // Enough rows for the search index to store its checkpoint.
   await phone.run(writeCustomers, buildCustomers(500));
+  await phone.run(moveWritesToFuture, phone.storage);
   await phone.run(searchCustomers, 'Keller');
-  await setClockBackAndRestart();
+
+  await closeActiveStore();
   await phone.insert('customers', buildCustomerFields({ name: 'Beat Keller' }));
 
   expect(await phone.run(searchCustomers, 'Keller')).toHaveLength(1);
