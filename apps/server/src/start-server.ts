@@ -7,7 +7,7 @@ import type { Settings } from './settings';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
-export interface RunningServer extends ServerDependencies {
+interface RunningServer extends ServerDependencies {
   url: string;
   close: () => Promise<void>;
 }

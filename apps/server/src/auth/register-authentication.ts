@@ -1,6 +1,6 @@
 import { createProblem } from '@craftsman/domain/result';
 import fastifyJwt from '@fastify/jwt';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { RequestError } from '../http/request-error';
 import type { ServerDependencies } from '../server-dependencies';

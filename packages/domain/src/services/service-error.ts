@@ -3,7 +3,7 @@
  * - `unauthorized`: the server rejected the session token.
  * - `refused`: any other error response of the server.
  */
-export type ServiceErrorKind = 'offline' | 'unauthorized' | 'refused';
+type ServiceErrorKind = 'offline' | 'unauthorized' | 'refused';
 
 /** The body of an error response. `message` is in the language of the request. */
 export interface Refusal {

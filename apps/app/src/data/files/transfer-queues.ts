@@ -5,7 +5,7 @@ import { modifyRows, queryRows } from '../store/table-access';
 export type TransferKind = 'upload' | 'download' | 'prefetch';
 
 /** A durable set of file ids in the device state. */
-export type QueueName = `${TransferKind}/${'waiting' | 'failed'}`;
+type QueueName = `${TransferKind}/${'waiting' | 'failed'}`;
 
 export interface QueueEntry {
   fileId: string;

@@ -10,14 +10,14 @@ export interface Preferences {
   removePreferences(keyPrefix: string): void;
 }
 
-export interface StoreRemoval {
+interface StoreRemoval {
   name: string;
   /** The store that receives the records and files first. */
   targetName: string | null;
 }
 
 /** Assigns this device's stores to accounts. It is one preference, so every change is atomic. */
-export interface StoreRegistry {
+interface StoreRegistry {
   /** The store that is open while nobody is signed in. */
   localName: string;
   namesByAccount: Record<string, string>;

@@ -4,7 +4,7 @@ import { createPrefetchLoops } from './create-prefetch-loops';
 import { createTransferLoops } from './create-transfer-loops';
 import { runBatchLoop } from './run-batch-loop';
 
-export interface FileSync {
+interface FileSync {
   /** Aborts running transfers. Resolves when the store is no longer in use. */
   stop(): Promise<void>;
 }
