@@ -6,7 +6,7 @@ import {
   parsePrice,
 } from '@craftsman/domain/input/parse-number';
 import type { Result } from '@craftsman/domain/result';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLocalization } from '../localization';
 import { TextField, type TextFieldProps } from './text-field';
@@ -53,6 +53,7 @@ export function NumberField({
 }: NumberFieldProps): ReactNode {
   const { translateProblem } = useLocalization();
   const [typedText, setTypedText] = useState<string>();
+  const valueBeforeEdit = useRef(value);
   const result = invalidText === undefined ? undefined : numberFormat.parse(invalidText);
   const problem = result?.ok === false ? result.problems[0] : undefined;
   const isProblemShown =
@@ -60,10 +61,12 @@ export function NumberField({
 
   function handleChange(text: string): void {
     const parsed = numberFormat.parse(text);
+    if (typedText === undefined) valueBeforeEdit.current = value;
     setTypedText(text);
-    if (!parsed.ok) return onInvalidTextChange(text);
-    if (invalidText !== undefined) onInvalidTextChange(undefined);
-    onChange(parsed.value);
+    if (!parsed.ok || invalidText !== undefined) onInvalidTextChange(parsed.ok ? undefined : text);
+    // An invalid text restores the value, so that typing 120 % does not leave 12 % in the record.
+    const newValue = parsed.ok ? parsed.value : valueBeforeEdit.current;
+    if (newValue !== value) onChange(newValue);
   }
 
   return (
