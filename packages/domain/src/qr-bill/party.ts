@@ -18,8 +18,6 @@ const FIELD_RULES = [
 ] as const;
 const MAX_REPORTED_CHARACTER_COUNT = 5;
 
-export type PartyField = (typeof FIELD_RULES)[number]['key'];
-
 function checkField(text: string, rule: (typeof FIELD_RULES)[number], field: string): Problem[] {
   const problems: Problem[] = [];
   const characters = listForbiddenCharacters(text).slice(0, MAX_REPORTED_CHARACTER_COUNT).join(' ');

@@ -15,7 +15,7 @@ function isolateLine(line: string, pageDirection: TextDirection): string {
   return pageDirection === 'ltr' ? line : isolateLeftToRight(line);
 }
 
-/** Gives each line of `text` the direction of its first letter. The engine has no `dir="auto"`. */
+/** Gives each line of `text` the direction of its first letter. takumi-pdf has no `dir="auto"`. */
 export function isolateText(text: string, pageDirection: TextDirection): string {
   return text.replace(/.+/g, (line) => isolateLine(line, pageDirection));
 }

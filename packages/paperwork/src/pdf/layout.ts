@@ -17,7 +17,7 @@ export interface TableColumn {
 }
 
 /** Plain text, which may contain line breaks. `span` is the number of columns that it covers. */
-export type TableCell = string | { text: string; span: number };
+type TableCell = string | { text: string; span: number };
 
 export interface TableRow {
   cells: TableCell[];

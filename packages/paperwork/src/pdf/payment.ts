@@ -13,7 +13,7 @@ const BANK_DETAILS_WIDTH_MM = 130;
 const EPC_CODE_BOX = { widthMm: 30, heightMm: 30 };
 
 /** At most one of the two is set. */
-export interface PaymentSection {
+interface PaymentSection {
   slip: QrBill | null;
   /** The account and the reference as text, with an EPC code where one applies. */
   bankDetails: Block | null;

@@ -1,7 +1,7 @@
 /** The system restarts a web view that ran out of memory, which then takes the same job again. */
 const MAX_ATTEMPT_COUNT = 2;
 
-export type JobOutcome<Value> = { value: Value } | { error: string };
+type JobOutcome<Value> = { value: Value } | { error: string };
 
 interface QueueEntry<Job> {
   id: number;

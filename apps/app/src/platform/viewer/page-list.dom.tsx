@@ -39,7 +39,7 @@ const PAGE_STYLE: CSSProperties = {
   cursor: 'grab',
 };
 
-export interface PageListProps extends FileViewerProps {
+interface PageListProps extends FileViewerProps {
   loadAsset: LoadAsset;
 }
 

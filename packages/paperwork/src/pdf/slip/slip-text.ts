@@ -8,7 +8,7 @@ import type { SlipTypography } from './slip-parts';
 
 export type SlipField = [heading: string, value: string];
 
-export interface SlipParagraph {
+interface SlipParagraph {
   text: string;
   sizePt: number;
   lineHeightPt: number;

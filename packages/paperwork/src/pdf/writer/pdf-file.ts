@@ -17,7 +17,7 @@ export function compressBytes(bytes: Uint8Array): Uint8Array {
   return zlibSync(bytes, { level: 3 });
 }
 
-export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+function concatenateBytes(parts: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
   let offset = 0;
   for (const part of parts) {
