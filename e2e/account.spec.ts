@@ -79,7 +79,7 @@ test('a device without data fetches the company instead of onboarding @phone', a
   await fillFields(page, { 'E-mail': email, Password: PASSWORD });
   const firstSyncRoute = new Promise((resolve) => page.route(/\/sync\?/, resolve, { times: 1 }));
   await pressControl(page, 'Sign in');
-  await expect(page.getByText('Fetching your company')).toBeVisible();
+  await expect(page.getByText('Loading your company')).toBeVisible();
   await (await firstSyncRoute).continue();
   await pressControl(page, 'Projects');
   await expect(getControl(page, /Wohnung streichen/)).toBeVisible();

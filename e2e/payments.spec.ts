@@ -73,7 +73,7 @@ test('from the quote over a payment on account to the reminder @desktop', async 
   });
 
   await page.goto(`/quotes/${quote.id}`);
-  await submitSheet(page, 'Invoice on account', { Percent: '40' });
+  await submitSheet(page, 'Create on-account invoice', { Percent: '40' });
   await page.waitForURL(/invoices/);
   await pressControl(page, 'Export');
   const onAccountSlip = await downloadSlip(page);
@@ -96,7 +96,7 @@ test('from the quote over a payment on account to the reminder @desktop', async 
   await pressControl(page, 'Back');
   await submitSheet(page, 'Record payment', { Amount: "6'000.–" });
   await expectAmount(page, 'Open amount', '896.80');
-  await submitSheet(page, 'Send reminder');
+  await submitSheet(page, 'Create reminder');
   expect(await downloadSlip(page)).toEqual({ amount: '896.80', reference: finalSlip.reference });
 
   await pressControl(page, 'Profit and VAT');

@@ -37,11 +37,11 @@ offlineTest(
     await goOffline(page, `/projects/${project.id}?tab=takeOffs`);
     await pressControl(page, 'New take-off');
     await pressControl(page, 'Add line');
-    await fillLastLine(page, { 'Length m': '5', 'Width m': '3' });
+    await fillLastLine(page, { 'Length (m)': '5', 'Width (m)': '3' });
     await pressControl(page, /^Catalogue item:/);
     await pressControl(page, /^Wände streichen/);
     await pressControl(page, 'Add deduction');
-    await fillLastLine(page, { 'Length m': '1,2', 'Width m': '1', Count: '2' });
+    await fillLastLine(page, { 'Length (m)': '1,2', 'Width (m)': '1', Count: '2' });
     if (isMobile) await pressControl(page, 'Done');
 
     await expect(page.getByText('12.6 m²')).toHaveCount(2);

@@ -47,7 +47,7 @@ it("translates only unedited texts into a new customer's language", async () => 
   const edit = await createCustomerEdit(store, draft, customer.id);
   expect(edit(draft)).toMatchObject({
     openingText: 'Wie besprochen',
-    closingText: 'Thank you for your trust.',
+    closingText: 'Thank you for your business.',
   });
 });
 
