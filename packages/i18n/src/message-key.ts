@@ -1,4 +1,4 @@
-import type englishCatalog from '../locales/en';
+import type englishCatalog from '../locales/en.json';
 
 type PluralCategory = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 
