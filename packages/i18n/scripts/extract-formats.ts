@@ -1,11 +1,12 @@
 /**
- * Usage: `npm run extract-formats -w @craftsman/i18n -- de fr …`
+ * Usage: `npm run extract-formats -w @craftsman/i18n`
  * Writes `formats/<language>.json` from the Unicode CLDR data in Node's `Intl`.
  */
 import { writeFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 import { listCountryCodes } from '@craftsman/domain/customers/country-codes';
 import type { FormatData, RegionalFormatData } from '../src/format-data';
+import { LANGUAGES } from '../src/languages';
 
 /** The variant that applies in a country that has none of its own, where it is not CLDR's default. */
 const BASE_LOCALES: Partial<Record<string, string>> = { de: 'de-CH', en: 'en-GB', pt: 'pt-PT' };
@@ -101,17 +102,19 @@ function extractRegionalData(locale: string): RegionalFormatData {
 function extractFormatData(language: string): FormatData {
   const baseLocale = BASE_LOCALES[language] ?? language;
   const base = extractRegionalData(baseLocale);
-  const displayNames = new Intl.DisplayNames(baseLocale, { type: 'region' });
+  const countryNames = new Intl.DisplayNames(baseLocale, { type: 'region' });
+  const languageNames = new Intl.DisplayNames(baseLocale, { type: 'language' });
   const data: FormatData = {
     base,
     countries: {},
     countryNames: {},
+    languageNames: Object.fromEntries(LANGUAGES.map(({ code }) => [code, languageNames.of(code)])),
     needsCollation: !LANGUAGES_WITHOUT_COLLATION.includes(language),
   };
 
   for (const country of listCountryCodes()) {
     const locale = `${language}-${country}`;
-    data.countryNames[country] = displayNames.of(country);
+    data.countryNames[country] = countryNames.of(country);
     if (new Intl.NumberFormat(locale).resolvedOptions().locale !== locale) continue;
     const differences = Object.entries(extractRegionalData(locale)).filter(
       ([key, value]) => !isDeepStrictEqual(value, base[key as keyof RegionalFormatData]),
@@ -121,7 +124,7 @@ function extractFormatData(language: string): FormatData {
   return data;
 }
 
-for (const language of process.argv.slice(2)) {
+for (const language of LANGUAGES.map(({ code }) => code)) {
   writeFileSync(
     new URL(`../formats/${language}.json`, import.meta.url),
     `${JSON.stringify(extractFormatData(language))}\n`,

@@ -30,6 +30,7 @@ export interface FormatData {
   /** The differences from `base`, for each country that has a variant of the language. */
   countries: Partial<Record<string, Partial<RegionalFormatData>>>;
   countryNames: Partial<Record<string, string>>;
+  languageNames: Partial<Record<string, string>>;
   /** True if the language sorts names differently from their accent-free, lower-case form. */
   needsCollation: boolean;
 }

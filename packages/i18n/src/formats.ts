@@ -32,6 +32,7 @@ export interface Formats {
   /** Formats the wall-clock date and time written in `dateTime`. An offset is ignored. */
   formatDateTime: (dateTime: string) => string;
   formatCountry: (countryCode: string) => string;
+  formatLanguage: (languageCode: string) => string;
   /** Whether `compareText` can order names differently from the storage indexes. */
   needsCollation: boolean;
   compareText: (left: string, right: string) => number;
@@ -123,6 +124,7 @@ export function createFormats(
     formatTime,
     formatDateTime: (dateTime) => `${formatDate(dateTime)}, ${formatTime(dateTime)}`,
     formatCountry: (countryCode) => formatData.countryNames[countryCode] ?? countryCode,
+    formatLanguage: (languageCode) => formatData.languageNames[languageCode] ?? languageCode,
     needsCollation: formatData.needsCollation,
     compareText: (left, right) => collator.compare(left, right),
   };

@@ -51,12 +51,16 @@ export function CountryField(props: PresetFieldProps<string>): ReactNode {
 }
 
 export function LanguageField(props: PresetFieldProps<string>): ReactNode {
-  const { t } = useLocalization();
+  const { t, formats } = useLocalization();
   return (
     <OptionSheetField
       label={t('fields.language')}
       {...props}
-      options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
+      options={LANGUAGES.map(({ code, name }) => ({
+        value: code,
+        label: name,
+        description: formats.formatLanguage(code),
+      }))}
     />
   );
 }
