@@ -101,3 +101,18 @@ export function countMissingGlyphs(bytes: Uint8Array) {
     return missingCount;
   });
 }
+
+/** Lists the fonts of the first page. */
+export function listPdfFonts(bytes: Uint8Array) {
+  return readDocument(bytes, async (pdf) => {
+    const page = await pdf.getPage(1);
+    const { fnArray, argsArray } = await page.getOperatorList();
+    const fontIds = argsArray
+      .filter((_, index) => fnArray[index] === OPS.setFont)
+      .map(([id]) => id);
+    return Array.from(new Set(fontIds), (fontId) => {
+      const { name, missingFile } = page.commonObjs.get(fontId);
+      return { name, isEmbedded: !missingFile };
+    });
+  });
+}

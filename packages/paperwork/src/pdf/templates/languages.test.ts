@@ -1,0 +1,50 @@
+import { buildReportFields } from '@craftsman/domain/test/site-builders';
+import { LANGUAGES } from '@craftsman/i18n/languages';
+import { describe, expect, it } from 'vitest';
+import { countMissingGlyphs, listPdfFonts } from '../../../test/read-pdf';
+import { renderDocument } from '../../../test/render-document';
+import { buildLetterhead, createSolidImage, renderTemplate } from '../../../test/render-pdf';
+import { createPhotoReportLayout } from './photo-report';
+import { createWorkReportLayout } from './work-report';
+
+const IMAGES = { image: createSolidImage('teal', 40, 30, 'jpeg') };
+const PHOTO = {
+  fileId: 'image',
+  width: 40,
+  height: 30,
+  markupJson: '[]',
+  caption: '',
+  tag: 'defect',
+  fixedAt: '2027-01-07',
+  takenAt: '2027-01-06T14:05:00+01:00',
+};
+
+async function expectCompleteFonts(bytes) {
+  const fonts = await listPdfFonts(bytes);
+  expect(new Set(fonts.map((font) => font.isEmbedded))).toEqual(new Set([true]));
+  expect(await countMissingGlyphs(bytes)).toBe(0);
+}
+
+describe.each(LANGUAGES)('PDFs in $code', ({ code, loadBundle }) => {
+  const letterhead = buildLetterhead({}, { language: code });
+
+  it('print an invoice with every character of the catalog', async () => {
+    const { catalog } = await loadBundle();
+    const closingText = [...new Set(JSON.stringify(catalog))].join('');
+    await expectCompleteFonts(
+      await renderDocument({ closingText }, { customer: { language: code } }),
+    );
+  });
+
+  it('print a work report', async () => {
+    const report = { report: buildReportFields(), letterhead, chargesVat: true, photos: [] };
+    await expectCompleteFonts(await renderTemplate(createWorkReportLayout, report, letterhead));
+  });
+
+  it('print a photo report', async () => {
+    const report = { date: '2027-01-08', photos: [PHOTO] };
+    await expectCompleteFonts(
+      await renderTemplate(createPhotoReportLayout, report, letterhead, IMAGES),
+    );
+  });
+});
