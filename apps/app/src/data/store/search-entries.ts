@@ -10,7 +10,8 @@ import { encodeKey } from './index-keys';
 import { getTableName, parseRows, type Row } from './rows';
 import { getRows } from './table-access';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 2_000;
+const MIN_CHANGE_COUNT_FOR_SNAPSHOT = 200;
 /** A snapshot of another version is discarded and built again. */
 const SNAPSHOT_VERSION = 1;
 
@@ -32,6 +33,11 @@ interface Snapshot {
   version: number;
   checkpoint: unknown;
   entries: IndexedEntry[];
+}
+
+export function compareSortKeys(left: IndexedEntry, right: IndexedEntry): number {
+  if (left.sortKey === right.sortKey) return left.id < right.id ? -1 : 1;
+  return left.sortKey < right.sortKey ? -1 : 1;
 }
 
 function getSnapshotKey(collection: CollectionName): string {
@@ -99,11 +105,12 @@ export async function updateSearchEntries(
     isBatchFull = batch.documents.length === BATCH_SIZE;
   }
 
-  if (changedIds.size >= BATCH_SIZE) {
+  if (changedIds.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT) {
     const snapshot: Snapshot = {
       version: SNAPSHOT_VERSION,
       checkpoint: entries.checkpoint,
-      entries: [...entries.entriesById.values()],
+      // Sorted entries make the sort after the next start quick.
+      entries: [...entries.entriesById.values()].sort(compareSortKeys),
     };
     // The snapshot is only a cache, so a search must not fail because the storage is full.
     await writeLocalValue(database, getSnapshotKey(collection), snapshot).catch(console.warn);

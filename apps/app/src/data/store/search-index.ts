@@ -23,17 +23,6 @@ interface CollectionIndex {
   views: SortedViews;
 }
 
-function listFoldedTexts(entry: IndexedEntry, parentIndexes: CollectionIndex[]): string[] {
-  const texts = [entry.foldedText];
-  for (const parentId of entry.parentIds) {
-    for (const { entries } of parentIndexes) {
-      const parent = entries.entriesById.get(parentId);
-      if (parent) texts.push(parent.foldedText);
-    }
-  }
-  return texts;
-}
-
 /** Substring search cannot use a storage index, so it scans folded texts that are kept in memory. */
 export function createSearchIndex(database: Database): SearchIndex {
   const indexes = new Map<CollectionName, CollectionIndex>();
@@ -84,13 +73,14 @@ export function createSearchIndex(database: Database): SearchIndex {
       const parentIndexes = needsParents
         ? await Promise.all(PARENT_COLLECTIONS.map(getCurrentIndex))
         : [];
+      const parents = parentIndexes.flatMap(({ views }) => views.listEntries(undefined));
 
-      const matchesQuery = createQueryMatcher(query);
+      const matchesQuery = createQueryMatcher(query, parents);
       const ids: string[] = [];
       for (const entry of entries) {
         if (ids.length >= limit) break;
         const hasTags = tags.every((tag) => entry.tags.includes(tag));
-        if (hasTags && matchesQuery(listFoldedTexts(entry, parentIndexes))) ids.push(entry.id);
+        if (hasTags && matchesQuery(entry)) ids.push(entry.id);
       }
       return ids;
     },

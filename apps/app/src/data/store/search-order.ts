@@ -1,4 +1,4 @@
-import type { IndexedEntry, SearchEntries } from './search-entries';
+import { compareSortKeys, type IndexedEntry, type SearchEntries } from './search-entries';
 import type { SearchOrder } from './store';
 
 /** Above this number of changed entries, sorting again is faster than inserting each of them. */
@@ -15,11 +15,6 @@ export interface SortedViews {
   /** Discards the views whose order depends on the customers. */
   applyCustomerChanges: () => void;
 }
-
-const compareSortKeys: CompareEntries = (left, right) => {
-  if (left.sortKey === right.sortKey) return left.id < right.id ? -1 : 1;
-  return left.sortKey < right.sortKey ? -1 : 1;
-};
 
 function createComparator(
   { column, descending, locale }: SearchOrder,

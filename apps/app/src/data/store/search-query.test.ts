@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 import { createQueryMatcher } from './search-query';
 
+function matchesQuery(query, foldedText) {
+  return createQueryMatcher(query, [])({ id: '1', foldedText, parentIds: [] });
+}
+
 it.each([
   ...[
     "1'234.50",
@@ -19,7 +23,7 @@ it.each([
   ['weg 5 3600', 'lindenweg 5, 3600 thun'],
   ['(a+', '(a+b)'],
 ])('matches %j in %j', (query, text) => {
-  expect(createQueryMatcher(query)([text])).toBe(true);
+  expect(matchesQuery(query, text)).toBe(true);
 });
 
 it.each([
@@ -27,5 +31,5 @@ it.each([
   ['3947', '210000000003139471430009017'],
   ['a.c', 'abc'],
 ])('does not match %j in %j', (query, text) => {
-  expect(createQueryMatcher(query)([text])).toBe(false);
+  expect(matchesQuery(query, text)).toBe(false);
 });

@@ -17,7 +17,6 @@ const OpenSearchContext = createContext<() => void>(() => undefined);
 
 function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLocalization();
-  const [query, setQuery] = useState('');
 
   function openHit(href: string): void {
     onClose();
@@ -26,7 +25,7 @@ function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <Sheet title={t('common.search')} onClose={onClose} scrolls={false}>
-      <SearchPanel query={query} onQueryChange={setQuery} onOpen={openHit} />
+      <SearchPanel onOpen={openHit} />
     </Sheet>
   );
 }

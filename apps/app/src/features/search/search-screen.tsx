@@ -1,23 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useLocalization } from '../../ui/localization';
 import { Screen } from '../../ui/screen';
 import { SearchPanel } from './search-panel';
 
+/** The query goes into the URL, so that Back returns to the same results. */
+function openHit(href: string, query: string): void {
+  router.setParams({ query });
+  // In the same task, the router would merge both changes into the new history entry.
+  setTimeout(() => router.push(href));
+}
+
 export function SearchScreen(): ReactNode {
   const { t } = useLocalization();
-  const params = useLocalSearchParams();
-  const [query, setQuery] = useState(String(params.query ?? ''));
-
-  /** The URL follows the query, so that Back and a reload return to the same results. */
-  function changeQuery(text: string): void {
-    setQuery(text);
-    router.setParams({ query: text });
-  }
-
+  const { query = '' } = useLocalSearchParams();
   return (
     <Screen title={t('common.search')} backHref="/" width="form" scrolls={false}>
-      <SearchPanel query={query} onQueryChange={changeQuery} onOpen={(href) => router.push(href)} />
+      <SearchPanel initialQuery={String(query)} onOpen={openHit} />
     </Screen>
   );
 }
