@@ -3,6 +3,8 @@ import { parsePlainDate } from '../time/plain-date';
 export const PERIOD_UNITS = ['month', 'quarter', 'year'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
+const MONTH_COUNTS: Record<PeriodUnit, number> = { month: 1, quarter: 3, year: 12 };
+
 /** Both days are included. */
 export interface Period {
   startDate: string;
@@ -19,4 +21,16 @@ export function getCalendarPeriod(unit: PeriodUnit, date: string, offset = 0): P
 
 export function isInPeriod(date: string, { startDate, endDate }: Period): boolean {
   return date >= startDate && date <= endDate;
+}
+
+/** Returns the months of a calendar month, quarter or year, and `null` for any other period. */
+export function splitIntoMonths({ startDate, endDate }: Period): Period[] | null {
+  const unit = PERIOD_UNITS.find((candidate) => {
+    const calendarPeriod = getCalendarPeriod(candidate, startDate);
+    return calendarPeriod.startDate === startDate && calendarPeriod.endDate === endDate;
+  });
+  if (!unit) return null;
+  return Array.from({ length: MONTH_COUNTS[unit] }, (_, offset) =>
+    getCalendarPeriod('month', startDate, offset),
+  );
 }

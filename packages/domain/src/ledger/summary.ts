@@ -9,13 +9,22 @@ import { getCategory, type Category } from './manual-entry';
 import { isInPeriod, type Period } from './period';
 import { negateSplit, sumSplits, sumVat, type SplitAmount } from './vat-split';
 
+/** A ledger entry, or the sum of several that a summary need not tell apart. */
+export type SummaryEntry = Pick<
+  LedgerEntryFields,
+  'date' | 'currency' | 'kind' | 'category' | 'documentId' | 'amount' | 'vatSplit'
+>;
+
+export interface Turnover extends SplitAmount {
+  currency: Currency;
+}
+
 export interface SummaryInput {
   company: Pick<CompanyFields, 'currency' | 'vatMethod' | 'netTaxRate'>;
-  period: Period;
-  /** The entries dated in `period`. */
-  entries: LedgerEntryFields[];
-  /** Contains the invoices and credit notes that were issued or cancelled in `period`. */
-  documents: Document[];
+  /** The entries dated in the period. */
+  entries: SummaryEntry[];
+  /** What was invoiced, credited and cancelled in the period. */
+  turnovers: Turnover[];
 }
 
 export interface VatSummary {
@@ -44,7 +53,7 @@ export interface Summary extends CashTotals {
   vat: VatSummary | null;
 }
 
-export interface TurnoverEvent extends SplitAmount {
+export interface TurnoverEvent extends Turnover {
   date: string;
   document: Document;
   isCancellation: boolean;
@@ -54,33 +63,32 @@ export function deductsInputVat({ vatMethod }: Pick<CompanyFields, 'vatMethod'>)
   return vatMethod === 'onInvoicing' || vatMethod === 'onPayment';
 }
 
+export function countsAsTurnover(document: Document): boolean {
+  return document.kind !== 'quote' && isPosted(document);
+}
+
 /** A document counts on its date. Its cancellation takes that back on the day of cancelling. */
 export function listTurnoverEvents(documents: Document[], period: Period): TurnoverEvent[] {
   return documents
-    .filter((document) => document.kind !== 'quote' && isPosted(document))
+    .filter(countsAsTurnover)
     .flatMap((document) => {
-      const { date, cancelledAt } = document;
+      const { date, currency, cancelledAt } = document;
       const turnover = calculateTurnover(document);
-      const issue = { ...turnover, date, document, isCancellation: false };
+      const issue = { ...turnover, currency, date, document, isCancellation: false };
       if (cancelledAt === null) return [issue];
       return [
         issue,
-        { ...negateSplit(turnover), date: cancelledAt, document, isCancellation: true },
+        { ...issue, ...negateSplit(turnover), date: cancelledAt, isCancellation: true },
       ];
     })
     .filter((event) => isInPeriod(event.date, period));
 }
 
-function calculateTaxableTurnover({
-  company,
-  period,
-  entries,
-  documents,
-}: SummaryInput): SplitAmount {
+function calculateTaxableTurnover({ company, entries, turnovers }: SummaryInput): SplitAmount {
   const income = entries.filter((entry) => entry.kind === 'income');
   if (company.vatMethod === 'onPayment') return sumSplits(income);
   return sumSplits([
-    ...listTurnoverEvents(documents, period),
+    ...turnovers,
     ...income.filter((entry) => entry.documentId === null),
     ...entries.filter((entry) => entry.kind === 'writeOff').map(negateSplit),
   ]);
@@ -107,10 +115,7 @@ function calculateVat(input: SummaryInput): VatSummary | null {
   };
 }
 
-export function calculateCashTotals(
-  entries: LedgerEntryFields[],
-  excludesVat: boolean,
-): CashTotals {
+export function calculateCashTotals(entries: SummaryEntry[], excludesVat: boolean): CashTotals {
   function sumKind(kind: LedgerEntryFields['kind']): string {
     const entriesOfKind = entries.filter((entry) => entry.kind === kind);
     const vat = excludesVat ? sumVat(entriesOfKind.flatMap((entry) => entry.vatSplit)) : '0';
@@ -121,7 +126,7 @@ export function calculateCashTotals(
 
 function summarizeCurrency(input: SummaryInput, currency: Currency): Summary {
   const entries = input.entries.filter((entry) => entry.currency === currency);
-  const documents = input.documents.filter((document) => document.currency === currency);
+  const turnovers = input.turnovers.filter((turnover) => turnover.currency === currency);
   const excludesVat = deductsInputVat(input.company);
   const entriesByMonth = groupBy(entries, (entry) => [entry.date.slice(0, 7)]);
   const months = Array.from(entriesByMonth, ([month, monthEntries]) => ({
@@ -144,13 +149,13 @@ function summarizeCurrency(input: SummaryInput, currency: Currency): Summary {
       category,
       amount: calculateCashTotals(categoryEntries, excludesVat).expenses,
     })).sort((left, right) => compareDecimals(right.amount, left.amount)),
-    vat: calculateVat({ ...input, entries, documents }),
+    vat: calculateVat({ ...input, entries, turnovers }),
   };
 }
 
 /** Returns a summary for the company's currency, and one for each other currency in use. */
 export function calculateSummaries(input: SummaryInput): Summary[] {
-  const records = [input.company, ...input.entries, ...input.documents];
+  const records = [input.company, ...input.entries, ...input.turnovers];
   return Array.from(new Set(records.map((record) => record.currency)), (currency) =>
     summarizeCurrency(input, currency),
   );

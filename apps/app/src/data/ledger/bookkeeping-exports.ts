@@ -1,6 +1,6 @@
 import { isVatRegistered } from '@craftsman/domain/company/vat';
 import type { Period } from '@craftsman/domain/ledger/period';
-import { calculateSummaries, listTurnoverEvents } from '@craftsman/domain/ledger/summary';
+import { calculateSummaries } from '@craftsman/domain/ledger/summary';
 import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
 import type { FileMime } from '@craftsman/domain/records/file-asset';
@@ -98,12 +98,12 @@ async function createTables(
   items: JournalItem[],
   t: Translate,
 ): Promise<ZipEntry[]> {
-  const { company, period, documents } = records;
+  const { company, period, turnovers } = records;
   const options = { t, showsVat: isVatRegistered(company) };
   const tables = [
     ['summary.summary', createSummaryCsv(calculateSummaries(records), period, options)],
     ['summary.journal', createJournalCsv(items, options)],
-    ['navigation.invoices', createTurnoverCsv(listTurnoverEvents(documents, period), options)],
+    ['navigation.invoices', createTurnoverCsv(turnovers, options)],
     ['money.openItems', createOpenItemsCsv(await listOpenItemsOn(store, period.endDate), options)],
   ] as const;
   return tables.map(([nameKey, bytes]) => ({

@@ -23,23 +23,29 @@ export function getNewestFirstRange({ startDate, endDate }: Period): KeyRange {
   return { from: invertKeyPart(endDate), to: invertKeyPart(startDate) };
 }
 
-export function listLedgerEntries(
+export async function listLedgerEntries(
   store: StoreReader,
   { search, type, datePrefix, projectId }: LedgerFilter,
   limit: number,
 ): Promise<LedgerEntry[]> {
-  if (search !== '' || type !== '') {
+  if (search !== '') {
     const tags = [type, datePrefix, projectId].filter((tag) => tag !== '');
     return store.search('ledgerEntries', search, { tags, limit });
   }
   // `~` sorts after every character of a date.
-  const range = {
-    ...getNewestFirstRange({ startDate: datePrefix, endDate: `${datePrefix}~` }),
-    limit,
-  };
-  return projectId === ''
-    ? store.list('ledgerEntries', 'byDate', range)
-    : store.list('ledgerEntries', 'byProject', { ...range, prefix: [projectId] });
+  const range = getNewestFirstRange({ startDate: datePrefix, endDate: `${datePrefix}~` });
+  if (projectId !== '') {
+    const entries = await store.list('ledgerEntries', 'byProject', {
+      ...range,
+      prefix: [projectId],
+    });
+    return entries
+      .filter((entry) => type === '' || type === entry.kind || type === entry.category)
+      .slice(0, limit);
+  }
+  if (type === '') return store.list('ledgerEntries', 'byDate', { ...range, limit });
+  const index = type === 'income' || type === 'expense' ? 'byKind' : 'byCategory';
+  return store.list('ledgerEntries', index, { ...range, prefix: [type], limit });
 }
 
 export function createManualEntry(

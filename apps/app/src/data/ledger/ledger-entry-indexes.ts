@@ -9,6 +9,8 @@ function getNewestFirstKey(entry: LedgerEntry): string[] {
 export const ledgerEntryIndexes = {
   indexes: {
     byDate: getNewestFirstKey,
+    byKind: (entry) => [entry.kind, ...getNewestFirstKey(entry)],
+    byCategory: (entry) => [entry.category, ...getNewestFirstKey(entry)],
     byDocument: (entry) => (entry.documentId === null ? null : [entry.documentId, entry.createdAt]),
     byProject: (entry) =>
       entry.projectId === null ? null : [entry.projectId, ...getNewestFirstKey(entry)],

@@ -1,4 +1,5 @@
 import type { CollectionName } from '@craftsman/domain/records/collections';
+import { aggregateRanges } from './aggregate-ranges';
 import type { Database, Table } from './database';
 import { encodeKeyRange, type KeyRange } from './index-keys';
 import { getIndexField, getTableName, parseRows } from './rows';
@@ -36,6 +37,7 @@ export function createReader(database: Database): StoreReader {
     count(collection, index, range = {}) {
       return countRows(getTable(collection), createIndexRange(collection, index, range));
     },
+    aggregate: (aggregate, ranges) => aggregateRanges(database, aggregate, ranges),
     async search(collection, query, options) {
       const ids = await searchIndex.findIds(collection, query, options);
       const records = await reader.getMany(collection, ids);

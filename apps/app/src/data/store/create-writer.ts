@@ -2,12 +2,12 @@ import type { CollectionName, RecordOf } from '@craftsman/domain/records/collect
 import { createRecord, updateRecord } from '@craftsman/domain/records/write-record';
 import { createProblem, ProblemError, unwrapResult } from '@craftsman/domain/result';
 import type { Database } from './database';
-import { convertToRow, getTableName, parseRows } from './rows';
+import { convertToLocalRow, convertToRow, getTableName, parseRows } from './rows';
 import type { StoreEnvironment, StoreWriter } from './store';
 import { modifyRows } from './table-access';
 
 export function writeLocalValue(database: Database, key: string, value: unknown): Promise<void> {
-  const row = { id: key, recordType: 'local', json: JSON.stringify(value) };
+  const row = convertToLocalRow(key, value);
   return modifyRows(database.local, [key], () => row);
 }
 

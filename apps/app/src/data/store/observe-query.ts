@@ -31,6 +31,10 @@ function createTrackingReader(store: StoreReader): TrackingReader {
       prefixes.add(`${collection}/`);
       return store.count(collection, index, range);
     },
+    aggregate(aggregate, ranges) {
+      prefixes.add(`${aggregate.collection}/`);
+      return store.aggregate(aggregate, ranges);
+    },
     search(collection, query, options) {
       prefixes.add(`${collection}/`);
       return store.search(collection, query, options);

@@ -16,7 +16,7 @@ type Storage = RxStorage<unknown, unknown>;
 type Instance<Doc> = RxStorageInstance<Doc, unknown, unknown>;
 
 /** Returns the earliest time, from `minimumTime` on, that is after every write to `instance`. */
-async function findNextWriteTime<Doc>(
+export async function findNextWriteTime<Doc>(
   instance: Instance<Doc>,
   minimumTime: number,
 ): Promise<number> {

@@ -38,6 +38,10 @@ export function convertToRow<Name extends CollectionName>(
   return row;
 }
 
+export function convertToLocalRow(key: string, value: unknown): Row {
+  return { id: key, recordType: 'local', json: JSON.stringify(value) };
+}
+
 export function parseRows<Name extends CollectionName>(
   collection: Name,
   rows: Row[],

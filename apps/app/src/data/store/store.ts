@@ -20,6 +20,15 @@ export interface SearchOptions {
   limit: number;
 }
 
+export interface Aggregate<Name extends CollectionName, Value> {
+  /** Identifies the cached values. It must change whenever the result of `reduce` does. */
+  name: string;
+  collection: Name;
+  index: IndexName<Name>;
+  /** Must be pure, and return a JSON value. */
+  reduce: (records: RecordOf<Name>[]) => Value;
+}
+
 /** What a query receives. `useQuery` runs the query again when something that it read changes. */
 export interface StoreReader {
   /** Also returns a deleted record. */
@@ -42,6 +51,11 @@ export interface StoreReader {
     index: IndexName<Name>,
     range?: KeyRange,
   ): Promise<number>;
+  /** Returns one value per range, and reads the records of a range only if one of them has changed. */
+  aggregate<Name extends CollectionName, Value>(
+    aggregate: Aggregate<Name, Value>,
+    ranges: KeyRange[],
+  ): Promise<Value[]>;
   /** Finds the records that contain every word of `query`, ignoring case and accents. */
   search<Name extends CollectionName>(
     collection: Name,
