@@ -19,6 +19,15 @@ const PHOTO = {
   takenAt: '2027-01-06T14:05:00+01:00',
 };
 
+/** Returns one grapheme per distinct character, which keeps a combining mark on a letter of its script. */
+function createCharacterSample(text) {
+  const graphemes = new Set(text.match(/\P{M}\p{M}*/gu));
+  const entries = [...graphemes].flatMap((grapheme) =>
+    Array.from(grapheme, (character) => [character, grapheme]),
+  );
+  return [...new Map(entries).values()].join(' ');
+}
+
 async function expectCompleteFonts(bytes) {
   const fonts = await listPdfFonts(bytes);
   expect(new Set(fonts.map((font) => font.isEmbedded))).toEqual(new Set([true]));
@@ -30,7 +39,7 @@ describe.each(LANGUAGES)('PDFs in $code', ({ code, loadBundle }) => {
 
   it('print an invoice with every character of the catalog', async () => {
     const { catalog } = await loadBundle();
-    const closingText = [...new Set(JSON.stringify(catalog))].join('');
+    const closingText = createCharacterSample(JSON.stringify(catalog));
     await expectCompleteFonts(
       await renderDocument({ closingText }, { customer: { language: code } }),
     );
