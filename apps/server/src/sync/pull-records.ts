@@ -5,10 +5,23 @@ import type {
   PullRequest,
 } from '@craftsman/domain/services/sync-transport';
 import type pg from 'pg';
-import { loadResponseHead, serializeResponse } from './sync-response';
+import {
+  getAccountRow,
+  getHeadParameters,
+  HEAD_QUERY,
+  loadResponseHead,
+  serializeResponse,
+  type ResponseHead,
+} from './sync-response';
 
 /** A page ends with the record that takes it past this size. */
 const MAX_PAGE_BYTES = 4_000_000;
+
+interface PageRow extends ResponseHead {
+  recordsJson: string;
+  revision: string;
+  hasMore: boolean;
+}
 
 /** Returns the JSON text of a `SyncResponse<PullPage>`. */
 export async function pullRecords(
@@ -17,23 +30,31 @@ export async function pullRecords(
   collection: CollectionName,
   { mark, afterRevision, limit }: PullRequest,
 ): Promise<string> {
-  const { rows } = await pool.query<{ revision: string; json: string }>({
+  // One statement has one snapshot, so the mark and the conflicts cover every commit in the page.
+  const { rows } = await pool.query<PageRow>({
     name: 'pull-records',
     text: `
-      select revision, data::text as json from (
-        select revision, data,
-          sum(size_bytes) over (order by revision rows unbounded preceding) - size_bytes as start_offset
-        from records where account_id = $1 and collection = $2 and revision > 0 and revision > $3
-        order by revision limit $4
-      ) page where start_offset < $5 order by revision`,
-    values: [accountId, collection, afterRevision, limit, MAX_PAGE_BYTES],
+      with head as (${HEAD_QUERY}), candidates as (
+        select revision, data, size_bytes,
+          sum(size_bytes) over (order by revision rows unbounded preceding) as end_offset
+        from records where account_id = $1 and collection = $4 and revision > 0 and revision > $5
+        order by revision limit $6
+      ), page as (
+        select coalesce(string_agg(data::text, ','), '') as "recordsJson",
+          coalesce(max(revision), $5) as revision,
+          count(*) = $6 or coalesce(max(end_offset), 0) >= $7 as "hasMore"
+        from candidates where end_offset - size_bytes < $7
+      )
+      select * from head, page`,
+    values: [
+      ...getHeadParameters(accountId, mark),
+      collection,
+      afterRevision,
+      limit,
+      MAX_PAGE_BYTES,
+    ],
   });
-  const recordsJson = rows.map((row) => row.json).join(',');
-  const revision = rows.at(-1)?.revision ?? afterRevision;
-  const hasMore = rows.length === limit || Buffer.byteLength(recordsJson) >= MAX_PAGE_BYTES;
-
-  // Read after the page, so that the mark and the conflicts cover every commit in it.
-  const head = await loadResponseHead(pool, accountId, mark);
+  const { recordsJson, revision, hasMore, ...head } = getAccountRow(rows);
   return serializeResponse(
     head,
     `{"records":[${recordsJson}],"revision":${revision},"hasMore":${hasMore}}`,

@@ -18,7 +18,19 @@ export function getAccountRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+/** Selects a `ResponseHead`. Its parameters `$1` to `$3` come from `getHeadParameters`. */
+export const HEAD_QUERY = `
+  select sync_mark as mark,
+    $2::text is null or exists (select from commits where account_id = $1 and mark = $2) as "isMarkKnown",
+    (select coalesce(string_agg(data::text, ',' order by time_ms), '') from conflicts
+      where account_id = $1 and time_ms > $3) as "conflictsJson"
+  from accounts where id = $1`;
+
 /** A device without a mark is new, and receives no past conflicts. */
+export function getHeadParameters(accountId: string, mark: CommitMark): unknown[] {
+  return [accountId, mark === INITIAL_MARK ? null : mark, mark === null ? null : getMarkTime(mark)];
+}
+
 export async function loadResponseHead(
   connection: pg.Pool | pg.PoolClient,
   accountId: string,
@@ -26,17 +38,8 @@ export async function loadResponseHead(
 ): Promise<ResponseHead> {
   const { rows } = await connection.query<ResponseHead>({
     name: 'load-response-head',
-    text: `
-      select sync_mark as mark,
-        $2::text is null or exists (select from commits where account_id = $1 and mark = $2) as "isMarkKnown",
-        (select coalesce(string_agg(data::text, ',' order by time_ms), '') from conflicts
-          where account_id = $1 and time_ms > $3) as "conflictsJson"
-      from accounts where id = $1`,
-    values: [
-      accountId,
-      mark === INITIAL_MARK ? null : mark,
-      mark === null ? null : getMarkTime(mark),
-    ],
+    text: HEAD_QUERY,
+    values: getHeadParameters(accountId, mark),
   });
   return getAccountRow(rows);
 }
