@@ -42,7 +42,9 @@ export async function registerSyncRoutes(
       const { collection } = parseRequest(collectionParamsSchema, request.params);
       const body = parseRequest(pushBodySchema, request.body);
       reply.type(JSON_TYPE);
-      return pushRecords(pool, request.signIn.accountId, collection, body);
+      // A phone that was restored from another phone's backup has its id, but signs in anew.
+      const deviceId = `${request.signIn.id}/${body.deviceId}`;
+      return pushRecords(pool, request.signIn.accountId, collection, { ...body, deviceId });
     },
   );
 }
