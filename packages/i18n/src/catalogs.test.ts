@@ -47,6 +47,31 @@ describe.each(LANGUAGES)('catalog $code', async (language) => {
   });
 });
 
+it('has 48 languages', () => {
+  expect(new Set(LANGUAGES.map((language) => language.code)).size).toBe(48);
+});
+
+it('has no catalog that shares most of its sentences with another', async () => {
+  const catalogs = await Promise.all(
+    LANGUAGES.map(async (language) => ({
+      code: language.code,
+      messages: await loadMessages(language),
+    })),
+  );
+  const sentenceKeys = [...englishMessages]
+    .filter(([, message]) => message.length > 40)
+    .map(([key]) => key);
+  const countShared = (left, right) =>
+    sentenceKeys.filter((key) => left.messages.get(key) === right.messages.get(key)).length;
+  const similarPairs = catalogs.flatMap((left, index) =>
+    catalogs
+      .slice(0, index)
+      .filter((right) => countShared(left, right) > sentenceKeys.length / 2)
+      .map((right) => [left.code, right.code]),
+  );
+  expect(similarPairs).toEqual([]);
+});
+
 it('has a message for every problem code in the source', () => {
   const repositoryRoot = new URL('../../../', import.meta.url);
   const sourceDirectories = ['apps', 'packages'].flatMap((parent) =>

@@ -1,0 +1,2 @@
+export { default as catalog } from '../../locales/bg.json' with { type: 'json' };
+export { default as formatData } from '../../formats/bg.json' with { type: 'json' };
