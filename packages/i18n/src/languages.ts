@@ -37,6 +37,8 @@ export const LANGUAGES: readonly Language[] = [
   defineLanguage('et', 'Eesti', () => import('./bundles/et')),
   defineLanguage('es', 'Español', () => import('./bundles/es')),
   defineLanguage('hr', 'Hrvatski', () => import('./bundles/hr')),
+  defineLanguage('lv', 'Latviešu', () => import('./bundles/lv')),
+  defineLanguage('lt', 'Lietuvių', () => import('./bundles/lt')),
   defineLanguage('hu', 'Magyar', () => import('./bundles/hu')),
   defineLanguage('nl', 'Nederlands', () => import('./bundles/nl')),
   defineLanguage('nb', 'Norsk bokmål', () => import('./bundles/nb')),
@@ -63,6 +65,7 @@ export const LANGUAGES: readonly Language[] = [
   defineLanguage('hi', 'हिन्दी', () => import('./bundles/hi')),
   defineLanguage('bn', 'বাংলা', () => import('./bundles/bn')),
   defineLanguage('ta', 'தமிழ்', () => import('./bundles/ta')),
+  defineLanguage('zh', '中文', () => import('./bundles/zh')),
 ];
 
 function getPrimarySubtag(tag: string): string {
