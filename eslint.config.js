@@ -58,7 +58,16 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': [
         'error',
-        ...['crypto', 'WebAssembly', 'document', 'window', 'localStorage'].map((name) => ({
+        ...[
+          'crypto',
+          'WebAssembly',
+          'Worker',
+          'Buffer',
+          'document',
+          'window',
+          'navigator',
+          'localStorage',
+        ].map((name) => ({
           name,
           message: HERMES_MESSAGE,
         })),
@@ -70,7 +79,7 @@ export default defineConfig(
           property,
           message: HERMES_MESSAGE,
         })),
-        ...['toSorted', 'groupBy', 'formatToParts'].map((property) => ({
+        ...['toSorted', 'groupBy', 'formatToParts', 'throwIfAborted'].map((property) => ({
           property,
           message: HERMES_MESSAGE,
         })),
@@ -102,6 +111,11 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       'no-restricted-syntax': [
         'error',
+        {
+          selector:
+            "JSXOpeningElement[name.name='Modal']:not(FunctionDeclaration[id.name=/Overlay$/] *)",
+          message: 'Use Sheet or Overlay: iOS drops a Modal that mounts while another unmounts.',
+        },
         { selector: 'JSXText[value=/[A-Za-z]/]', message: CATALOG_MESSAGE },
         {
           selector: 'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',

@@ -50,13 +50,17 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         backgroundColor: BRAND_COLOR,
       },
       permissions: ['android.permission.CAMERA'],
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+      // The cloud backup stops at 25 MB, and would then restore outdated invoice numbers.
+      allowBackup: false,
     },
     web: { bundler: 'metro', output: 'single' },
     plugins: [
       'expo-router',
-      ['expo-localization', { supportsRTL: true, supportedLocales: { ios: languages } }],
+      // With `supportsRTL`, iOS would reset the layout direction to the system's at every start.
+      ['expo-localization', { supportedLocales: { ios: languages } }],
       'expo-sqlite',
-      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
         { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_COLOR },

@@ -3,6 +3,7 @@ import { sanitizeFileName } from './outgoing-file';
 
 it.each([
   ['Rechnung R/2027 Müller.pdf', 'Rechnung R 2027 Müller.pdf'],
+  ['Bad [OG] 12 m^2.pdf', 'Bad OG 12 m 2.pdf'],
   ['../../etc/passwd', 'etc passwd'],
   ['a\r\nb\u202e.csv', 'a b.csv'],
   [`${'x'.repeat(300)}.pdf`, `${'x'.repeat(60)}.pdf`],

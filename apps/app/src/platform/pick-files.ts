@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import type { PickedFile, PickOptions } from './picked-file';
 
 export function createPickedFile(uri: string, name: string): PickedFile {
@@ -9,10 +9,10 @@ export function createPickedFile(uri: string, name: string): PickedFile {
     sizeBytes: file.size,
     source: uri,
     async readBytes(start = 0, end = file.size) {
-      const handle = file.open();
+      const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = start;
-        return handle.readBytes(Math.min(end, file.size) - start);
+        return handle.readBytes(Math.max(0, Math.min(end, file.size) - start));
       } finally {
         handle.close();
       }

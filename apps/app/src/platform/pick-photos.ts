@@ -1,4 +1,5 @@
 import { createProblem, ProblemError, type Problem } from '@craftsman/domain/result';
+import { File, Paths } from 'expo-file-system';
 import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
 import { createPickedFile } from './pick-files';
 import type { PickedFile } from './picked-file';
@@ -29,9 +30,14 @@ export async function awaitPicker<Value>(request: Promise<Value>): Promise<Value
   }
 }
 
+/** The picker returns a path on iOS and a URI on Android. */
+function convertToUri(path: string): string {
+  return path.startsWith('/') ? `file://${path}` : path;
+}
+
 function convertToPickedFile({ path, filename, exif }: Image): PickedFile {
   return {
-    ...createPickedFile(path.startsWith('/') ? `file://${path}` : path, filename ?? 'photo.jpg'),
+    ...createPickedFile(convertToUri(path), filename ?? 'photo.jpg'),
     // iOS nests the tags by directory. Android lists a subset that lacks DateTimeOriginal.
     exifDateTime: exif?.['{Exif}']?.DateTimeOriginal ?? exif?.DateTimeDigitized ?? undefined,
   };
@@ -40,7 +46,11 @@ function convertToPickedFile({ path, filename, exif }: Image): PickedFile {
 /** Resolves to an empty array if the user cancels. */
 export async function pickFromCamera(): Promise<PickedFile[]> {
   const image = await awaitPicker(ImagePicker.openCamera(PHOTO_OPTIONS));
-  return image ? [convertToPickedFile(image)] : [];
+  if (!image) return [];
+  // Android stores the original in a directory that the system never clears.
+  const original = new File(convertToUri(image.path));
+  await original.move(Paths.cache);
+  return [convertToPickedFile({ ...image, path: original.uri })];
 }
 
 /** Resolves to an empty array if the user cancels. */

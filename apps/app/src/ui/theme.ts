@@ -97,28 +97,32 @@ export interface Layout {
   hasPreviewPane: boolean;
 }
 
+/** The `textAlign` values of the line's start and end. */
+type TextAlignments = Record<'start' | 'center' | 'end', 'left' | 'center' | 'right'>;
+
+const TEXT_ALIGNMENTS: Record<TextDirection, TextAlignments> = {
+  ltr: { start: 'left', center: 'center', end: 'right' },
+  rtl: { start: 'right', center: 'center', end: 'left' },
+};
+
 export interface Theme extends Palette, Layout, Readonly<typeof TOUCH_SIZES> {
   isDark: boolean;
   direction: TextDirection;
-  /** The `textAlign` values of the line's start and end. */
-  textAlign: Record<'start' | 'center' | 'end', 'left' | 'center' | 'right'>;
+  textAlign: TextAlignments;
+  inputTextAlign: TextAlignments;
 }
 
 export function createTheme(isDark: boolean, direction: TextDirection, layout: Layout): Theme {
   const isWeb = Platform.OS === 'web';
-  // React Native swaps left and right in a right-to-left layout. The browser does not.
-  const isSwapped = isWeb && direction === 'rtl';
   return {
     ...(isDark ? DARK_PALETTE : LIGHT_PALETTE),
     ...(isWeb && layout.hasSplitView ? DESKTOP_SIZES : TOUCH_SIZES),
     ...layout,
     isDark,
     direction,
-    textAlign: {
-      start: isSwapped ? 'right' : 'left',
-      center: 'center',
-      end: isSwapped ? 'left' : 'right',
-    },
+    // In a right-to-left layout, React Native swaps left and right in a Text, but not in an input.
+    textAlign: TEXT_ALIGNMENTS[isWeb ? direction : 'ltr'],
+    inputTextAlign: TEXT_ALIGNMENTS[direction],
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Localization } from '@craftsman/i18n/localization';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocalizationContext } from './localization';
 import { ConfirmationProvider } from './overlays/confirmation';
 import { ToastProvider } from './overlays/toast';
@@ -14,7 +15,10 @@ interface UiProviderProps {
 export function UiProvider({ localization, children }: UiProviderProps): ReactNode {
   const { direction } = localization;
   const isDark = useColorScheme() === 'dark';
-  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // In landscape, a phone has its camera or its navigation buttons at one side.
+  const paddingHorizontal = Math.max(insets.left, insets.right);
+  const width = useWindowDimensions().width - 2 * paddingHorizontal;
   const hasSidebar = width >= BREAKPOINTS.sidebar;
   const hasSplitView = width >= BREAKPOINTS.splitView;
   const hasPreviewPane = width >= BREAKPOINTS.previewPane;
@@ -26,7 +30,10 @@ export function UiProvider({ localization, children }: UiProviderProps): ReactNo
   return (
     <LocalizationContext value={localization}>
       <ThemeContext value={theme}>
-        <View dir={direction} style={{ flex: 1, backgroundColor: theme.colors.page }}>
+        <View
+          dir={direction}
+          style={{ flex: 1, paddingHorizontal, backgroundColor: theme.colors.page }}
+        >
           <ToastProvider>
             <ConfirmationProvider>{children}</ConfirmationProvider>
           </ToastProvider>

@@ -42,7 +42,10 @@ jest.mock('@shopify/flash-list', () => ({
 }));
 
 jest.mock('react-native-image-crop-picker', () => ({}));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+// The gesture library runs without it, and transpiling it would take longer than the tests.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({}));
 
 // DOM components run in a web view, and assets are found by Metro. Neither exists under Jest.
 jest.mock('../../src/platform/pdf/job-runner.dom', () => () => null);

@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { insertSampleFirm } from '../../dev/sample/sample-firm';
 import { openDeviceStore } from '../../src/data/store/open-device-store';
+import { writePreference } from '../../src/platform/preferences';
 import { renderApp } from './render-app';
 
 let store;
@@ -9,6 +12,19 @@ const ids = {};
 async function findRecordId(collection, isMatch = () => true) {
   const { value: records } = await store.scan(collection, 1000).next();
   return records.find(isMatch).id;
+}
+
+function renderSampleFirm(route) {
+  const location = route.replace(/{(\w+)}/, (placeholder, name) => ids[name]);
+  // The app closes its store when it unmounts, and all tests share this one.
+  renderApp(location, async () => ({ ...store, close: async () => undefined }));
+}
+
+/** A browser shows these strings, and a phone drops them. */
+function listStringsOutsideText() {
+  return screen
+    .UNSAFE_getAllByType('View')
+    .flatMap((view) => view.children.filter((child) => typeof child === 'string'));
 }
 
 beforeAll(async () => {
@@ -29,6 +45,7 @@ beforeAll(async () => {
   ids.takeOff = await findRecordId('takeOffs');
 });
 
+afterEach(() => writePreference('language', null));
 afterAll(() => store.close());
 
 it.each([
@@ -55,8 +72,51 @@ it.each([
   ['/settings/backup', 'Backup'],
   ['/sign-in', 'Sign in'],
 ])('renders %s', async (route, expectedText) => {
-  const location = route.replace(/{(\w+)}/, (placeholder, name) => ids[name]);
-  // The app closes its store when it unmounts, and all tests share this one.
-  renderApp(location, async () => ({ ...store, close: async () => undefined }));
+  renderSampleFirm(route);
   expect((await screen.findAllByText(expectedText))[0]).toBeOnTheScreen();
+  expect(listStringsOutsideText()).toEqual([]);
+});
+
+it('replaces a picker with a form, without a Modal on iOS', async () => {
+  renderSampleFirm('/projects/new');
+  await userEvent.press(await screen.findByRole('button', { name: /^Customer/ }));
+  await userEvent.press(await screen.findByText('New customer'));
+
+  expect(await screen.findByLabelText('Company')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.select({ ios: 0, android: 1 }));
+});
+
+it('closes a sheet when another screen covers its own', async () => {
+  renderSampleFirm('/projects/new');
+  await userEvent.press(await screen.findByRole('button', { name: /^Customer/ }));
+  const createButton = await screen.findByText('New customer');
+
+  act(() => router.push('/more'));
+
+  await waitFor(() => expect(createButton).not.toBeOnTheScreen());
+});
+
+it('opens the signature pad', async () => {
+  renderSampleFirm('/quotes/{draft}');
+  await userEvent.press(await screen.findByText('Sign'));
+  expect(await screen.findByRole('img', { name: 'Signature' })).toBeOnTheScreen();
+});
+
+it('returns from a tab to the agenda on the back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderSampleFirm('/');
+  await userEvent.press(await screen.findByText('More'));
+  await screen.findByText('Settings');
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+  act(() => void handleBackPress());
+
+  expect((await screen.findAllByText('Wohnung Müller'))[0]).toBeOnTheScreen();
+});
+
+it('aligns an input at the right in Arabic', async () => {
+  jest.spyOn(globalThis.expo, 'reloadAppAsync').mockResolvedValue();
+  writePreference('language', 'ar');
+  renderSampleFirm('/catalog');
+  expect(await screen.findByRole('searchbox')).toHaveStyle({ textAlign: 'right' });
 });

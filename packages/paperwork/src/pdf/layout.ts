@@ -5,8 +5,6 @@ import { loadLocalization, type Localization } from '@craftsman/i18n/localizatio
 import type { Html } from './html';
 import type { RowStyle } from './row-styles';
 
-export const CONTENT_WIDTH_MM = 170;
-
 export interface TableColumn {
   /** The headings are repeated on every page. A table without any has no header. */
   heading?: string;

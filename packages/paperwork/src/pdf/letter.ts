@@ -9,7 +9,8 @@ import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Localization } from '@craftsman/i18n/localization';
 import { createTable } from './blocks';
 import { createDetailsTable, type Detail } from './details';
-import { CONTENT_WIDTH_MM, type Block, type PdfLayout, type TableRow } from './layout';
+import { CONTENT_WIDTH_MM } from './engine/geometry';
+import type { Block, PdfLayout, TableRow } from './layout';
 
 const LOGO_BOX = { widthMm: 60, heightMm: 24 };
 const SENDER_WIDTH_MM = 105;

@@ -1,9 +1,10 @@
 import type { Session } from '@craftsman/domain/services/auth-session';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { CompanyContext } from '../../data/company/use-company';
 import { readPreference, writePreference } from '../../platform/preferences';
 import { useAccount } from '../../sync/account/account-context';
+import { StartRedirect } from '../../ui/navigation/navigator';
 import { Spinner } from '../../ui/progress';
 import { useCommand } from '../common/use-command';
 import type { SubmitCredentials } from './address-step';
@@ -39,7 +40,7 @@ export function SignInScreen(): ReactNode {
   };
 
   if (isCompleting) return <Spinner />;
-  if (session && !isExpired && !link) return <Redirect href="/" />;
+  if (session && !isExpired && !link) return <StartRedirect />;
   if (unjoinedSession) {
     return (
       <JoinStep

@@ -1,5 +1,5 @@
 import { parseLastInvoiceNumber } from '@craftsman/domain/backup/last-invoice-number';
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import type { InspectedBackup } from '../../data/backup/inspect-backup';
 import { restoreBackup } from '../../data/backup/restore-backup';
 import { CompanyContext } from '../../data/company/use-company';
@@ -9,7 +9,7 @@ import { ButtonBar } from '../../ui/button-bar';
 import { TextField } from '../../ui/fields/text-field';
 import { Column } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
-import { openSection } from '../../ui/navigation/navigator';
+import { StartRedirect } from '../../ui/navigation/navigator';
 import { useToast } from '../../ui/overlays/toast';
 import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/text';
@@ -31,11 +31,6 @@ export function RestoreForm({ backup, onCancel }: RestoreFormProps): ReactNode {
   const lastInvoice = parseLastInvoiceNumber(numberText, backup.invoicePrefixes);
   const { createdAt, missingFileCount } = backup.manifest;
 
-  // Before the restored company has reached the context, the main layout redirects to onboarding.
-  useEffect(() => {
-    if (isRestored && hasCompany) openSection('/');
-  }, [isRestored, hasCompany]);
-
   async function startRestore(): Promise<void> {
     setIsSubmitted(true);
     if (!lastInvoice.ok) return;
@@ -47,6 +42,8 @@ export function RestoreForm({ backup, onCancel }: RestoreFormProps): ReactNode {
     setIsRestored(true);
   }
 
+  // Before the restored company has reached the context, the main layout redirects to onboarding.
+  if (isRestored && hasCompany) return <StartRedirect />;
   if (progress !== undefined || isRestored)
     return <ProgressBar label={t('backup.working')} fraction={progress ?? 1} />;
   return (

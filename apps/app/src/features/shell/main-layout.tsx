@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CompanyContext } from '../../data/company/use-company';
 import { Column } from '../../ui/layout';
-import { Navigator } from '../../ui/navigation/navigator';
+import { Navigator, useBackToStart } from '../../ui/navigation/navigator';
 import { ScreenChromeContext, type ScreenChrome } from '../../ui/screen-chrome';
 import { useTheme } from '../../ui/theme';
 import { PdfSupport } from '../pdf/pdf-support';
@@ -42,6 +42,7 @@ export function MainLayout(): ReactNode {
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
   useStartupTasks();
+  useBackToStart();
   if (!use(CompanyContext)) return <Redirect href="/onboarding" />;
 
   const activeTab = hasSidebar ? undefined : findActiveTab(pathname);

@@ -33,7 +33,7 @@ export function Sidebar(): ReactNode {
       role="navigation"
       style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Row gap="md" style={styles.brand}>
           <AppLogo size={32} />
           <Column flex={1}>

@@ -10,17 +10,17 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Platform,
   ScrollView,
   useWindowDimensions,
   View,
 } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
+import { Overlay } from '../../ui/overlays/overlay';
 import { ToastOutlet } from '../../ui/overlays/toast';
 import { Text } from '../../ui/text';
 import { createStyles, SPACING } from '../../ui/theme';
@@ -104,47 +104,35 @@ export function SignatureSheet({
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'slide'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <SafeAreaProvider style={styles.page}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <SafeAreaView
-            dir={direction}
-            style={[styles.fill, Platform.OS !== 'web' && { direction }]}
-          >
-            <Row justify="space-between" style={styles.header}>
-              <Column flex={1}>
-                <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-                  {title}
-                </Text>
-                {!!subtitle && <Text bold>{subtitle}</Text>}
-              </Column>
-              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
-            </Row>
-            <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-              <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.summary}>
-                {children}
-              </ScrollView>
-              <View style={[styles.formPane, isLandscape ? styles.paneAtEnd : styles.paneAtBottom]}>
-                <SignatureForm {...formProps} />
-              </View>
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <SafeAreaView dir={direction} style={[styles.fill, Platform.OS !== 'web' && { direction }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Column flex={1}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                {title}
+              </Text>
+              {!!subtitle && <Text bold>{subtitle}</Text>}
+            </Column>
+            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+          </Row>
+          <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+            <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.summary}>
+              {children}
+            </ScrollView>
+            <View style={[styles.formPane, isLandscape ? styles.paneAtEnd : styles.paneAtBottom]}>
+              <SignatureForm {...formProps} />
             </View>
-          </SafeAreaView>
-          <ToastOutlet />
-        </KeyboardAvoidingView>
-      </SafeAreaProvider>
-    </Modal>
+          </View>
+        </SafeAreaView>
+        <ToastOutlet />
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  page: { backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   header: {
     padding: SPACING.xs,

@@ -61,13 +61,13 @@ export function SearchField({
   );
 }
 
-const useStyles = createStyles(({ colors, fontSizes, textAlign, controlHeight }) => ({
+const useStyles = createStyles(({ colors, fontSizes, inputTextAlign, controlHeight }) => ({
   container: { justifyContent: 'center' },
   input: {
     paddingHorizontal: controlHeight - SPACING.xs,
     color: colors.text,
     fontSize: fontSizes.body,
-    textAlign: textAlign.start,
+    textAlign: inputTextAlign.start,
   },
   icon: { position: 'absolute', start: SPACING.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', end: 0 },

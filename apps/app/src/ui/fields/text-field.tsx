@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '../theme';
 import { Field, useControlStyles, type FieldProps } from './field';
 
@@ -46,6 +46,8 @@ export function TextField({
           {...ariaProps}
           inputMode={numeric ? 'decimal' : undefined}
           placeholderTextColor={colors.placeholder}
+          // iOS scrolls the screen to the caret only if the input does not scroll by itself.
+          scrollEnabled={false}
           {...inputProps}
           onChangeText={onChange}
           style={[
@@ -66,17 +68,17 @@ function getLineHeight(fontSize: number): number {
   return Math.round(fontSize * 1.35);
 }
 
-const useStyles = createStyles(({ colors, fontSizes, textAlign, controlHeight }) => ({
+const useStyles = createStyles(({ colors, fontSizes, inputTextAlign, controlHeight }) => ({
   input: {
     width: '100%',
     color: colors.text,
     fontSize: fontSizes.body,
-    textAlign: textAlign.start,
+    textAlign: inputTextAlign.start,
   },
   bold: { fontWeight: '600' },
-  numeric: { textAlign: textAlign.end, fontVariant: ['tabular-nums'] },
+  numeric: { textAlign: inputTextAlign.end, fontVariant: ['tabular-nums'] },
   multiline: {
-    maxHeight: 320,
+    maxHeight: Platform.select({ web: 320 }),
     lineHeight: getLineHeight(fontSizes.body),
     paddingVertical: (controlHeight - getLineHeight(fontSizes.body)) / 2 - 1,
     textAlignVertical: 'top',

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../button';
 import { Column, Row } from '../layout';
 import { useLocalization } from '../localization';
 import { Text } from '../text';
 import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
+import { Overlay } from './overlay';
 import { ToastOutlet } from './toast';
 import { useRestoreFocus } from './use-restore-focus';
 
@@ -19,51 +20,49 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet on a phone and a dialog on a desktop. It is open while it is mounted. */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: SheetProps): ReactNode {
+function SheetContent({ title, onClose, footer, scrolls = true, children }: SheetProps): ReactNode {
   const { t } = useLocalization();
   const { direction } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <View
+        dir={direction}
+        style={[styles.sheet, !scrolls && styles.fixedHeight, { paddingBottom: insets.bottom }]}
+      >
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+            {title}
+          </Text>
+          <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+        </Row>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <Column flex={1}>{children}</Column>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+      <ToastOutlet />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet on a phone and a dialog on a desktop. It is open while it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
   useRestoreFocus();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View
-          dir={direction}
-          style={[styles.sheet, !scrolls && styles.fixedHeight, { paddingBottom: insets.bottom }]}
-        >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
-              {title}
-            </Text>
-            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
-          </Row>
-          {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <Column flex={1}>{children}</Column>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-        <ToastOutlet />
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay label={props.title} onClose={props.onClose}>
+      <SheetContent {...props} />
+    </Overlay>
   );
 }
 

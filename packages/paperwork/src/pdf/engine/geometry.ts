@@ -1,5 +1,3 @@
-import { CONTENT_WIDTH_MM } from '../layout';
-
 // Lengths without a unit in their name are CSS pixels.
 export const PX_PER_MM = 96 / 25.4;
 export const PX_PER_PT = 96 / 72;
@@ -12,6 +10,7 @@ export const FOOTER_TOP_ABOVE_SLIP = 185 * PX_PER_MM;
 
 export const CONTENT_LEFT = 22 * PX_PER_MM;
 export const CONTENT_TOP = 15 * PX_PER_MM;
+export const CONTENT_WIDTH_MM = 170;
 export const CONTENT_WIDTH = CONTENT_WIDTH_MM * PX_PER_MM;
 export const CONTENT_HEIGHT = FOOTER_TOP - CONTENT_TOP - 4 * PX_PER_MM;
 export const CONTENT_HEIGHT_ABOVE_SLIP = FOOTER_TOP_ABOVE_SLIP - CONTENT_TOP;

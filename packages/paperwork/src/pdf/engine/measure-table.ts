@@ -1,8 +1,8 @@
 import type { TextDirection } from '@craftsman/i18n/languages';
-import { CONTENT_WIDTH_MM, type TableBlock, type TableColumn, type TableRow } from '../layout';
+import type { TableBlock, TableColumn, TableRow } from '../layout';
 import { COLORS, getRowMetrics } from '../row-styles';
 import { calculateColumnWidths, indexCells } from './column-widths';
-import { COLUMN_GAP, CONTENT_WIDTH, PX_PER_MM, sumLengths } from './geometry';
+import { COLUMN_GAP, CONTENT_WIDTH, PX_PER_MM, sumLengths, CONTENT_WIDTH_MM } from './geometry';
 import type { Measurer } from './measurer';
 import { createRowItem, type PageItem } from './page-item';
 import type { Cell } from './rows';

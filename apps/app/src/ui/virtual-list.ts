@@ -1,1 +1,0 @@
-export { FlashList as VirtualList } from '@shopify/flash-list';
