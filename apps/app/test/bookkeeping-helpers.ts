@@ -20,7 +20,7 @@ export async function issueInvoice(store: Store, overrides = {}) {
   const lines = [buildLine({ unitPrice: '1000' })];
   const draft = await createDraft(store, {
     kind: 'invoice',
-    customerId: customer.id,
+    customerId: customer?.id,
     lines,
     ...overrides,
   });

@@ -1,11 +1,12 @@
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import { aggregateRanges } from './aggregate-ranges';
 import type { Database, Table } from './database';
+import { getRowsBatched } from './get-rows-batched';
 import { encodeKeyRange, type KeyRange } from './index-keys';
 import { getIndexField, getTableName, parseRows } from './rows';
 import { createSearchIndex } from './search-index';
 import type { StoreReader } from './store';
-import { countRows, getRows, queryRows, type RowRange } from './table-access';
+import { countRows, queryRows, type RowRange } from './table-access';
 
 function createIndexRange(collection: CollectionName, index: string, range: KeyRange): RowRange {
   return { field: getIndexField(collection, index), bounds: encodeKeyRange(range) };
@@ -24,7 +25,7 @@ export function createReader(database: Database): StoreReader {
       return (await reader.getMany(collection, [id])).get(id);
     },
     async getMany(collection, ids) {
-      const rows = await getRows(
+      const rows = await getRowsBatched(
         getTable(collection),
         ids.filter((id) => id !== null),
       );
@@ -44,7 +45,7 @@ export function createReader(database: Database): StoreReader {
       return ids.map((id) => records.get(id)).filter((record) => record !== undefined);
     },
     async getLocal<Value>(key: string) {
-      const [row] = await getRows(database.local, [key]);
+      const [row] = await getRowsBatched(database.local, [key]);
       return row && (JSON.parse(row.json) as Value);
     },
     async listLocal<Value>(keyPrefix: string, limit?: number) {

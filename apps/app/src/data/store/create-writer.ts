@@ -6,11 +6,6 @@ import { convertToLocalRow, convertToRow, getTableName, parseRows } from './rows
 import type { StoreEnvironment, StoreWriter } from './store';
 import { modifyRows } from './table-access';
 
-export function writeLocalValue(database: Database, key: string, value: unknown): Promise<void> {
-  const row = convertToLocalRow(key, value);
-  return modifyRows(database.local, [key], () => row);
-}
-
 export function createWriter(
   database: Database,
   { getTime, createId }: StoreEnvironment,
@@ -49,7 +44,8 @@ export function createWriter(
         const resolvedChanges = typeof changes === 'function' ? changes(current) : changes;
         return unwrapResult(updateRecord(collection, current, resolvedChanges, getTime()));
       }),
-    setLocal: (key, value) => writeLocalValue(database, key, value),
+    setLocal: (key, value) =>
+      modifyRows(database.local, [key], () => convertToLocalRow(key, value)),
     removeLocal: (key) => modifyRows(database.local, [key], (row) => (row ? null : undefined)),
   };
 }

@@ -17,6 +17,6 @@ export interface IndexDefinition<Value> {
    * Deleted records are in no index.
    */
   indexes: Record<string, (record: Value) => string[] | null>;
-  /** Entries are cached on the device: after a change, increment `SNAPSHOT_VERSION` in search-entries.ts. */
+  /** Entries are cached on the device: after a change, increment `SNAPSHOT_VERSION` in search-snapshot.ts. */
   getSearchEntry?: (record: Value) => SearchEntry;
 }

@@ -3,17 +3,16 @@ import { foldText } from '@craftsman/domain/text/fold-text';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { getChangedDocumentsSince } from 'rxdb/plugins/core';
 import { getIndexDefinition } from './collection-indexes';
-import { writeLocalValue } from './create-writer';
 import type { Database } from './database';
 import type { SearchEntry } from './index-definition';
 import { encodeKey } from './index-keys';
 import { getTableName, parseRows, type Row } from './rows';
-import { getRows } from './table-access';
+import { readSnapshot, writeSnapshot } from './search-snapshot';
 
-const BATCH_SIZE = 2_000;
+const BATCH_SIZE = 250;
+/** The snapshot is replaced once both are reached. Fewer changes are indexed again after a start. */
 const MIN_CHANGE_COUNT_FOR_SNAPSHOT = 200;
-/** A snapshot of another version is discarded and built again. */
-const SNAPSHOT_VERSION = 1;
+const MIN_CHANGED_FRACTION_FOR_SNAPSHOT = 0.03;
 
 export interface IndexedEntry extends Pick<SearchEntry, 'sortValues'> {
   id: string;
@@ -29,33 +28,19 @@ export interface SearchEntries {
   entriesById: Map<string | null, IndexedEntry>;
 }
 
-interface Snapshot {
-  version: number;
-  checkpoint: unknown;
-  entries: IndexedEntry[];
-}
-
 export function compareSortKeys(left: IndexedEntry, right: IndexedEntry): number {
   if (left.sortKey === right.sortKey) return left.id < right.id ? -1 : 1;
   return left.sortKey < right.sortKey ? -1 : 1;
-}
-
-function getSnapshotKey(collection: CollectionName): string {
-  return `searchIndex/${collection}`;
 }
 
 export async function loadSearchEntries(
   database: Database,
   collection: CollectionName,
 ): Promise<SearchEntries> {
-  const [row] = await getRows(database.local, [getSnapshotKey(collection)]);
-  const snapshot = row && (JSON.parse(row.json) as Snapshot);
-  if (snapshot?.version !== SNAPSHOT_VERSION) {
-    return { checkpoint: undefined, entriesById: new Map() };
-  }
+  const snapshot = await readSnapshot<IndexedEntry>(database, collection);
   return {
-    checkpoint: snapshot.checkpoint,
-    entriesById: new Map(snapshot.entries.map((entry) => [entry.id, entry])),
+    checkpoint: snapshot?.checkpoint,
+    entriesById: new Map(snapshot?.entries.map((entry) => [entry.id, entry])),
   };
 }
 
@@ -105,15 +90,16 @@ export async function updateSearchEntries(
     isBatchFull = batch.documents.length === BATCH_SIZE;
   }
 
-  if (changedIds.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT) {
-    const snapshot: Snapshot = {
-      version: SNAPSHOT_VERSION,
+  const changedFraction = changedIds.size / entries.entriesById.size;
+  if (
+    changedIds.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT &&
+    changedFraction >= MIN_CHANGED_FRACTION_FOR_SNAPSHOT
+  ) {
+    await writeSnapshot(database, collection, {
       checkpoint: entries.checkpoint,
       // Sorted entries make the sort after the next start quick.
       entries: [...entries.entriesById.values()].sort(compareSortKeys),
-    };
-    // The snapshot is only a cache, so a search must not fail because the storage is full.
-    await writeLocalValue(database, getSnapshotKey(collection), snapshot).catch(console.warn);
+    });
   }
   return changedIds;
 }

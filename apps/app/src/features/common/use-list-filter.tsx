@@ -2,7 +2,7 @@ import type { MessageKey } from '@craftsman/i18n/message-key';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import type { ListFilter } from '../../data/store/list-filter';
 import type { SearchOrder } from '../../data/store/store';
 import { IconButton } from '../../ui/button';
@@ -14,7 +14,10 @@ import { ActionMenu } from '../../ui/overlays/action-menu';
 /** The order of a list of names, or `undefined` if the storage index already has that order. */
 export function useNameOrder(): SearchOrder | undefined {
   const { needsCollation, locale } = useLocalization().formats;
-  return needsCollation ? { column: 'name', descending: false, locale } : undefined;
+  return useMemo(
+    () => (needsCollation ? { column: 'name', descending: false, locale } : undefined),
+    [needsCollation, locale],
+  );
 }
 
 /** A search field with a sort menu. Choosing the current column again reverses the order. */

@@ -1,17 +1,12 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { preloadSearchIndexes } from '../../data/search/search-everything';
 import { subscribeToShortcut } from '../../platform/keyboard-shortcut';
 import { IconButton } from '../../ui/button';
 import { useLocalization } from '../../ui/localization';
 import { SidebarItem } from '../../ui/navigation/sidebar-item';
 import { Sheet } from '../../ui/overlays/sheet';
-import { useCommand } from '../common/use-command';
 import { SearchPanel } from './search-panel';
-
-/** Lets the first screen load before the indexes do. */
-const PRELOAD_DELAY_MS = 2_000;
 
 const OpenSearchContext = createContext<() => void>(() => undefined);
 
@@ -32,18 +27,10 @@ function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 /** Provides the search dialog, which Ctrl+K or Cmd+K opens over any screen. */
 export function SearchProvider({ children }: { children: ReactNode }): ReactNode {
-  const runCommand = useCommand();
   const [isOpen, setIsOpen] = useState(false);
   const openSearch = useCallback(() => setIsOpen(true), []);
 
   useEffect(() => subscribeToShortcut('k', openSearch), [openSearch]);
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => void runCommand(preloadSearchIndexes),
-      isOpen ? 0 : PRELOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [runCommand, isOpen]);
 
   return (
     <OpenSearchContext value={openSearch}>

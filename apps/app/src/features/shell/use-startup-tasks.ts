@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { reconcileQueuedInvoices } from '../../data/payments/reconcile-invoice';
 import { useCommand } from '../common/use-command';
+import { useCachePreload } from './use-cache-preload';
 
-/** Completes the steps that a crash or a closed tab interrupted. */
+/** Completes the steps that a crash or a closed tab interrupted, and preloads the caches. */
 export function useStartupTasks(): void {
   const runCommand = useCommand();
+  useCachePreload();
   useEffect(() => {
     void runCommand(reconcileQueuedInvoices);
   }, [runCommand]);
