@@ -17,6 +17,14 @@ async function readAvailableContent(
   return bytes;
 }
 
+export async function listBackupFileIds(store: Store): Promise<string[]> {
+  const fileIds: string[] = [];
+  for await (const files of store.scan('files', PAGE_SIZE)) {
+    fileIds.push(...files.filter((file) => !file.deleted).map((file) => file.id));
+  }
+  return fileIds;
+}
+
 /** Streams a backup to `saveChunks`, and notes its time once that has succeeded. */
 export async function createBackup(
   store: Store,

@@ -18,7 +18,7 @@ import {
 import { createSummaryCsv } from '@craftsman/paperwork/exports/bookkeeping/summary-csv';
 import { streamZip, type ZipEntry } from '@craftsman/paperwork/exports/zip';
 import { sanitizeFileName } from '../../platform/outgoing-file';
-import { readFileContent, requestFileContent } from '../files/file-content';
+import { readFileContent } from '../files/file-content';
 import { listOpenItemsOn } from '../payments/open-items';
 import type { Store } from '../store/store';
 import { loadPeriodRecords, type PeriodRecords } from './summary';
@@ -120,10 +120,7 @@ async function* generateArchiveEntries(
 ): AsyncGenerator<ZipEntry> {
   const records = await loadPeriodRecords(store, period);
   const items = await loadJournalItems(store, records.entries);
-  await requestFileContent(
-    store,
-    records.entries.flatMap((entry) => entry.receiptFileId ?? []),
-  );
+
   yield* await createTables(store, records, items, t);
 
   // Receipts come first, so a missing one fails the export before the slow rendering starts.
@@ -138,6 +135,17 @@ async function* generateArchiveEntries(
     yield { path: `${t('navigation.invoices')}/${name}`, bytes: await renderDocument(document) };
     onProgress((index + 1) / records.documents.length);
   }
+}
+
+/** Lists the receipts, logos and signatures that the archive of `period` contains. */
+export async function listArchiveFileIds(store: Store, period: Period): Promise<string[]> {
+  const { entries, documents } = await loadPeriodRecords(store, period);
+  const fileIds = new Set([
+    ...entries.map((entry) => entry.receiptFileId),
+    ...documents.map((document) => document.signatureFileId),
+    ...documents.map((document) => document.snapshot?.company.logoFileId ?? null),
+  ]);
+  return [...fileIds].filter((fileId) => fileId !== null);
 }
 
 /** Yields the accountant's ZIP archive in chunks. */

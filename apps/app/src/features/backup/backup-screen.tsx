@@ -2,11 +2,12 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { useState, type ReactNode } from 'react';
 import { getBackupStatus } from '../../data/backup/backup-status';
-import { createBackup } from '../../data/backup/create-backup';
+import { createBackup, listBackupFileIds } from '../../data/backup/create-backup';
 import { useCompany } from '../../data/company/use-company';
 import { useQuery } from '../../data/store/use-query';
 import { useToday } from '../../data/store/use-today';
 import { exportStream } from '../../platform/export-stream';
+import { downloadFiles } from '../../sync/files/download-files';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
@@ -19,11 +20,13 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useListBackHref } from '../common/use-back-href';
 import { useProgressCommand } from '../common/use-progress-command';
+import { useIsSyncRunning } from '../sync/use-is-sync-running';
 import { describeBackupAge } from './describe-backup-age';
 
 export function BackupScreen(): ReactNode {
   const { t } = useLocalization();
   const company = useCompany();
+  const isSyncRunning = useIsSyncRunning();
   const today = useToday();
   const status = useQuery(getBackupStatus, today);
   const { progress, runWithProgress } = useProgressCommand();
@@ -34,9 +37,10 @@ export function BackupScreen(): ReactNode {
       name: `${t('settings.sections.backup')} ${today} ${company.name}.zip`,
       mime: 'application/zip',
     };
-    const result = await runWithProgress((store, onProgress) =>
-      createBackup(store, (chunks) => exportStream(file, chunks), onProgress),
-    );
+    const result = await runWithProgress(async (store, onProgress) => {
+      if (isSyncRunning) await downloadFiles(store, await listBackupFileIds(store));
+      return createBackup(store, (chunks) => exportStream(file, chunks), onProgress);
+    });
     if (result.ok) setMissingFileCount(result.value.missingFileCount);
   }
 

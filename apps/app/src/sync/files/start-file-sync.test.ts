@@ -14,6 +14,8 @@ import {
   saveFile,
 } from '../../data/files/file-content';
 import { getQueuePrefix } from '../../data/files/transfer-queues';
+import { updateSyncStatus } from '../records/sync-status';
+import { downloadFiles } from './download-files';
 import { startFileSync } from './start-file-sync';
 import {
   countUploads,
@@ -150,5 +152,24 @@ describe('downloads', () => {
 
     await store.update('projects', project.id, { status: 'active' });
     await waitForContent(planId);
+  });
+});
+
+describe('downloadFiles', () => {
+  it('resolves when the content has arrived', async () => {
+    const id = await insertRemoteFile();
+    startSync();
+    await downloadFiles(store, [id]);
+    expect(await hasFileContent(store, id)).toBe(true);
+  });
+
+  it('does not wait for content that was never uploaded', async () => {
+    startSync();
+    await expect(downloadFiles(store, [store.createId()])).resolves.toBeUndefined();
+  });
+
+  it('does not wait while the device is offline', async () => {
+    await updateSyncStatus(store, { state: { phase: 'offline', unsentCount: 0 } });
+    await expect(downloadFiles(store, [await insertRemoteFile()])).resolves.toBeUndefined();
   });
 });

@@ -6,17 +6,20 @@ import { createDocumentPdf } from '../../../data/pdf/document-pdf';
 import type { Store } from '../../../data/store/store';
 import { exportFile } from '../../../platform/export-file';
 import { exportStream } from '../../../platform/export-stream';
+import { downloadFiles } from '../../../sync/files/download-files';
 import { ListCard, Section } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
 import { ProgressBar } from '../../../ui/progress';
 import { useCommand } from '../../common/use-command';
+import { useIsSyncRunning } from '../../sync/use-is-sync-running';
 
 const TABLES = ['summary', 'journal'] as const;
 
 export function ExportSection({ period }: { period: Period }): ReactNode {
   const { t } = useLocalization();
   const runCommand = useCommand();
+  const isSyncRunning = useIsSyncRunning();
   const [archiveProgress, setArchiveProgress] = useState<number>();
   const periodName = `${period.startDate} ${period.endDate}`;
 
@@ -32,7 +35,9 @@ export function ExportSection({ period }: { period: Period }): ReactNode {
   }
 
   async function shareArchive(store: Store): Promise<void> {
-    const { exportArchive } = await import('../../../data/ledger/bookkeeping-exports');
+    const { exportArchive, listArchiveFileIds } =
+      await import('../../../data/ledger/bookkeeping-exports');
+    if (isSyncRunning) await downloadFiles(store, await listArchiveFileIds(store, period));
     const chunks = exportArchive(store, period, {
       t,
       renderDocument: async ({ id }) => (await createDocumentPdf(store, id)).bytes,
