@@ -1,5 +1,6 @@
+import { billsWholeQuote } from '../documents/billing';
 import type { Document } from '../records/document';
-import type { WorkReportFields } from '../records/work-report';
+import type { WorkReport, WorkReportFields } from '../records/work-report';
 
 export function isBillableReport(report: WorkReportFields): boolean {
   return report.conflictOfId === null && report.timeEntries.length + report.materials.length > 0;
@@ -11,11 +12,24 @@ export function isBillingInvoice(document: Document): boolean {
   return kind === 'invoice' && status !== 'cancelled' && !deleted && conflictOfId === null;
 }
 
-/** Maps the id of each report that one of `documents` bills to that invoice. */
-export function mapBillingInvoices(documents: Document[]): Map<string, Document> {
-  return new Map(
-    documents
-      .filter(isBillingInvoice)
-      .flatMap((invoice) => invoice.workReportIds.map((reportId) => [reportId, invoice] as const)),
+/**
+ * An issued invoice for a whole quote pays for the quoted work that was reported before it, though
+ * it lists none of those reports.
+ */
+function coversQuotedWork(invoice: Document, report: WorkReport): boolean {
+  if (!billsWholeQuote(invoice) || invoice.status === 'draft') return false;
+  if (report.isExtraWork || !isBillableReport(report)) return false;
+  return report.date < invoice.date || Date.parse(report.createdAt) < Date.parse(invoice.createdAt);
+}
+
+/** Returns the invoice that lists `report`, or else the one that covers it as quoted work. */
+export function findReportInvoice(
+  report: WorkReport,
+  projectDocuments: Document[],
+): Document | undefined {
+  const invoices = projectDocuments.filter(isBillingInvoice);
+  return (
+    invoices.find((invoice) => invoice.workReportIds.includes(report.id)) ??
+    invoices.find((invoice) => coversQuotedWork(invoice, report))
   );
 }

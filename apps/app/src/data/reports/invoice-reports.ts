@@ -2,6 +2,11 @@ import type { Document, DocumentLine } from '@craftsman/domain/records/document'
 import { MAX_LINE_COUNT } from '@craftsman/domain/records/field-types';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import { convertReportsToLines } from '@craftsman/domain/reports/convert-reports-to-lines';
+import {
+  EMPTY_WORK_PERIOD,
+  extendWorkPeriod,
+  type WorkPeriod,
+} from '@craftsman/domain/reports/work-period';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { loadLocalization } from '@craftsman/i18n/localization';
@@ -48,7 +53,7 @@ async function loadSelection(
   return { reports: [firstReport, ...laterReports], lines, projectTitle };
 }
 
-type BilledContent = Pick<Document, 'currency' | 'lines' | 'workReportIds'>;
+type BilledContent = Pick<Document, 'currency' | 'lines' | 'workReportIds'> & WorkPeriod;
 
 function appendSelection(
   content: BilledContent,
@@ -59,6 +64,7 @@ function appendSelection(
   if (content.lines.length + lines.length > MAX_LINE_COUNT)
     throw new ProblemError(createProblem('tooManyReports', { params: { max: MAX_LINE_COUNT } }));
   return {
+    ...extendWorkPeriod(content, reports),
     currency: content.currency,
     lines: [...content.lines, ...lines],
     workReportIds: [...content.workReportIds, ...reports.map((report) => report.id)],
@@ -74,14 +80,17 @@ export function invoiceReports(
   return store.runExclusive(BILLING_LOCK, async () => {
     const selection = await loadSelection(store, projectId, reportIds);
     const [firstReport] = selection.reports;
-    const emptyContent = { currency: firstReport.currency, lines: [], workReportIds: [] };
+    const emptyContent = {
+      ...EMPTY_WORK_PERIOD,
+      currency: firstReport.currency,
+      lines: [],
+      workReportIds: [],
+    };
     return createDraft(store, {
       ...appendSelection(emptyContent, selection),
       kind: 'invoice',
       projectId,
       title: selection.projectTitle,
-      workStartDate: firstReport.date,
-      workEndDate: (selection.reports.at(-1) ?? firstReport).date,
     });
   });
 }

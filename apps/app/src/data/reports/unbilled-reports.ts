@@ -1,26 +1,33 @@
+import { groupBy } from '@craftsman/domain/ledger/group-by';
 import type { Document } from '@craftsman/domain/records/document';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import {
+  findReportInvoice,
   isBillableReport,
   isBillingInvoice,
-  mapBillingInvoices,
 } from '@craftsman/domain/reports/report-billing';
 import type { Store, StoreReader } from '../store/store';
 
 /** Bounds the company-wide query for a company that bills by quote and never invoices a report. */
 const MAX_CANDIDATE_COUNT = 500;
 
-/** Maps the id of each billed report of `projectIds` to its invoice. */
+/** Maps the id of each of `reports` that is billed to its invoice. */
 export async function loadBillingInvoices(
   store: StoreReader,
-  projectIds: string[],
+  reports: WorkReport[],
 ): Promise<Map<string, Document>> {
-  const documentsPerProject = await Promise.all(
-    Array.from(new Set(projectIds), (projectId) =>
-      store.list('documents', 'byProject', { prefix: [projectId] }),
-    ),
+  const invoices = new Map<string, Document>();
+  const reportsByProject = groupBy(reports, (report) => [report.projectId]);
+  await Promise.all(
+    Array.from(reportsByProject, async ([projectId, projectReports]) => {
+      const documents = await store.list('documents', 'byProject', { prefix: [projectId] });
+      for (const report of projectReports) {
+        const invoice = findReportInvoice(report, documents);
+        if (invoice) invoices.set(report.id, invoice);
+      }
+    }),
   );
-  return mapBillingInvoices(documentsPerProject.flat());
+  return invoices;
 }
 
 async function listCompanyCandidates(store: StoreReader): Promise<WorkReport[]> {
@@ -46,10 +53,7 @@ export async function listUnbilledReports(
   const candidates = await (projectId === null
     ? listCompanyCandidates(store)
     : store.list('workReports', 'byProject', { prefix: [projectId] }));
-  const invoices = await loadBillingInvoices(
-    store,
-    candidates.map((report) => report.projectId),
-  );
+  const invoices = await loadBillingInvoices(store, candidates);
   return candidates.filter((report) => isBillableReport(report) && !invoices.has(report.id));
 }
 

@@ -23,19 +23,18 @@ export async function listProjectReports(
   projectId: string,
   limit: number,
 ): Promise<ReportListItem[]> {
-  const [reports, invoices] = await Promise.all([
-    store.list('workReports', 'byProject', { prefix: [projectId], limit }),
-    loadBillingInvoices(store, [projectId]),
-  ]);
+  const reports = await store.list('workReports', 'byProject', { prefix: [projectId], limit });
+  const invoices = await loadBillingInvoices(store, reports);
   return reports.map((report) => ({ ...report, isBilled: invoices.has(report.id) }));
 }
 
 export async function findBillingInvoice(
   store: StoreReader,
-  projectId: string,
   reportId: string,
 ): Promise<Document | null> {
-  return (await loadBillingInvoices(store, [projectId])).get(reportId) ?? null;
+  const report = await store.get('workReports', reportId);
+  if (!report) return null;
+  return (await loadBillingInvoices(store, [report])).get(reportId) ?? null;
 }
 
 /** Lists the project's latest reports up to `date`, newest first. */
@@ -93,8 +92,7 @@ export function updateReport(
 }
 
 export async function deleteReport(store: Store, reportId: string): Promise<void> {
-  const report = await store.get('workReports', reportId);
-  if (report && (await findBillingInvoice(store, report.projectId, reportId)))
+  if (await findBillingInvoice(store, reportId))
     throw new ProblemError(createProblem('billedReportNotDeletable'));
   await deleteRecord(store, 'workReports', reportId);
 }

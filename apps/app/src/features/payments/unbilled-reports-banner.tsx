@@ -30,6 +30,7 @@ function ProjectReportsBanner({
         <InvoiceReportsSheet
           projectId={projectId}
           reports={reports}
+          isQuoted={invoice.sourceQuoteId !== null}
           invoice={invoice}
           onClose={() => setIsSheetOpen(false)}
         />

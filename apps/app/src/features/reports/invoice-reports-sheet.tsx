@@ -20,26 +20,29 @@ interface InvoiceReportsSheetProps {
   projectId: string;
   /** The project's unbilled reports. */
   reports: WorkReport[];
+  /** True if a quote sets the price of the work that is not extra work. */
+  isQuoted: boolean;
   /** A draft that receives the reports. Without it, the sheet creates an invoice. */
   invoice?: Document;
   onClose: () => void;
 }
 
-/** An unsigned report may still change, and an invoice's quote covers all but the extra work. */
-function isPreselected(report: WorkReport, invoice: Document | undefined): boolean {
-  return report.locked && (report.isExtraWork || !invoice?.sourceQuoteId);
+/** An unsigned report may still change, and a quote covers all but the extra work. */
+function isPreselected(report: WorkReport, isQuoted: boolean): boolean {
+  return report.locked && (report.isExtraWork || !isQuoted);
 }
 
 export function InvoiceReportsSheet({
   projectId,
   reports,
+  isQuoted,
   invoice,
   onClose,
 }: InvoiceReportsSheetProps): ReactNode {
   const { t, formats } = useLocalization();
   const runCommand = useCommand();
   const [selectedIds, setSelectedIds] = useState(() =>
-    reports.filter((report) => isPreselected(report, invoice)).map((report) => report.id),
+    reports.filter((report) => isPreselected(report, isQuoted)).map((report) => report.id),
   );
   const selectedReports = reports.filter((report) => selectedIds.includes(report.id));
   const reportIds = selectedReports.map((report) => report.id);

@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { hasAcceptedQuote } from '../../data/documents/quotes';
 import { listUnbilledReports } from '../../data/reports/unbilled-reports';
 import { listProjectReports, type ReportListItem } from '../../data/reports/work-reports';
 import { usePagedQuery, useQuery } from '../../data/store/use-query';
@@ -47,8 +48,9 @@ function ReportRow({ report }: { report: ReportListItem }): ReactNode {
 function UnbilledReportsBanner({ projectId }: { projectId: string }): ReactNode {
   const { t, formats } = useLocalization();
   const reports = useQuery(listUnbilledReports, projectId) ?? [];
+  const isQuoted = useQuery(hasAcceptedQuote, projectId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (reports.length === 0) return null;
+  if (reports.length === 0 || isQuoted === undefined) return null;
   return (
     <View style={{ marginBottom: SPACING.lg }}>
       <Banner
@@ -60,6 +62,7 @@ function UnbilledReportsBanner({ projectId }: { projectId: string }): ReactNode 
         <InvoiceReportsSheet
           projectId={projectId}
           reports={reports}
+          isQuoted={isQuoted}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -22,7 +22,7 @@ export function ReportFrame({
 }: { report: WorkReport } & Pick<ScreenProps, 'actions' | 'footer' | 'children'>): ReactNode {
   const { t, formats } = useLocalization();
   const project = useRecord('projects', report.projectId);
-  const invoice = useQuery(findBillingInvoice, report.projectId, report.id);
+  const invoice = useQuery(findBillingInvoice, report.id);
   return (
     <Screen
       {...screenProps}

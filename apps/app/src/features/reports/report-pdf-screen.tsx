@@ -16,6 +16,7 @@ export function ReportPdfScreen(): ReactNode {
   return (
     <PdfScreen
       title={t('reports.title', { date: formats.formatDate(printable.report.date) })}
+      subtitle={printable.letterhead.projectTitle}
       backHref={`/reports/${id}`}
       template={createWorkReportLayout}
       data={printable}

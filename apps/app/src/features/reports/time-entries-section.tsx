@@ -1,9 +1,11 @@
 import type { Worker } from '@craftsman/domain/records/worker';
 import { createTimeEntry } from '@craftsman/domain/reports/report-entries';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { listPlannedCrew } from '../../data/reports/planned-crew';
 import { listRunningTimers } from '../../data/reports/report-timers';
 import { useStore } from '../../data/store/store-context';
 import { useQuery } from '../../data/store/use-query';
@@ -22,12 +24,18 @@ export function TimeEntriesSection({ editor }: ReportEditorProps): ReactNode {
   const { t } = localization;
   const { createId } = useStore();
   const timers = useQuery(listRunningTimers);
-  const { timeEntries } = editor.record;
+  const { timeEntries, projectId, date } = editor.record;
+  const plannedCrew = useQuery(listPlannedCrew, projectId, date) ?? [];
   const previousCrew = editor.previousReport?.timeEntries ?? [];
   const { addEntry, copyEntries } = useEntryList(editor, 'timeEntries');
-  const { picker, openPicker } = usePicker((worker: Worker) =>
-    addEntry(createTimeEntry(createId(), worker, timeEntries)),
+  const { picker, openPicker } = usePicker(addWorker);
+  const isPlannedCrewNew = plannedCrew.some(
+    ({ id }) => !previousCrew.some(({ workerId }) => workerId === id),
   );
+
+  function addWorker(worker: Worker): void {
+    addEntry(createTimeEntry(createId(), worker, timeEntries));
+  }
 
   function copyPreviousCrew(): void {
     copyEntries(previousCrew);
@@ -57,6 +65,14 @@ export function TimeEntriesSection({ editor }: ReportEditorProps): ReactNode {
             )}
             selected
             onPress={copyPreviousCrew}
+          />
+        )}
+        {timeEntries.length === 0 && isPlannedCrewNew && (
+          <ListRow
+            icon={CalendarCheck}
+            title={t('projects.status.planned')}
+            subtitle={joinNonEmpty(plannedCrew.map(({ name }) => name))}
+            onPress={() => plannedCrew.forEach(addWorker)}
           />
         )}
         <ListRow icon={Plus} title={t('reports.addWorker')} onPress={openPicker} />
