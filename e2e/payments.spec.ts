@@ -73,7 +73,7 @@ test('from the quote over a payment on account to the reminder @desktop', async 
   });
 
   await page.goto(`/quotes/${quote.id}`);
-  await submitSheet(page, 'Create on-account invoice', { Percent: '40' });
+  await submitSheet(page, 'Create on-account invoice', { Percent: '40' }, 'Continue');
   await page.waitForURL(/invoices/);
   await pressControl(page, 'Export');
   const onAccountSlip = await downloadSlip(page);
@@ -96,7 +96,7 @@ test('from the quote over a payment on account to the reminder @desktop', async 
   await pressControl(page, 'Back');
   await submitSheet(page, 'Record payment', { Amount: "6'000.–" });
   await expectAmount(page, 'Open amount', '896.80');
-  await submitSheet(page, 'Create reminder');
+  await submitSheet(page, 'Create reminder', {}, 'Continue');
   expect(await downloadSlip(page)).toEqual({ amount: '896.80', reference: finalSlip.reference });
 
   await pressControl(page, 'Profit and VAT');
@@ -125,7 +125,7 @@ test('a credit note on a paid invoice is refunded @phone', async ({ page }) => {
   await pressControl(page, 'Correct');
   await pressInDialogs(page, 'Create credit note');
   await fillFields(page.getByRole('dialog'), { Total: '200' });
-  await pressInDialogs(page, 'Save');
+  await pressInDialogs(page, 'Continue');
   await page.waitForURL((url) => !url.pathname.includes(invoice.id));
   await issueOpenDraft(page);
 

@@ -33,11 +33,16 @@ export async function pressInDialogs(page: Page, ...names: string[]) {
   }
 }
 
-/** Opens the sheet behind the button `name`, fills it in and saves it. */
-export async function submitSheet(page: Page, name: string, textsByLabel = {}) {
+/** Opens the sheet behind the button `name`, fills it in and submits it. */
+export async function submitSheet(
+  page: Page,
+  name: string,
+  textsByLabel = {},
+  submitLabel = 'Save',
+) {
   await pressControl(page, name);
   await fillFields(page.getByRole('dialog'), textsByLabel);
-  await pressInDialogs(page, 'Save');
+  await pressInDialogs(page, submitLabel);
 }
 
 export function chooseStatement(page: Page, xml: string) {

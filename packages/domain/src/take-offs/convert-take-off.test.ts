@@ -50,3 +50,8 @@ it.each([
 ])('fails with %s', (code, content) => {
   expect(convertContent(content).problems).toEqual([{ code }]);
 });
+
+it("omits a label that the item's name repeats", () => {
+  const { content } = buildWallWithWindows({ catalogItemId: 'paint', label: 'Wände' });
+  expect(convertContent(content).value[1].description).toBe('Wände streichen');
+});

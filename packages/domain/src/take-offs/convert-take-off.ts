@@ -10,8 +10,11 @@ import {
 } from './calculate-take-off';
 import { formatFactors, isMeasured } from './take-off-line';
 
+/** Omits a label that the item's name repeats, such as "Walls" before "Walls, two coats". */
 export function describePosition({ line, item }: Position): string {
-  return joinNonEmpty([line.label.trim(), item?.name], ' – ');
+  const label = line.label.trim();
+  const [firstWord] = item?.name.split(/[\s,]/) ?? [];
+  return joinNonEmpty([label !== firstWord && label, item?.name], ' – ');
 }
 
 /** Lists what prevents quoting or printing the take-off. */

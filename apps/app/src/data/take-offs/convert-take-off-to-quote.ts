@@ -28,7 +28,9 @@ export async function convertTakeOffToQuote(store: Store, takeOffId: string): Pr
   const lines = unwrapResult(
     convertTakeOffToLines(await loadCalculation(store, takeOff), defaultVat),
   );
-  const { projectId, title } = takeOff;
+  const { projectId } = takeOff;
+  const project = await store.get('projects', projectId);
+  const title = takeOff.title || (project?.title ?? '');
   const quoteId = await deriveQuoteId(store, takeOffId, lines);
   return createDraft(store, { kind: 'quote', projectId, title, lines }, quoteId);
 }

@@ -1,6 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../sync/account/account-context';
+import { Button } from '../../ui/button';
 import { useLocalization } from '../../ui/localization';
 import { Screen, useScreenContentStyle } from '../../ui/screen';
 import { SPACING, useTheme } from '../../ui/theme';
@@ -53,13 +55,16 @@ export function AgendaScreen(): ReactNode {
   const { date, view, workerId } = agenda;
   const isSignedOut = useAccount().session === null;
   const isStacked = !useTheme().hasSplitView && view === 'month';
+  const createAction = { label: t('agenda.new'), href: getNewAppointmentHref({ date, workerId }) };
+
   return (
     <Screen
       title={formats.formatMonthAndYear(date)}
       hasLongTitle
       width="full"
       actions={<AgendaMenu agenda={agenda} />}
-      createAction={{ label: t('agenda.new'), href: getNewAppointmentHref({ date, workerId }) }}
+      // In the stacked layout, a floating button would cover the first appointment's actions.
+      createAction={isStacked ? undefined : createAction}
       toolbar={
         <>
           {isSignedOut && <BackupReminder />}
@@ -72,6 +77,7 @@ export function AgendaScreen(): ReactNode {
         <>
           <MonthGrid agenda={agenda} />
           <DayPanel agenda={agenda} />
+          <Button icon={Plus} {...createAction} />
         </>
       ) : (
         <FullHeightCalendar agenda={agenda} />

@@ -37,7 +37,7 @@ export function AttachmentMenu({ file, onDeleted }: AttachmentMenuProps): ReactN
   return (
     <>
       <ActionMenu
-        title={file.name}
+        title={t('takeOffs.actionsFor', { name: file.name })}
         actions={[
           canSharePdf() && {
             label: t('common.share'),

@@ -16,11 +16,11 @@ interface FormFrameProps {
   children: ReactNode;
 }
 
-function SaveButton({ form }: Pick<FormFrameProps, 'form'>): ReactNode {
+function SaveButton({ form, label }: Pick<FormFrameProps, 'form'> & { label?: string }): ReactNode {
   const { t } = useLocalization();
   return (
     <ButtonBar>
-      <Button variant="primary" label={t('common.save')} onPress={form.submitForm} />
+      <Button variant="primary" label={label ?? t('common.save')} onPress={form.submitForm} />
     </ButtonBar>
   );
 }
@@ -53,11 +53,12 @@ export function FormScreen({
 export function FormSheet({
   form,
   title,
+  submitLabel,
   onClose,
   children,
-}: FormFrameProps & { onClose: () => void }): ReactNode {
+}: FormFrameProps & { submitLabel?: string; onClose: () => void }): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose} footer={<SaveButton form={form} />}>
+    <Sheet title={title} onClose={onClose} footer={<SaveButton form={form} label={submitLabel} />}>
       <RestoredDraftBanner form={form} />
       {children}
     </Sheet>

@@ -2,7 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Receipt from 'lucide-react-native/icons/receipt';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { loadReceivables, loadUnbilledWork, sumUnansweredQuotes } from '../../data/money/overview';
 import { useQuery } from '../../data/store/use-query';
@@ -59,14 +59,6 @@ export function MoneyScreen(): ReactNode {
           href="/quotes?stage=open"
         />
       </Row>
-      <ListCard>
-        {!hasSidebar &&
-          SUBSECTIONS.map((name) => (
-            <ListRow key={name} {...SECTIONS[name]} title={t(`navigation.${name}`)} />
-          ))}
-        <ListRow icon={Landmark} title={t('bank.title')} href="/money/bank" />
-        <ListRow icon={Receipt} title={t('ledger.new')} href="/ledger/new" />
-      </ListCard>
       {!!receivables?.overdue.count && (
         <Section title={t('money.longestOverdue')}>
           <ListCard>
@@ -76,6 +68,14 @@ export function MoneyScreen(): ReactNode {
           </ListCard>
         </Section>
       )}
+      <ListCard>
+        {!hasSidebar &&
+          SUBSECTIONS.map((name) => (
+            <ListRow key={name} {...SECTIONS[name]} title={t(`navigation.${name}`)} />
+          ))}
+        <ListRow icon={Landmark} title={t('bank.title')} href="/money/bank" />
+        <ListRow icon={Plus} title={t('ledger.new')} href="/ledger/new" />
+      </ListCard>
     </Screen>
   );
 }

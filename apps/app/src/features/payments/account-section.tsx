@@ -4,6 +4,7 @@ import {
   calculateOpenAmount,
   type InvoiceAccount,
 } from '@craftsman/domain/payments/invoice-account';
+import { getDueDate } from '@craftsman/domain/payments/open-items';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Coins from 'lucide-react-native/icons/coins';
@@ -15,8 +16,10 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
 import { Card, Section } from '../../ui/card';
+import { Column } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { ActionMenu, type MenuAction } from '../../ui/overlays/action-menu';
+import { ValueRow } from '../../ui/value-row';
 import { AccountHistory } from './account-history';
 import { CreditNoteSheet } from './credit-note-sheet';
 import { OpenAmountRow } from './open-amount-row';
@@ -37,7 +40,7 @@ type SheetName = keyof typeof SHEETS;
 
 /** The account of an invoice that is not cancelled, with everything that can be booked on it. */
 export function AccountSection({ account }: { account: InvoiceAccount }): ReactNode {
-  const { t } = useLocalization();
+  const { t, formats } = useLocalization();
   const [sheetName, setSheetName] = useState<SheetName>();
   const { cancel, cancelAndCopy } = useCancellationActions(account.invoice);
   const openAmount = calculateOpenAmount(account);
@@ -70,7 +73,15 @@ export function AccountSection({ account }: { account: InvoiceAccount }): ReactN
   return (
     <Section title={t('payments.title')} action={correctionMenu}>
       <Card>
-        <OpenAmountRow account={account} />
+        <Column gap="sm">
+          <OpenAmountRow account={account} />
+          {isUnpaid && (
+            <ValueRow
+              label={t('documents.dueDate')}
+              value={formats.formatDate(getDueDate(account.invoice))}
+            />
+          )}
+        </Column>
         <ButtonBar>
           {isUnpaid && <Button {...createSheetAction('reminder')} />}
           <Button {...createSheetAction('payment')} />

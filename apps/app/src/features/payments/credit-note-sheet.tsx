@@ -28,7 +28,12 @@ export function CreditNoteSheet({ account, onClose }: AccountSheetProps): ReactN
     },
   });
   return (
-    <FormSheet form={form} title={t('payments.creditNote')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('payments.creditNote')}
+      submitLabel={t('common.continue')}
+      onClose={onClose}
+    >
       <FormTextField
         control={form.control}
         name="amount"

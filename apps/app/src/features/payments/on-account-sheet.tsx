@@ -50,7 +50,12 @@ export function OnAccountSheet({
   const labels = { percent: t('payments.percent'), amount: t('fields.amount') };
 
   return (
-    <FormSheet form={form} title={t('documents.kinds.onAccount')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('documents.kinds.onAccount')}
+      submitLabel={t('common.continue')}
+      onClose={onClose}
+    >
       <FormField control={control} name="mode">
         {(field) => (
           <SegmentedField

@@ -11,7 +11,6 @@ import { Card, ListCard, Section } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { ValueRow } from '../../ui/value-row';
-import { getKindLabel } from '../documents/document-name';
 import { DocumentRow } from '../documents/document-row';
 import { OnAccountSheet } from './on-account-sheet';
 
@@ -53,11 +52,7 @@ export function QuoteBillingSection({ quote }: { quote: Document }): ReactNode {
       )}
       <ListCard>
         {documents.map((document) => (
-          <DocumentRow
-            key={document.id}
-            document={document}
-            customerName={getKindLabel(document, t)}
-          />
+          <DocumentRow key={document.id} document={document} customerName="" />
         ))}
       </ListCard>
       {isSheetOpen && <OnAccountSheet billing={billing} onClose={() => setIsSheetOpen(false)} />}

@@ -40,7 +40,12 @@ export function ReminderSheet({ account, onClose }: AccountSheetProps): ReactNod
   }));
 
   return (
-    <FormSheet form={form} title={t('payments.reminder')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('payments.reminder')}
+      submitLabel={t('common.continue')}
+      onClose={onClose}
+    >
       <OpenAmountRow account={account} />
       <FormField control={form.control} name="level">
         {({ value, onChange }) => (

@@ -1,4 +1,3 @@
-import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { usePathname } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { useLocalization } from '../../ui/localization';
 import { createSplitView } from '../../ui/navigation/split-view';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { NoSearchResults } from '../common/no-search-results';
 import { useListFilter } from '../common/use-list-filter';
 import { RejectionBadge } from '../sync/rejection-badge';
@@ -68,11 +68,16 @@ function ProjectList(): ReactNode {
         renderRow={(project) => (
           <ListRow
             title={project.title}
-            subtitle={joinNonEmpty([project.customerName, project.siteAddress])}
+            subtitle={project.customerName}
             trailing={<ProjectStatusBadge status={project.status} />}
             href={`/projects/${project.id}`}
             selected={pathname.includes(project.id)}
           >
+            {project.siteAddress !== '' && (
+              <Text variant="caption" color="secondaryText" numberOfLines={2}>
+                {project.siteAddress}
+              </Text>
+            )}
             <RejectionBadge recordId={project.id} />
           </ListRow>
         )}

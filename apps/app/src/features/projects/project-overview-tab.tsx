@@ -8,8 +8,10 @@ import type { ReactNode } from 'react';
 import { setProjectStatus } from '../../data/projects/projects';
 import { useRecord } from '../../data/store/use-record';
 import { SegmentedField } from '../../ui/fields/segmented-field';
+import { SelectField } from '../../ui/fields/select-field';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
+import { useTheme } from '../../ui/theme';
 import { ProjectAppointments } from '../agenda/project-appointments';
 import { NotesSection } from '../common/notes-section';
 import { RecordActions } from '../common/record-actions';
@@ -24,6 +26,8 @@ export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
   const runCommand = useCommand();
   const deleteWithUndo = useDeleteWithUndo('projects');
   const customer = useRecord('customers', project.customerId);
+  // Four statuses do not fit on one line of a phone.
+  const StatusField = useTheme().hasSidebar ? SegmentedField : SelectField;
   const { startDate, endDate } = project;
   const period = joinNonEmpty(
     [startDate, endDate].map((date) => date && formats.formatDate(date)),
@@ -44,7 +48,7 @@ export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
       tab="overview"
       actions={<RecordActions editHref={`/projects/${project.id}/edit`} onDelete={handleDelete} />}
     >
-      <SegmentedField
+      <StatusField
         label={t('fields.status')}
         value={project.status}
         onChange={(status) => runCommand(setProjectStatus, project.id, status)}

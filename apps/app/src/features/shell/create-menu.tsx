@@ -2,8 +2,8 @@ import type { Project } from '@craftsman/domain/records/project';
 import { router, usePathname } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Receipt from 'lucide-react-native/icons/receipt';
 import Ruler from 'lucide-react-native/icons/ruler';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState, type ReactNode } from 'react';
 import { useLocalization } from '../../ui/localization';
 import { ActionMenu } from '../../ui/overlays/action-menu';
@@ -18,6 +18,7 @@ export function CreateMenu({
 }): ReactNode {
   const { t } = useLocalization();
   const openProjectId = /^\/projects\/([\da-f-]{36})/.exec(usePathname())?.[1];
+  const projectQuery = openProjectId ? `?projectId=${openProjectId}` : '';
   const [pathAwaitingProject, setPathAwaitingProject] = useState<string>();
 
   function createInProject(path: string): void {
@@ -47,9 +48,22 @@ export function CreateMenu({
             icon: Ruler,
             onPress: () => createInProject('/take-offs/new'),
           },
-          { label: t('create.receipt'), icon: Receipt, href: '/ledger/new' },
-          { label: t('create.quote'), icon: SECTIONS.quotes.icon, href: '/quotes/new' },
-          { label: t('create.invoice'), icon: SECTIONS.invoices.icon, href: '/invoices/new' },
+          { label: t('create.receipt'), icon: ShoppingCart, href: `/ledger/new${projectQuery}` },
+          {
+            label: t('agenda.appointment'),
+            icon: SECTIONS.agenda.icon,
+            href: `/appointments/new${projectQuery}`,
+          },
+          {
+            label: t('create.quote'),
+            icon: SECTIONS.quotes.icon,
+            href: `/quotes/new${projectQuery}`,
+          },
+          {
+            label: t('create.invoice'),
+            icon: SECTIONS.invoices.icon,
+            href: `/invoices/new${projectQuery}`,
+          },
         ]}
       />
       {pathAwaitingProject !== undefined && (

@@ -9,6 +9,7 @@ import { Button } from '../button';
 import { useLocalization } from '../localization';
 import { Sheet } from '../overlays/sheet';
 import type { DateFieldProps } from './date-field-props';
+import { formatDateValue } from './format-date-value';
 import { PickerField } from './picker-field';
 
 export function DateField({
@@ -20,10 +21,6 @@ export function DateField({
   const { t, formats } = useLocalization();
   const [iosSelection, setIosSelection] = useState<Date>();
   const isDate = mode === 'date';
-
-  function formatValue(text: string): string {
-    return isDate ? formats.formatDate(text) : formats.formatTime(`2000-01-01T${text}`);
-  }
 
   function confirmSelection(selection: Date): void {
     setIosSelection(undefined);
@@ -45,7 +42,7 @@ export function DateField({
     <>
       <PickerField
         {...fieldProps}
-        valueText={value === null ? undefined : formatValue(value)}
+        valueText={value === null ? undefined : formatDateValue(value, mode, formats)}
         icon={isDate ? Calendar : Clock}
         onPress={openPicker}
       />

@@ -1,10 +1,20 @@
 import { useState, type ChangeEvent, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../layout';
+import { useLocalization } from '../localization';
+import { Text } from '../text';
+import { SPACING } from '../theme';
 import type { DateFieldProps } from './date-field-props';
 import { Field } from './field';
+import { formatDateValue } from './format-date-value';
 import { useDomControlStyle } from './use-dom-control-style';
 
 const DATE_RANGE = { min: '1970-01-01', max: '2199-12-31' };
 
+/**
+ * The browser formats its input in its own language, such as 03/04/2027 for 4 March. Except while
+ * it is edited, the value is therefore drawn over it in the app's format.
+ */
 export function DateField({
   value,
   onChange,
@@ -12,6 +22,8 @@ export function DateField({
   mode = 'date',
   ...fieldProps
 }: DateFieldProps): ReactNode {
+  const { formats } = useLocalization();
+  const [isFocused, setIsFocused] = useState(false);
   const style = useDomControlStyle(fieldProps.error);
   // While a year is typed, the input passes through values such as 0020, which must not be saved.
   const [incompleteValue, setIncompleteValue] = useState<string>();
@@ -23,19 +35,36 @@ export function DateField({
     else if (target.value === '') onClear?.();
   }
 
+  function handleBlur(): void {
+    setIsFocused(false);
+    setIncompleteValue(undefined);
+  }
+
   return (
     <Field {...fieldProps}>
       {(ariaProps) => (
-        <input
-          {...ariaProps}
-          {...(mode === 'date' && DATE_RANGE)}
-          type={mode}
-          value={incompleteValue ?? value ?? ''}
-          onChange={handleChange}
-          onBlur={() => setIncompleteValue(undefined)}
-          style={style}
-        />
+        <Column justify="center">
+          <input
+            {...ariaProps}
+            {...(mode === 'date' && DATE_RANGE)}
+            type={mode}
+            value={incompleteValue ?? value ?? ''}
+            onChange={handleChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            style={isFocused ? style : { ...style, WebkitTextFillColor: 'transparent' }}
+          />
+          {!isFocused && value !== null && (
+            <Text aria-hidden numeric style={styles.formattedValue}>
+              {formatDateValue(value, mode, formats)}
+            </Text>
+          )}
+        </Column>
       )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  formattedValue: { position: 'absolute', start: SPACING.md + 1, pointerEvents: 'none' },
+});

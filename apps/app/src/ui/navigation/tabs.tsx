@@ -52,7 +52,7 @@ const useStyles = createStyles(({ colors, controlHeight, hasSidebar }) => ({
   tab: {
     flexDirection: 'row',
     flexGrow: 1,
-    minWidth: hasSidebar ? undefined : '30%',
+    minWidth: hasSidebar ? undefined : '33%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,

@@ -17,7 +17,9 @@ import { useLocalization } from '../localization';
 import { Text } from '../text';
 import { createStyles, RADIUS, SPACING } from '../theme';
 
-const TOAST_DURATION_MS = 8_000;
+const SHORT_DURATION_MS = 4_000;
+const LONG_DURATION_MS = 8_000;
+const MAX_SHORT_MESSAGE_LENGTH = 30;
 
 interface Toast {
   message: string;
@@ -51,7 +53,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
     if (!toast || toast.isError) return;
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const isShort = !toast.action && toast.message.length <= MAX_SHORT_MESSAGE_LENGTH;
+    const timeoutId = setTimeout(
+      () => setToast(null),
+      isShort ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
@@ -110,7 +116,7 @@ const useStyles = createStyles(({ colors, tones, hasSidebar }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '100%',
+    width: hasSidebar ? undefined : '100%',
     maxWidth: 520,
     padding: SPACING.xs,
     paddingStart: SPACING.lg,
@@ -121,5 +127,5 @@ const useStyles = createStyles(({ colors, tones, hasSidebar }) => ({
     boxShadow: '0 8px 28px #0B121B40',
   },
   error: { backgroundColor: tones.danger.background, borderColor: colors.danger },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingEnd: SPACING.sm, paddingVertical: SPACING.sm },
 }));
