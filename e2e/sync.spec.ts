@@ -6,29 +6,11 @@ import { createEmail } from '@craftsman/server/test/sign-in-by-mail';
 import { duplicateDocument } from '../apps/app/src/data/documents/drafts';
 import { chooseFiles, fillFields, getControl, goOffline, pressControl } from './support/actions';
 import { insertFirmWithDraft } from './support/documents';
-import { collectViolations, expect, offlineTest } from './support/fixtures';
+import { expect, twoDeviceTest as test } from './support/fixtures';
 import { addFromGallery, decodePixels, getPhotoTiles } from './support/photos';
 import { insertMinimalFirm, seedDevice } from './support/seed-device';
 import { signInWithCode } from './support/sign-in';
 import { completeSignature } from './support/signing';
-
-const FILE_NOT_UPLOADED = /status of 404/;
-
-const test = offlineTest.extend({
-  expectedErrors: /ERR_INTERNET_DISCONNECTED/,
-  /** A second browser with storage of its own. */
-  office: async ({ browser, baseURL }, provide) => {
-    const context = await browser.newContext({
-      viewport: { width: 1440, height: 900 },
-      isMobile: false,
-      serviceWorkers: 'block',
-    });
-    const violations = collectViolations(context, baseURL);
-    await provide(await context.newPage());
-    await context.close();
-    expect(violations.filter((violation) => !FILE_NOT_UPLOADED.test(violation))).toEqual([]);
-  },
-});
 
 /** Seeds `page` and adds its data to a new account, to which `otherPages` sign in. */
 async function joinAccount(page, populateStore, ...otherPages) {

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
 /** Collects console errors, uncaught exceptions and requests to any host but the app's own. */
 export function collectViolations(context: BrowserContext, baseURL: string) {
@@ -34,5 +34,24 @@ export const test = baseTest.extend<{ expectedErrors: RegExp | null; violationGu
 
 /** For tests that call `goOffline`. Other tests skip the service worker's installation. */
 export const offlineTest = test.extend({ serviceWorkers: 'allow' });
+
+const FILE_NOT_UPLOADED = /status of 404/;
+
+/** Adds `office`, a desktop browser with storage of its own. `page` may go offline. */
+export const twoDeviceTest = offlineTest.extend<{ office: Page }>({
+  expectedErrors: /ERR_INTERNET_DISCONNECTED/,
+  office: async ({ browser, baseURL }, provide) => {
+    const context = await browser.newContext({
+      viewport: { width: 1440, height: 900 },
+      isMobile: false,
+      hasTouch: false,
+      serviceWorkers: 'block',
+    });
+    const violations = collectViolations(context, baseURL);
+    await provide(await context.newPage());
+    await context.close();
+    expect(violations.filter((violation) => !FILE_NOT_UPLOADED.test(violation))).toEqual([]);
+  },
+});
 
 export { expect };
