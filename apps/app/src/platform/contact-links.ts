@@ -1,3 +1,4 @@
+import { convertToLatinDigits } from '@craftsman/domain/text/convert-to-latin-digits';
 import { Linking, Platform } from 'react-native';
 
 const MAP_SEARCH_URL = Platform.select({
@@ -7,7 +8,10 @@ const MAP_SEARCH_URL = Platform.select({
 });
 
 export async function callPhoneNumber(phoneNumber: string): Promise<void> {
-  await Linking.openURL(`tel:${phoneNumber.replace('(0)', '').replace(/[^\d+]/g, '')}`);
+  const digits = convertToLatinDigits(phoneNumber)
+    .replace('(0)', '')
+    .replace(/[^\d+]/g, '');
+  await Linking.openURL(`tel:${digits}`);
 }
 
 export async function composeEmail(address: string): Promise<void> {

@@ -90,6 +90,13 @@ export function setUpSyncTests() {
       await syncInOrder(office, phone);
       return { session, phone, office, customerId: customer.id, projectId: project.id };
     },
+    /** Adds the record that `createRecord(store, firm)` returns to both devices of a new firm. */
+    async createFirmWith(createRecord) {
+      const firm = await context.createFirm();
+      const { id } = await firm.phone.run(createRecord, firm);
+      await syncInOrder(firm.phone, firm.office);
+      return { ...firm, id };
+    },
   };
   beforeAll(async () => {
     context.server = await startTestServer();

@@ -5,6 +5,8 @@ interface Tables {
     id: Generated<string>;
     email: string;
     password_hash: string | null;
+    /** pg returns a `bigint` as a string. */
+    record_bytes: Generated<string>;
   };
   sign_ins: {
     id: Generated<string>;

@@ -7,7 +7,7 @@ import { parseRequest, RequestError } from '../http/request-error';
 import type { ServerDependencies } from '../server-dependencies';
 import { findFileStats, getFilePath, type FileKey } from './file-paths';
 import { storeUpload } from './store-upload';
-import { checkQuota, checkUploadSize } from './upload-limits';
+import { checkUploadQuota, checkUploadSize } from './upload-limits';
 
 const MAX_FILE_IDS_PER_REQUEST = 200;
 
@@ -45,7 +45,7 @@ export async function registerFileRoutes(
     const key = parseFileKey(request);
     const declaredBytes = Number(request.headers['content-length'] ?? 0);
     checkUploadSize(declaredBytes);
-    await checkQuota(database, settings, key, declaredBytes);
+    await checkUploadQuota(database, settings, key, declaredBytes);
     try {
       return await storeUpload(dependencies, key, request.raw.iterator({ destroyOnReturn: false }));
     } finally {

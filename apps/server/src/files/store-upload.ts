@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { RequestError } from '../http/request-error';
 import type { ServerDependencies } from '../server-dependencies';
 import { findFileStats, getFilePath, getTemporaryDirectory, type FileKey } from './file-paths';
-import { checkQuota, checkUploadSize } from './upload-limits';
+import { checkUploadQuota, checkUploadSize } from './upload-limits';
 
 interface FileDigest {
   sizeBytes: number;
@@ -68,7 +68,7 @@ export async function storeUpload(
       );
       if (await hasOtherContent(path, digest.sha256))
         throw new RequestError(409, createProblem('recordLocked'));
-      await checkQuota(transaction, settings, key, digest.sizeBytes);
+      await checkUploadQuota(transaction, settings, key, digest.sizeBytes);
       await transaction
         .insertInto('file_sizes')
         .values({ account_id: key.accountId, file_id: key.fileId, size_bytes: digest.sizeBytes })

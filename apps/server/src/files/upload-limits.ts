@@ -3,6 +3,7 @@ import { createProblem } from '@craftsman/domain/result';
 import type { Database } from '../db/tables';
 import { RequestError } from '../http/request-error';
 import type { Settings } from '../settings';
+import { checkStorageQuota } from '../storage-quota';
 import type { FileKey } from './file-paths';
 
 export function checkUploadSize(sizeBytes: number): void {
@@ -10,24 +11,24 @@ export function checkUploadSize(sizeBytes: number): void {
     throw new RequestError(413, createProblem('requestTooLarge'));
 }
 
-/** A repeated upload does not count twice. */
-export async function checkQuota(
+/** Counts files and records. A repeated upload does not count twice. */
+export async function checkUploadQuota(
   database: Database,
-  { STORAGE_QUOTA_MB }: Settings,
+  settings: Settings,
   { accountId, fileId }: FileKey,
   sizeBytes: number,
 ): Promise<void> {
-  if (STORAGE_QUOTA_MB === undefined) return;
-  const { usedBytes } = await database
+  if (settings.STORAGE_QUOTA_MB === undefined) return;
+  const { fileBytes } = await database
     .selectFrom('file_sizes')
-    .select(({ fn }) => fn.sum('size_bytes').as('usedBytes'))
+    .select(({ fn }) => fn.sum('size_bytes').as('fileBytes'))
     .where('account_id', '=', accountId)
     .where('file_id', '!=', fileId)
     .executeTakeFirstOrThrow();
-  if (Number(usedBytes) + sizeBytes > STORAGE_QUOTA_MB * 1024 * 1024) {
-    throw new RequestError(
-      507,
-      createProblem('quotaExceeded', { params: { max: STORAGE_QUOTA_MB } }),
-    );
-  }
+  const { record_bytes: recordBytes } = await database
+    .selectFrom('accounts')
+    .select('record_bytes')
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+  checkStorageQuota(settings, Number(fileBytes) + Number(recordBytes) + sizeBytes);
 }

@@ -18,8 +18,6 @@ export async function registerSecurityHeaders(
         imgSrc: ["'self'", 'blob:', 'data:'],
         fontSrc: ["'self'", 'data:'],
         connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), 'blob:', 'data:'],
-        // A PDF is printed from a frame that shows its blob URL.
-        frameSrc: ['blob:'],
         manifestSrc: ["'self'"],
         baseUri: ["'none'"],
         formAction: ["'none'"],

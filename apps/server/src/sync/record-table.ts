@@ -1,3 +1,5 @@
+import { createProblem } from '@craftsman/domain/result';
+import { MAX_PUSH_BYTES } from '@craftsman/domain/services/sync-transport';
 import { hash } from 'node:crypto';
 import type { StoredVersion } from '@craftsman/domain/merge/detect-concurrency';
 import type { MergeTarget } from '@craftsman/domain/merge/merge-batch';
@@ -6,11 +8,22 @@ import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { Document } from '@craftsman/domain/records/document';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type pg from 'pg';
+import { RequestError } from '../http/request-error';
 
 /** One account's records of one collection, inside a transaction. */
 interface RecordTable<Name extends CollectionName> extends MergeTarget<Name> {
-  /** The versions get consecutive revisions, starting at `lastRevision + 1`. */
-  writeVersions(versions: StoredVersion<Name>[], lastRevision: number): Promise<void>;
+  /** The versions get consecutive revisions, starting at `lastRevision + 1`. Returns the growth in bytes. */
+  writeVersions(versions: StoredVersion<Name>[], lastRevision: number): Promise<number>;
+}
+
+interface RecordSize {
+  id: string;
+  sizeBytes: number;
+}
+
+/** `version` is `null` if the requested records together exceed `MAX_PUSH_BYTES`. */
+interface LoadedRow<Name extends CollectionName> extends RecordSize {
+  version: StoredVersion<Name> | null;
 }
 
 function hashText(text: string | null): string | null {
@@ -22,18 +35,27 @@ export function openRecordTable<Name extends CollectionName>(
   accountId: string,
   collection: Name,
 ): RecordTable<Name> {
+  const loadedSizesById = new Map<string, number>();
+
   return {
     async loadVersions(ids) {
       // `limit 1` keeps one primary key lookup per id even while the table's statistics are stale.
-      const { rows } = await client.query<StoredVersion<Name>>({
+      const { rows } = await client.query<LoadedRow<Name>>({
         name: 'load-versions',
         text: `
-          select data as record, origins from unnest($3::uuid[]) as requested_id,
-            lateral (select data, origins from records
-              where account_id = $1 and collection = $2 and id = requested_id limit 1) version`,
-        values: [accountId, collection, ids],
+          select requested_id as id, size_bytes as "sizeBytes",
+            case when sum(size_bytes) over () <= $4
+              then json_build_object('record', data, 'origins', origins) end as version
+          from unnest($3::uuid[]) as requested_id,
+            lateral (select data, origins, size_bytes from records
+              where account_id = $1 and collection = $2 and id = requested_id limit 1) stored`,
+        values: [accountId, collection, ids, MAX_PUSH_BYTES],
       });
-      return rows;
+      return rows.map(({ id, sizeBytes, version }) => {
+        if (!version) throw new RequestError(413, createProblem('requestTooLarge'));
+        loadedSizesById.set(id, sizeBytes);
+        return version;
+      });
     },
 
     async listClaims(documents) {
@@ -61,7 +83,7 @@ export function openRecordTable<Name extends CollectionName>(
       const records: RecordMetadata[] = versions.map(({ record }) => record);
       // `rows from` pads the shorter arrays with nulls.
       const documents = collection === 'documents' ? (records as Document[]) : [];
-      await client.query({
+      const { rows } = await client.query<RecordSize>({
         name: 'write-versions',
         text: `
           insert into records (account_id, collection, revision, id, data, origins,
@@ -74,7 +96,8 @@ export function openRecordTable<Name extends CollectionName>(
           on conflict (account_id, collection, id) do update set
             revision = excluded.revision, data = excluded.data, origins = excluded.origins,
             number_hash = excluded.number_hash, number_prefix_hash = excluded.number_prefix_hash,
-            number_sequence = excluded.number_sequence, size_bytes = excluded.size_bytes`,
+            number_sequence = excluded.number_sequence, size_bytes = excluded.size_bytes
+          returning id, size_bytes as "sizeBytes"`,
         values: [
           accountId,
           collection,
@@ -87,6 +110,10 @@ export function openRecordTable<Name extends CollectionName>(
           documents.map(({ numberSequence }) => numberSequence),
         ],
       });
+      return rows.reduce(
+        (growth, { id, sizeBytes }) => growth + sizeBytes - (loadedSizesById.get(id) ?? 0),
+        0,
+      );
     },
   };
 }

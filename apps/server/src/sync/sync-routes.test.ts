@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { MAX_PUSH_ROW_COUNT } from '@craftsman/domain/services/sync-transport';
+import { MAX_PUSH_ROW_COUNT, MAX_RECORD_LENGTH } from '@craftsman/domain/services/sync-transport';
 import { buildDocumentFields } from '@craftsman/domain/test/document-builders';
 import { buildCustomerFields, buildRecord } from '@craftsman/domain/test/record-builders';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
@@ -99,14 +99,16 @@ it('closes a socket whose token is invalid', async () => {
 });
 
 it("fault 29: another account's record id neither reads nor overwrites its record", async () => {
-  const [owner, stranger] = [await server.signIn(), await server.signIn()];
+  const [owner, otherSession] = [await server.signIn(), await server.signIn()];
   const customer = buildCustomer({ notes: 'private' });
   await pushRecords(owner, [customer]);
 
-  const { body } = await pushRecords(stranger, [buildCustomer({ name: 'Stranger' }, customer.id)]);
+  const { body } = await pushRecords(otherSession, [
+    buildCustomer({ name: 'Stranger' }, customer.id),
+  ]);
 
   expect(body).toMatchObject({ conflicts: [], payload: [{ status: 'taken' }] });
-  expect((await pullPage(stranger)).records).toMatchObject([{ notes: '' }]);
+  expect((await pullPage(otherSession)).records).toMatchObject([{ notes: '' }]);
   expect((await pullPage(owner)).records).toEqual([customer]);
 });
 
@@ -154,6 +156,27 @@ it('ends a page of large records early', async () => {
 
   expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
   expect(firstPage.records.length + secondPage.records.length).toBe(100);
+});
+
+it('rejects a record above the length limit', async () => {
+  const customer = buildCustomer({ unknownField: 'x'.repeat(MAX_RECORD_LENGTH) });
+  expect((await pushRecords(await server.signIn(), [customer])).body.payload).toEqual([
+    { status: 'rejected', problems: [{ code: 'recordTooLarge' }] },
+  ]);
+});
+
+it('refuses a push that repeats a record', async () => {
+  const customer = buildCustomer();
+  expect((await pushRecords(await server.signIn(), [customer, customer])).status).toBe(400);
+});
+
+it('refuses a small push that would load more stored bytes than a push may have', async () => {
+  const session = await server.signIn();
+  const customers = Array.from({ length: 9 }, () => buildCustomer());
+  for (const customer of customers) {
+    await pushRecords(session, [{ ...customer, unknownField: 'x'.repeat(1_900_000) }]);
+  }
+  expect((await pushRecords(session, customers)).status).toBe(413);
 });
 
 it('refuses a push with too many rows', async () => {

@@ -44,7 +44,7 @@ export async function registerSyncRoutes(
       reply.type(JSON_TYPE);
       // A phone that was restored from another phone's backup has its id, but signs in anew.
       const deviceId = `${request.signIn.id}/${body.deviceId}`;
-      return pushRecords(pool, request.signIn.accountId, collection, { ...body, deviceId });
+      return pushRecords(dependencies, request.signIn.accountId, collection, { ...body, deviceId });
     },
   );
 }

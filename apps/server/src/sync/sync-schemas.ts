@@ -29,11 +29,24 @@ const pushRow = v.object({
   replacedValues: v.nullish(v.record(v.string(), groupValue), null),
 });
 
+const identifiedRecord = v.object({ id: v.string() });
+
+/** Each row is answered with the stored record, so repeated ids would multiply the response. */
+function hasDistinctIds(rows: v.InferOutput<typeof pushRow>[]): boolean {
+  const ids = rows.flatMap(({ record }) => (v.is(identifiedRecord, record) ? record.id : []));
+  return new Set(ids).size === ids.length;
+}
+
 export const pushBodySchema = v.object({
   mark,
   lostMark: mark,
   deviceId: v.pipe(v.string(), v.uuid()),
-  rows: v.pipe(v.array(v.unknown()), v.maxLength(MAX_PUSH_ROW_COUNT), v.array(pushRow)),
+  rows: v.pipe(
+    v.array(v.unknown()),
+    v.maxLength(MAX_PUSH_ROW_COUNT),
+    v.array(pushRow),
+    v.check(hasDistinctIds),
+  ),
 });
 
 export type PushBody = v.InferOutput<typeof pushBodySchema>;

@@ -1,6 +1,7 @@
 import { type } from '../arktype';
 import { defineInput, parseEmail } from '../input/form-types';
 import { createFailure, createSuccess, type Result } from '../result';
+import { convertToLatinDigits } from '../text/convert-to-latin-digits';
 import { CODE_LENGTH, MAX_EMAIL_LENGTH, MIN_PASSWORD_LENGTH } from './account-limits';
 
 const HTTPS_ORIGIN = /^https:\/\/[\p{L}\d.-]+(:\d{1,5})?$/u;
@@ -22,7 +23,7 @@ function parseAccountEmail(text: string): Result<string> {
 }
 
 function parseCode(text: string): Result<string> {
-  const code = text.replace(/\D/g, '');
+  const code = convertToLatinDigits(text).replace(/\D/g, '');
   return code.length === CODE_LENGTH ? createSuccess(code) : createFailure('wrongCode');
 }
 

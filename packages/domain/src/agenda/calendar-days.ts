@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { plainDate } from '../records/field-types';
 import { addDays, parsePlainDate } from '../time/plain-date';
 
 export type CalendarView = 'month' | 'week' | 'day';
@@ -14,8 +14,7 @@ const THURSDAY = 4;
 
 /** Returns `text` if it is an existing day from 1900 to 2199, and `fallbackDate` otherwise. */
 export function parseCalendarDate(text: string | undefined, fallbackDate: string): string {
-  if (text === undefined || !/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return fallbackDate;
-  return DateTime.fromISO(text, { zone: 'utc' }).isValid ? text : fallbackDate;
+  return plainDate.allows(text) && /^(19|20|21)/.test(text) ? text : fallbackDate;
 }
 
 /** Moves `date` by `stepCount` months, weeks or days. */

@@ -21,6 +21,5 @@ export type BackupManifest = typeof manifest.infer;
 export function validateManifest(value: unknown): Result<BackupManifest> {
   if (!manifestHeader.allows(value)) return createFailure('backupDamaged');
   if (value.version > BACKUP_VERSION) return createFailure('backupTooNew');
-  const isValid = manifest.allows(value) && !Number.isNaN(Date.parse(value.createdAt));
-  return isValid ? createSuccess(value) : createFailure('backupDamaged');
+  return manifest.allows(value) ? createSuccess(value) : createFailure('backupDamaged');
 }

@@ -1,10 +1,11 @@
 import { countrySpecs, isValidBIC, isValidIBAN } from 'ibantools';
 import { createFailure, createSuccess, type Result } from '../result';
+import { convertToLatinDigits } from '../text/convert-to-latin-digits';
 
 const SWISS_IBAN_LENGTH = 21;
 
 export function compactIban(text: string): string {
-  return text.replace(/[\s-]/g, '').toUpperCase();
+  return convertToLatinDigits(text).replace(/[\s-]/g, '').toUpperCase();
 }
 
 /** Groups an IBAN in fours. */

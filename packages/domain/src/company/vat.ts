@@ -1,5 +1,6 @@
 import type { CompanyFields } from '../records/company';
 import { createFailure, createSuccess, type Result } from '../result';
+import { convertToLatinDigits } from '../text/convert-to-latin-digits';
 
 type VatRates = [standardRate: string, ...otherRates: string[]];
 
@@ -34,7 +35,9 @@ function hasValidCheckDigit(digits: string): boolean {
 
 /** Verifies and formats a Swiss VAT number. A number of another country is kept as typed. */
 export function parseVatNumber(text: string): Result<string> {
-  const compactText = text.toUpperCase().replace(/[\s.\-–]/g, '');
+  const compactText = convertToLatinDigits(text)
+    .toUpperCase()
+    .replace(/[\s.\-–]/g, '');
   if (!compactText.startsWith('CH')) return createSuccess(text.trim());
 
   const match = SWISS_VAT_NUMBER.exec(compactText);

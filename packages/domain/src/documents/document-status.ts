@@ -12,6 +12,13 @@ export function isEditable({ snapshot, status }: DocumentFields): boolean {
   return snapshot === null && (status === 'draft' || status === 'sent');
 }
 
+/** False once other documents may refer to its amounts, or if it refers to theirs. */
+export function canChangeCurrency(document: DocumentFields): boolean {
+  const { status, sourceQuoteId, creditedInvoiceId, replacedInvoiceId, workReportIds } = document;
+  const sourceId = sourceQuoteId ?? creditedInvoiceId ?? replacedInvoiceId;
+  return status === 'draft' && sourceId === null && workReportIds.length === 0;
+}
+
 /** True if the document counts in sums: it is issued, not cancelled and not a conflict copy. */
 export function isEffective({ status, conflictOfId }: DocumentFields): boolean {
   return status !== 'draft' && status !== 'cancelled' && conflictOfId === null;

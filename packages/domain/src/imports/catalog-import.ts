@@ -12,7 +12,7 @@ import {
   type Result,
 } from '../result';
 import { recognizeColumns, type ColumnMapping } from './column-mapping';
-import { findUnit, isLumpSumUnit, isPackagingUnit } from './find-unit';
+import { findUnit, isLumpSumUnit, isPackagingUnit, type UnitLabels } from './find-unit';
 import {
   listCellProblems,
   listTexts,
@@ -60,14 +60,14 @@ function isCountedInPieces(unitText: string): boolean {
   return isPackagingUnit(unitText) || isLumpSumUnit(unitText);
 }
 
-function parseUnitCell({ text }: MappedCell): Result<Unit> {
-  const unit = findUnit(text) ?? (isCountedInPieces(text) ? 'pc' : undefined);
+function parseUnitCell({ text }: MappedCell, unitLabels?: UnitLabels): Result<Unit> {
+  const unit = findUnit(text, unitLabels) ?? (isCountedInPieces(text) ? 'pc' : undefined);
   return unit ? createSuccess(unit) : createFailure('unknownUnit');
 }
 
 function readRow(
   cells: MappedCell[],
-  { currency }: ImportSettings,
+  { currency, unitLabels }: ImportSettings,
 ): Result<Partial<CatalogItemFields>> {
   const name = listTexts(cells, 'name').join('\n');
   if (name === '' || listTexts(cells, 'unitPrice').length === 0) {
@@ -87,7 +87,7 @@ function readRow(
   }
 
   const [unitText = ''] = listTexts(cells, 'unit');
-  const unit = parseCell('unit', parseUnitCell);
+  const unit = parseCell('unit', (cell) => parseUnitCell(cell, unitLabels));
   const values = omitEmptyValues({
     name: unit === 'pc' && isCountedInPieces(unitText) ? `${name} (${unitText})` : name,
     articleNo: listTexts(cells, 'articleNo')[0],

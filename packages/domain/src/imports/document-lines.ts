@@ -10,8 +10,9 @@ import {
   type Result,
 } from '../result';
 import { countMappedFields, recognizeColumns, type ColumnMapping } from './column-mapping';
-import { findUnit, isLumpSumUnit } from './find-unit';
+import { findUnit, isLumpSumUnit, type UnitLabels } from './find-unit';
 import { listCellProblems } from './import-definition';
+import { createColumnLimitFailure, hasTooManyColumns } from './import-table';
 import { ITEM_COLUMN_NAMES } from './item-column-names';
 import { createLookup } from './lookup';
 
@@ -39,7 +40,7 @@ const NUMBER_PARSERS: [NumberField, (text: string) => Result<string>][] = [
  * Assigns the columns of rows without headings. The quantity is the number before the unit, or else
  * the first of several numbers after the description. The price is the next number.
  */
-function inferColumns(rows: string[][]): ColumnMapping<LineField> {
+function inferColumns(rows: string[][], unitLabels: UnitLabels): ColumnMapping<LineField> {
   const columnCount = Math.max(...rows.map((cells) => cells.length));
   const columns = Array.from({ length: columnCount }, (_, index) =>
     rows.map((cells) => cells[index] ?? '').filter((cell) => cell !== ''),
@@ -49,7 +50,9 @@ function inferColumns(rows: string[][]): ColumnMapping<LineField> {
       cells.length > 0 && cells.filter(matches).length >= cells.length / 2 ? [index] : [],
     );
 
-  const [unitIndex = -1] = listIndexes((cell) => !!findUnit(cell) || isLumpSumUnit(cell));
+  const [unitIndex = -1] = listIndexes(
+    (cell) => !!findUnit(cell, unitLabels) || isLumpSumUnit(cell),
+  );
   const numberIndexes = listIndexes((cell) => parseDecimal(cell).ok);
   const letterCounts = columns.map((cells, index) =>
     index === unitIndex || numberIndexes.includes(index)
@@ -72,7 +75,11 @@ function inferColumns(rows: string[][]): ColumnMapping<LineField> {
   return columns.map((_, index) => fieldsByIndex.get(index) ?? null);
 }
 
-function convertRow(cells: string[], mapping: ColumnMapping<LineField>): Result<PastedLine> {
+function convertRow(
+  cells: string[],
+  mapping: ColumnMapping<LineField>,
+  unitLabels: UnitLabels,
+): Result<PastedLine> {
   const getCell = (field: LineField): string => cells[mapping.indexOf(field)] ?? '';
   const line: PastedLine = { type: 'text', description: getCell('name') };
   const problems: Problem[] = [];
@@ -86,7 +93,7 @@ function convertRow(cells: string[], mapping: ColumnMapping<LineField>): Result<
   }
 
   const unitText = getCell('unit');
-  const unit = findUnit(unitText);
+  const unit = findUnit(unitText, unitLabels);
   if (unit) Object.assign(line, { type: 'item', unit });
   else if (isLumpSumUnit(unitText)) {
     Object.assign(line, { type: (line.qty ?? '1') === '1' ? 'lumpSum' : 'item', unit: 'pc' });
@@ -97,7 +104,8 @@ function convertRow(cells: string[], mapping: ColumnMapping<LineField>): Result<
 }
 
 /** Converts spreadsheet rows, with or without headings. Fails at the first unreadable row. */
-export function convertRowsToLines(rows: string[][]): Result<PastedLine[]> {
+export function convertRowsToLines(rows: string[][], unitLabels: UnitLabels): Result<PastedLine[]> {
+  if (hasTooManyColumns(rows)) return createColumnLimitFailure();
   const filledRows = rows
     .map((cells) => cells.map((cell) => cell.trim()))
     .filter((cells) => cells.some((cell) => cell !== ''));
@@ -107,11 +115,11 @@ export function convertRowsToLines(rows: string[][]): Result<PastedLine[]> {
 
   const headerMapping = recognizeColumns(filledRows[0] ?? [], FIELDS_BY_NAME);
   const hasHeader = countMappedFields(headerMapping) >= 2;
-  const mapping = hasHeader ? headerMapping : inferColumns(filledRows);
+  const mapping = hasHeader ? headerMapping : inferColumns(filledRows, unitLabels);
 
   const lines: PastedLine[] = [];
   for (const cells of filledRows.slice(hasHeader ? 1 : 0)) {
-    const line = convertRow(cells, mapping);
+    const line = convertRow(cells, mapping, unitLabels);
     if (!line.ok) return line;
     lines.push(line.value);
   }

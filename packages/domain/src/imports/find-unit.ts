@@ -1,4 +1,4 @@
-import type { Unit } from '../records/field-types';
+import { UNITS, type Unit } from '../records/field-types';
 import { createLookup, getLookupKey } from './lookup';
 
 const UNITS_BY_NAME = createLookup<Unit>({
@@ -15,8 +15,13 @@ const UNITS_BY_NAME = createLookup<Unit>({
   day: 'day, days, d, Tag, Tage, Tg, j, jour, jours, gg, giorno, giorni',
 });
 
-export function findUnit(text: string): Unit | undefined {
-  return UNITS_BY_NAME.get(getLookupKey(text));
+/** The names of the units in the interface language. */
+export type UnitLabels = Partial<Record<Unit, string>>;
+
+export function findUnit(text: string, labels: UnitLabels = {}): Unit | undefined {
+  const key = getLookupKey(text);
+  if (key === '') return undefined;
+  return UNITS_BY_NAME.get(key) ?? UNITS.find((unit) => getLookupKey(labels[unit] ?? '') === key);
 }
 
 export function isLumpSumUnit(text: string): boolean {

@@ -3,6 +3,7 @@ import type { CompanyFields } from '../records/company';
 import type { Currency } from '../records/field-types';
 import { createProblem, type Problem, type Result } from '../result';
 import type { ColumnMapping } from './column-mapping';
+import type { UnitLabels } from './find-unit';
 import type { Cell } from './import-table';
 
 const MAX_QUOTED_LENGTH = 60;
@@ -16,6 +17,7 @@ export type ImportField =
 /** The company's settings. Without a `currency`, prices in any currency are accepted. */
 export type ImportSettings = Pick<CompanyFields, 'country' | 'language' | 'defaultVat'> & {
   currency?: Currency;
+  unitLabels?: UnitLabels;
 };
 
 /** A cell of a mapped column. */

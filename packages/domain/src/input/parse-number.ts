@@ -1,28 +1,21 @@
 import Big from 'big.js';
 import { normalizeDecimal } from '../money/decimal';
 import { createFailure, createSuccess, type Result } from '../result';
+import { convertToLatinDigits } from '../text/convert-to-latin-digits';
 
 const MAX_VALUE = '999999999.99';
 const MAX_DECIMAL_COUNT = 4;
 
-/** Code points of the digit zero: Arabic-Indic, Persian, Devanagari, Bengali, Tamil, Thai, full width. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50, 0xff10];
 const CURRENCY_SIGN = /^(chf|s?fr\.?|eur|€)\s*|\s*(chf|s?fr\.?|eur|€)$/gi;
 const UNGROUPED_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 /** The last digit group has three digits. Earlier ones may have two, as in Indian grouping. */
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([' .,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 const AMBIGUOUS_PRICE = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
-function convertToLatinDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
 function normalizeNumberText(text: string): string {
-  return text
+  return convertToLatinDigits(text)
     .replace(/[\u200e\u200f\u061c\u2066-\u2069]/g, '')
-    .replace(/[^ -~]/g, convertToLatinDigit)
+
     .replace(/\s+/g, ' ')
     .trim()
     .replace(CURRENCY_SIGN, '')

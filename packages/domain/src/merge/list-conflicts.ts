@@ -1,6 +1,12 @@
 import type { CollectionName, RecordOf } from '../records/collections';
 import type { Document } from '../records/document';
-import { copyGroups, getStamp, isGroupLocked, splitIntoGroups } from '../records/field-groups';
+import {
+  copyGroups,
+  getStamp,
+  isGroupLocked,
+  splitIntoGroups,
+  type GroupValue,
+} from '../records/field-groups';
 import type { GroupDecision, Side, Versions } from './choose-winners';
 import { createConflict, type Conflict } from './conflict';
 import type { MergeResult } from './merge-records';
@@ -20,6 +26,7 @@ function isUserInput<Name extends CollectionName>(
   collection: Name,
   { kept, loser }: { kept: RecordOf<Name>; loser: RecordOf<Name> },
   group: string,
+  lostValue: GroupValue = {},
 ): boolean {
   if (DERIVED_GROUPS.includes(group) || collection === 'bankTransactions') return false;
   // Automatic entries with one id are the same step, done on two devices.
@@ -29,8 +36,7 @@ function isUserInput<Name extends CollectionName>(
     return contradictions.includes((kept as Document).status);
   }
   if (getStamp(loser, group) > 0) return true;
-  const values = Object.values(splitIntoGroups(collection, loser).get(group) ?? {});
-  return values.some((value) => value !== '' && value !== null);
+  return Object.values(lostValue).some((value) => value !== '' && value !== null);
 }
 
 function listOverwrites<Name extends CollectionName>(
@@ -39,11 +45,15 @@ function listOverwrites<Name extends CollectionName>(
   kept: RecordOf<Name>,
   concurrentDecisions: GroupDecision[],
 ): Conflict<Name>[] {
+  if (concurrentDecisions.length === 0) return [];
   return (['existing', 'incoming'] as const).flatMap((side) => {
     const loser = versions[side];
+    const loserValues = splitIntoGroups(collection, loser);
     const groups = concurrentDecisions
       .filter(
-        ({ group, winner }) => winner !== side && isUserInput(collection, { kept, loser }, group),
+        ({ group, winner }) =>
+          winner !== side &&
+          isUserInput(collection, { kept, loser }, group, loserValues.get(group)),
       )
       .map(({ group }) => group);
     if (groups.length === 0) return [];
@@ -86,6 +96,7 @@ export function listConflicts<Name extends CollectionName>(
   return [
     ...listOverwrites(collection, versions, kept, concurrentDecisions),
     ...listHiddenEdits(collection, versions, merge),
-    ...merge.lostNumbers.map((number) => createRenumbering(kept as Document, number)),
+    // The loser's earlier numbers were reported when they were replaced.
+    ...merge.lostNumbers.slice(-1).map((number) => createRenumbering(kept as Document, number)),
   ];
 }

@@ -61,10 +61,10 @@ function combineVersions<Name extends CollectionName>(
 }
 
 function listLostNumbers(merged: Document, versions: Document[]): string[] {
-  const knownNumbers = [merged.number, ...merged.previousNumbers];
+  const knownNumbers = new Set([merged.number, ...merged.previousNumbers]);
   return versions
     .flatMap(({ number, previousNumbers }) => (number === null ? [] : [...previousNumbers, number]))
-    .filter((number) => !knownNumbers.includes(number));
+    .filter((number) => !knownNumbers.has(number));
 }
 
 /** Merges two versions of a record. Merging either version into the result changes nothing. */

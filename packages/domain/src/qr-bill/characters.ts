@@ -1,8 +1,10 @@
+import { convertToLatinDigits } from '../text/convert-to-latin-digits';
+
 const FORBIDDEN_CHARACTERS = /[^\u0020-\u007e\u00a0-\u017f\u0218-\u021b€]/gu;
 
-/** Maps typographic quotes, dashes, spaces and line breaks to plain ones, and drops invisible marks. */
+/** Maps digits, quotes, dashes, spaces and line breaks to plain ones, and drops invisible marks. */
 export function normalizeSlipText(text: string): string {
-  return text
+  return convertToLatinDigits(text)
     .normalize('NFC')
     .replace(/[‘’‚‛‹›′ʼ]/g, "'")
     .replace(/[“”„‟″]/g, '"')

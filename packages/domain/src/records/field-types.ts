@@ -4,6 +4,11 @@ export const MAX_SHORT_TEXT_LENGTH = 500;
 export const MAX_LONG_TEXT_LENGTH = 50_000;
 export const MAX_LINE_COUNT = 2_000;
 
+/** `Date.parse` carries 30 February over into March, so the parsed day is compared too. */
+function startsWithExistingDay(text: string): boolean {
+  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+}
+
 export const recordId = type(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 export const optionalRecordId = recordId.or('null');
 export const shortText = type.string.atMostLength(MAX_SHORT_TEXT_LENGTH);
@@ -11,12 +16,16 @@ export const longText = type.string.atMostLength(MAX_LONG_TEXT_LENGTH);
 /** An exact decimal number with a point as the decimal mark and no exponent. */
 export const decimal = type(/^-?\d{1,24}(\.\d{1,12})?$/);
 /** A calendar day without a time zone: `2027-01-31`. */
-export const plainDate = type(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+export const plainDate = type(/^\d{4}-\d\d-\d\d$/).narrow(startsWithExistingDay);
 export const optionalPlainDate = plainDate.or('null');
 /** Wall-clock time without a time zone: `2027-01-31T07:30`. */
-export const plainDateTime = type(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d$/);
+export const plainDateTime = type(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d$/).narrow(
+  startsWithExistingDay,
+);
 /** An ISO 8601 instant, in UTC or with the offset of the device that recorded it. */
-export const instant = type(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?(Z|[+-]\d\d:\d\d)$/);
+export const instant = type(
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{3})?(Z|[+-][01]\d:[0-5]\d)$/,
+).narrow(startsWithExistingDay);
 export const currency = type("'CHF' | 'EUR'");
 export const languageTag = type(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/);
 

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { multiplyAmount, normalizeDecimal, sumAmounts } from '../money/decimal';
+import type { Money } from '../payments/open-items';
 import type { MaterialEntry, TimeEntry, WorkReportFields } from '../records/work-report';
 
 /** Amounts exclude VAT, which the invoice adds. */
@@ -34,4 +35,8 @@ export function calculateReportTotals({
     materialTotal,
     total: sumAmounts([laborTotal, materialTotal]),
   };
+}
+
+export function getReportAmount(report: WorkReportFields): Money {
+  return { currency: report.currency, amount: calculateReportTotals(report).total };
 }

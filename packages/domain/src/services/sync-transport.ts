@@ -11,6 +11,10 @@ export const MAX_RECORD_LENGTH = 2_000_000;
 /** The server sends a message on every socket at least this often. */
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 
+export function isRecordTooLarge(record: unknown): boolean {
+  return JSON.stringify(record).length > MAX_RECORD_LENGTH;
+}
+
 /** Identifies a commit of the server. `null` before a device's first response. */
 export type CommitMark = string | null;
 export type NumberByCollection = Partial<Record<CollectionName, number>>;

@@ -1,5 +1,7 @@
+import type { UnitLabels } from '@craftsman/domain/imports/find-unit';
 import type { ImportField } from '@craftsman/domain/imports/import-definition';
 import type { ImportKind } from '@craftsman/domain/imports/import-kinds';
+import { UNITS } from '@craftsman/domain/records/field-types';
 import type { Translate } from '@craftsman/i18n/translator';
 
 /** Returns the column headings of an export, which also label the fields in an import. */
@@ -23,4 +25,8 @@ export function getFieldLabels(kind: ImportKind, t: Translate): Record<ImportFie
     unitPrice: t('fields.unitPrice'),
     vatRate: t('fields.vatRate'),
   };
+}
+
+export function getUnitLabels(t: Translate): UnitLabels {
+  return Object.fromEntries(UNITS.map((unit) => [unit, t(`units.${unit}`)]));
 }

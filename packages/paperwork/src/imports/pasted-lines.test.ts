@@ -1,4 +1,8 @@
+import { UNITS } from '@craftsman/domain/records/field-types';
+import { LANGUAGES } from '@craftsman/i18n/languages';
+import { loadTranslator } from '@craftsman/i18n/translator';
 import { expect, it } from 'vitest';
+import { getUnitLabels } from '../exports/field-labels';
 import { readPastedLines } from './pasted-lines';
 
 it('leaves text without tabs to the text field', () => {
@@ -41,5 +45,21 @@ it('refuses an ambiguous price and quotes it', () => {
   expect(readPastedLines('Wände\t2\t1.234').problems).toMatchObject([
     { params: { value: '1.234' } },
     { code: 'ambiguousPrice' },
+  ]);
+});
+
+it('reads the units as the interface writes them, in every language', async () => {
+  for (const { code } of LANGUAGES) {
+    const labels = getUnitLabels((await loadTranslator(code)).t);
+    const text = UNITS.map((unit) => `Wände streichen\t2\t${labels[unit]}\t18`).join('\n');
+    expect(readPastedLines(text, labels).value, code).toMatchObject(
+      UNITS.map((unit) => ({ unit })),
+    );
+  }
+});
+
+it('refuses more than 500 columns', () => {
+  expect(readPastedLines(`Wände${'\t'.repeat(500)}18`).problems).toMatchObject([
+    { code: 'tooManyColumns' },
   ]);
 });

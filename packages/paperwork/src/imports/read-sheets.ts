@@ -1,4 +1,6 @@
 import {
+  createColumnLimitFailure,
+  hasTooManyColumns,
   isEmptyRow,
   MAX_IMPORT_SIZE_MB,
   type Sheet,
@@ -11,9 +13,6 @@ import { isVCard, readVCards } from './read-vcards';
 import { readXlsx } from './read-xlsx';
 import type { SourceFile } from './source-file';
 import { isZip } from './unzip';
-
-/** A file with more columns is not a list, and would need as many fields in the mapping form. */
-const MAX_COLUMN_COUNT = 500;
 
 async function parseSheets(bytes: Uint8Array): Promise<Result<Sheet[]>> {
   if (isZip(bytes)) return readXlsx(bytes);
@@ -40,8 +39,6 @@ export async function readSheets({
   const sheets = allSheets.value.filter((sheet) => !sheet.rows.every(isEmptyRow));
   const [firstSheet, ...otherSheets] = sheets;
   if (!firstSheet) return createFailure('emptyFile', { params: { name } });
-  if (sheets.some((sheet) => sheet.rows.some((cells) => cells.length > MAX_COLUMN_COUNT))) {
-    return createFailure('tooManyColumns', { params: { max: MAX_COLUMN_COUNT } });
-  }
+  if (sheets.some(({ rows }) => hasTooManyColumns(rows))) return createColumnLimitFailure();
   return createSuccess([firstSheet, ...otherSheets]);
 }

@@ -12,7 +12,8 @@ import { unzipFiles } from './unzip';
 
 /** The reader allocates every cell up to the last filled row and column. */
 const MAX_CELL_COUNT = 10_000_000;
-const FILLED_CELL = /<(?:\w+:)?c\b[^<>]*? r="([A-Z]+)(\d+)"[^<>/]*>/g;
+/** The lookahead excludes an empty cell, `<c r="A1"/>`, and keeps the matching time linear. */
+const FILLED_CELL = /<(?:\w+:)?c\b(?=[^<>/]*>)[^<>]*?\sr=["']([A-Z]+)(\d+)/g;
 
 function getColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);

@@ -15,10 +15,11 @@ export function listCustomers(
     : store.list('customers', 'byName', { limit });
 }
 
+export function countCustomerInvoices(store: StoreReader, customerId: string): Promise<number> {
+  return store.count('documents', 'byCustomer', { prefix: [customerId, 'invoice'] });
+}
+
 export async function deleteCustomer(store: Store, customerId: string): Promise<void> {
-  const invoiceCount = await store.count('documents', 'byCustomer', {
-    prefix: [customerId, 'invoice'],
-  });
-  unwrapResult(checkCustomerDeletion(invoiceCount));
+  unwrapResult(checkCustomerDeletion(await countCustomerInvoices(store, customerId)));
   await deleteRecord(store, 'customers', customerId);
 }

@@ -1,4 +1,4 @@
-import { isEditable } from '@craftsman/domain/documents/document-status';
+import { canChangeCurrency, isEditable } from '@craftsman/domain/documents/document-status';
 import {
   applyTotals,
   copyWorkContent,
@@ -63,7 +63,11 @@ export async function updateDraft(store: Store, id: string, edit: DraftEdit): Pr
   return store.update('documents', id, (storedDraft) => {
     if (!isEditable(storedDraft)) throw new ProblemError(createProblem('recordLocked'));
     const draft = refreshDraft(storedDraft, context);
-    return applyTotals({ ...draft, ...(typeof edit === 'function' ? edit(draft) : edit) });
+    const editedDraft = { ...draft, ...(typeof edit === 'function' ? edit(draft) : edit) };
+    if (editedDraft.currency !== draft.currency && !canChangeCurrency(draft)) {
+      throw new ProblemError(createProblem('statusForbids'));
+    }
+    return applyTotals(editedDraft);
   });
 }
 

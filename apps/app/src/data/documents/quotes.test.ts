@@ -5,6 +5,7 @@ import { openDocumentStore } from '../../../test/open-document-store';
 import { cancelDocument } from '../payments/cancellation';
 import { deleteRecord } from '../store/record-commands';
 import { findDoubleBilling } from './billing';
+import { updateDraft } from './drafts';
 import { issueDocument } from './issue-document';
 import { answerQuote, convertQuoteToInvoice } from './quotes';
 
@@ -126,4 +127,10 @@ describe('double billing', () => {
     await billQuote();
     expect(await findDoubleBilling(store, onAccountInvoice.id)).toEqual([]);
   });
+});
+
+it('an issued quote keeps its currency, in which its on-account invoices are deducted', async () => {
+  const { store, insertIssued } = await openDocumentStore();
+  const quote = await insertIssued({ kind: 'quote' });
+  await expect(updateDraft(store, quote.id, { currency: 'EUR' })).rejects.toThrow('statusForbids');
 });

@@ -1,4 +1,5 @@
 import type { SheetLayout } from '@craftsman/domain/imports/find-layout';
+import type { UnitLabels } from '@craftsman/domain/imports/find-unit';
 import type { ImportCollection } from '@craftsman/domain/imports/import-definition';
 import { IMPORT_DEFINITIONS, type ImportKind } from '@craftsman/domain/imports/import-kinds';
 import type { Sheet } from '@craftsman/domain/imports/import-table';
@@ -14,18 +15,20 @@ export interface ImportSource {
   kind: ImportKind;
   sheet: Sheet;
   layout: SheetLayout;
+  unitLabels?: UnitLabels;
 }
 
 /** Compares `source` with the stored records and writes nothing. Returns `null` if aborted. */
 export async function previewImport(
   store: Store,
-  { kind, sheet, layout }: ImportSource,
+  { kind, sheet, layout, unitLabels }: ImportSource,
   onProgress: (fraction: number) => void,
   signal?: AbortSignal,
 ): Promise<ImportPlan | null> {
   const definition = IMPORT_DEFINITIONS[kind];
+  const settings = { ...(await getCompany(store)), unitLabels };
   const rows: (ValidRow<ImportCollection> | RejectedRow)[] = [];
-  for (const row of readRows(definition, sheet, layout, await getCompany(store))) {
+  for (const row of readRows(definition, sheet, layout, settings)) {
     rows.push(row);
     if (rows.length % BATCH_SIZE !== 0) continue;
     // The timer lets the interface render and respond.

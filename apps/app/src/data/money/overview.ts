@@ -9,7 +9,7 @@ import {
 } from '@craftsman/domain/payments/open-items';
 import type { Document } from '@craftsman/domain/records/document';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
-import { calculateReportTotals } from '@craftsman/domain/reports/report-totals';
+import { getReportAmount } from '@craftsman/domain/reports/report-totals';
 import { listOpenInvoices } from '../payments/open-items';
 import { listUnbilledReports } from '../reports/unbilled-reports';
 import type { StoreReader } from '../store/store';
@@ -31,11 +31,7 @@ function sumInvoices(invoices: Document[]): Total {
 }
 
 function sumReports(reports: WorkReport[]): Total {
-  const values = reports.map((report) => ({
-    currency: report.currency,
-    amount: calculateReportTotals(report).total,
-  }));
-  return { count: reports.length, sums: sumByCurrency(values) };
+  return { count: reports.length, sums: sumByCurrency(reports.map(getReportAmount)) };
 }
 
 export async function loadReceivables(

@@ -127,6 +127,30 @@ describe('timer', () => {
     expect((await signStoredReport(store, report.id)).timeEntries).toMatchObject([{ hours: '6' }]);
   });
 
+  async function stopAfterRemoteSigning(signedHours) {
+    const { store, report } = await runTimerForTwoHours();
+    await updateReport(store, report.id, ({ timeEntries: [entry] }) => ({
+      locked: true,
+      timeEntries: [{ ...entry, hours: signedHours }],
+    }));
+    for (const timer of await listRunningTimers(store)) await stopTimer(store, timer);
+    return (await store.list('workReports', 'byDate')).filter(({ locked }) => !locked);
+  }
+
+  it('moves the hours beyond those signed on another device to a new report', async () => {
+    expect(await stopAfterRemoteSigning('4.5')).toMatchObject([
+      {
+        date: '2027-01-08',
+        timeEntries: [{ worker: 'Luca Bianchi', hours: '1.5' }],
+        materials: [],
+      },
+    ]);
+  });
+
+  it('adds nothing if the hours signed on another device cover it', async () => {
+    expect(await stopAfterRemoteSigning('6')).toEqual([]);
+  });
+
   it('is not listed after its report was deleted', async () => {
     const { store, report } = await runTimerForTwoHours();
     await deleteReport(store, report.id);

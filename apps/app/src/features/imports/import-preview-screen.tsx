@@ -1,7 +1,7 @@
 import { findLayout, findSheet } from '@craftsman/domain/imports/find-layout';
 import { IMPORT_DEFINITIONS, type ImportKind } from '@craftsman/domain/imports/import-kinds';
 import type { Sheet, Workbook } from '@craftsman/domain/imports/import-table';
-import { getFieldLabels } from '@craftsman/paperwork/exports/field-labels';
+import { getFieldLabels, getUnitLabels } from '@craftsman/paperwork/exports/field-labels';
 import { useState, type ReactNode } from 'react';
 import { applyImport } from '../../data/imports/apply-import';
 import type { ImportSource } from '../../data/imports/preview-import';
@@ -38,6 +38,7 @@ export function ImportPreviewScreen({
     kind,
     sheet,
     layout: findLayout(definition, sheet, getFieldLabels(kind, t)),
+    unitLabels: getUnitLabels(t),
   });
   const [source, setSource] = useState(() => createSource(findSheet(definition, sheets)));
   const { plan, progress: readingProgress } = useImportPlan(source);

@@ -8,7 +8,7 @@ import {
   type RecordOf,
 } from '@craftsman/domain/records/collections';
 import { createProblem, type Problem } from '@craftsman/domain/result';
-import { MAX_RECORD_LENGTH } from '@craftsman/domain/services/sync-transport';
+import { isRecordTooLarge } from '@craftsman/domain/services/sync-transport';
 import isDeepEqual from 'fast-deep-equal';
 import { dismissNotices, listRejections, saveNotices } from '../../data/notices/notices';
 import { convertToRow, parseRows, type Row } from '../../data/store/rows';
@@ -68,9 +68,7 @@ export async function pushVersions(
   const acceptedIds: string[] = [];
   const mergedRecords: AnyRecord[] = [];
 
-  const oversized = versions.filter(
-    ({ record }) => JSON.stringify(record).length > MAX_RECORD_LENGTH,
-  );
+  const oversized = versions.filter(({ record }) => isRecordTooLarge(record));
   for (const version of oversized) {
     await saveRejection(session, collection, version, [createProblem('recordTooLarge')]);
   }

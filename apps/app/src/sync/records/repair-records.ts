@@ -6,26 +6,10 @@ import {
   queueReconciliation,
   reconcileQueuedInvoices,
 } from '../../data/payments/reconcile-invoice';
-import { restoreRecord } from '../../data/store/record-commands';
-import type { Store } from '../../data/store/store';
+import { listDeletedParentIds, restoreUsedParents } from './deleted-parents';
 import { updateCursor, type SyncSession } from './sync-session';
 
 type AnyRecord = RecordOf<CollectionName>;
-
-async function listDeletedCustomerIds(
-  store: Store,
-  collection: CollectionName,
-  records: AnyRecord[],
-): Promise<string[]> {
-  const invoicedIds = records.flatMap((record) =>
-    'kind' in record && record.kind === 'invoice' ? record.customerId : [],
-  );
-  const customers =
-    collection === 'customers'
-      ? records
-      : [...(await store.getMany('customers', invoicedIds)).values()];
-  return customers.filter((customer) => customer.deleted).map((customer) => customer.id);
-}
 
 /** Notes what has to be checked because of `serverRecords`. Call it before they are stored. */
 export async function queueRepairs(
@@ -45,24 +29,18 @@ export async function queueRepairs(
   const replacedRecords = changedRecords.flatMap((record) => localById.get(record.id) ?? []);
 
   const invoiceIds = listAffectedInvoiceIds([...changedRecords, ...replacedRecords]);
-  const customerIds = await listDeletedCustomerIds(store, collection, changedRecords);
-  if (invoiceIds.length === 0 && customerIds.length === 0) return;
+  const parentIds = await listDeletedParentIds(store, collection, changedRecords);
+  if (invoiceIds.length === 0 && parentIds.length === 0) return;
 
-  const queuedIds = session.cursor.repair?.deletedCustomerIds ?? [];
-  await updateCursor(session, { repair: { deletedCustomerIds: [...queuedIds, ...customerIds] } });
+  const queuedIds = session.cursor.repair?.deletedParentIds ?? [];
+  await updateCursor(session, { repair: { deletedParentIds: [...queuedIds, ...parentIds] } });
   await queueReconciliation(store, invoiceIds);
 }
 
 /** Call it only after every collection is pulled, because partial data would look inconsistent. */
 export async function repairRecords(session: SyncSession): Promise<void> {
   const { store } = session;
-  for (const customerId of new Set(session.cursor.repair?.deletedCustomerIds)) {
-    const invoiceCount = await store.count('documents', 'byCustomer', {
-      prefix: [customerId, 'invoice'],
-    });
-    const customer = await store.get('customers', customerId);
-    if (customer && invoiceCount > 0) await restoreRecord(store, 'customers', customerId);
-  }
+  await restoreUsedParents(store, session.cursor.repair?.deletedParentIds ?? []);
   await reconcileQueuedInvoices(store);
   await updateCursor(session, { repair: null });
 }

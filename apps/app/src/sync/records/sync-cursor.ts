@@ -16,7 +16,7 @@ export interface SyncCursor {
   /** The collections that still have to be sent to a restored server. */
   refill: { lostMark: CommitMark; collections: CollectionName[] } | null;
   /** Set while rules that span records wait for the end of the pull. */
-  repair: { deletedCustomerIds: string[] } | null;
+  repair: { deletedParentIds: string[] } | null;
 }
 
 export async function loadCursor(store: Store): Promise<SyncCursor> {

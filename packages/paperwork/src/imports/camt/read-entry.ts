@@ -1,8 +1,7 @@
 import type { StatementLine } from '@craftsman/domain/bank/statement-line';
 import { roundAmount } from '@craftsman/domain/money/decimal';
-import { MAX_SHORT_TEXT_LENGTH } from '@craftsman/domain/records/field-types';
+import { MAX_SHORT_TEXT_LENGTH, plainDate } from '@craftsman/domain/records/field-types';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
-import { isCalendarDate } from '@craftsman/domain/time/is-calendar-date';
 import { getAttribute, getText, listElements, listTexts, type XmlElement } from './xml-element';
 
 type Money = Pick<StatementLine, 'amount' | 'currency'>;
@@ -41,7 +40,7 @@ function readDirection(code: string): StatementLine['direction'] {
 function readDate(entry: XmlElement): string {
   const text = getText(entry, 'BookgDt/Dt', 'BookgDt/DtTm', 'ValDt/Dt', 'ValDt/DtTm');
   const date = text.slice(0, 10);
-  if (!isCalendarDate(date)) throw createInvalidValueError('BookgDt', text);
+  if (!plainDate.allows(date)) throw createInvalidValueError('BookgDt', text);
   return date;
 }
 

@@ -1,3 +1,4 @@
+import { canChangeCurrency } from '@craftsman/domain/documents/document-status';
 import { moveDates } from '@craftsman/domain/documents/draft-fields';
 import { MAX_LONG_TEXT_LENGTH } from '@craftsman/domain/records/field-types';
 import type { ReactNode } from 'react';
@@ -65,8 +66,6 @@ function DateFields({ draft, editDraft, getFieldError }: DraftFieldsProps): Reac
 export function TermsFields(props: DraftFieldsProps): ReactNode {
   const { t } = useLocalization();
   const { draft, editDraft } = props;
-  const hasSource =
-    (draft.sourceQuoteId ?? draft.creditedInvoiceId ?? draft.replacedInvoiceId) !== null;
   return (
     <Section title={t('settings.sections.documents')}>
       <Card>
@@ -82,7 +81,7 @@ export function TermsFields(props: DraftFieldsProps): ReactNode {
             onChange={(text) => editDraft({ [field]: text })}
           />
         ))}
-        {!hasSource && (
+        {canChangeCurrency(draft) && (
           <SegmentedField
             label={t('fields.currency')}
             options={CURRENCY_OPTIONS}

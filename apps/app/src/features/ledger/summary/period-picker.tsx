@@ -5,7 +5,7 @@ import {
   type Period,
   type PeriodUnit,
 } from '@craftsman/domain/ledger/period';
-import { isCalendarDate } from '@craftsman/domain/time/is-calendar-date';
+import { plainDate } from '@craftsman/domain/records/field-types';
 import type { Formats } from '@craftsman/i18n/formats';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -32,8 +32,8 @@ export function usePeriodSelection(): PeriodSelection {
   const today = useToday();
   const params = useLocalSearchParams<{ mode?: string; startDate?: string; endDate?: string }>();
   const mode = PERIOD_MODES.find((name) => name === params.mode) ?? 'quarter';
-  const startDate = isCalendarDate(params.startDate) ? params.startDate : today;
-  const endDate = isCalendarDate(params.endDate) ? params.endDate : today;
+  const startDate = plainDate.allows(params.startDate) ? params.startDate : today;
+  const endDate = plainDate.allows(params.endDate) ? params.endDate : today;
   return {
     mode,
     period: mode === 'custom' ? { startDate, endDate } : getCalendarPeriod(mode, startDate),

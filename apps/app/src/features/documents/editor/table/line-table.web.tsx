@@ -1,5 +1,6 @@
 import { isBlankLine } from '@craftsman/domain/documents/lines';
 import type { DocumentLine } from '@craftsman/domain/records/document';
+import { getUnitLabels } from '@craftsman/paperwork/exports/field-labels';
 import { readPastedLines } from '@craftsman/paperwork/imports/pasted-lines';
 import isDeepEqual from 'fast-deep-equal';
 import {
@@ -86,7 +87,10 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
   }
 
   function handlePaste(event: ClipboardEvent, line: DocumentLine): void {
-    const pastedLines = readPastedLines(event.clipboardData.getData('text/plain'));
+    const pastedLines = readPastedLines(
+      event.clipboardData.getData('text/plain'),
+      getUnitLabels(t),
+    );
     if (pastedLines === null) return;
     event.preventDefault();
     if (!pastedLines.ok) {
