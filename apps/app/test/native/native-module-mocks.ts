@@ -41,6 +41,7 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
 
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('react-native-image-crop-picker', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 // The gesture library runs without it, and transpiling it would take longer than the tests.

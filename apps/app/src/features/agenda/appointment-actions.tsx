@@ -15,6 +15,7 @@ import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 import { createStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable, type PressTarget } from '../../ui/touchable';
+import { useCommand } from '../common/use-command';
 
 function ActionButton({
   label,
@@ -46,6 +47,7 @@ export function AppointmentActions({
   date,
   style,
 }: AppointmentActionsProps): ReactNode {
+  const runCommand = useCommand();
   const { t } = useLocalization();
   const styles = useStyles();
   const today = useToday();
@@ -62,14 +64,14 @@ export function AppointmentActions({
         <ActionButton
           label={t('common.call')}
           icon={Phone}
-          onPress={() => callPhoneNumber(phone)}
+          onPress={() => runCommand(() => callPhoneNumber(phone))}
         />
       )}
       {address !== '' && (
         <ActionButton
           label={t('agenda.route')}
           icon={Navigation}
-          onPress={() => openRoute(address)}
+          onPress={() => runCommand(() => openRoute(address))}
         />
       )}
       {projectId !== null && isWorkDay && date <= today && (

@@ -7,6 +7,7 @@ import { callPhoneNumber, composeEmail, openMap } from '../../platform/contact-l
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
+import { useCommand } from '../common/use-command';
 
 interface ContactCardProps {
   phone?: string;
@@ -18,6 +19,7 @@ interface ContactCardProps {
 
 /** Rows that call, write to and navigate to a contact. An empty value has no row. */
 export function ContactCard({ phone, email, address, children }: ContactCardProps): ReactNode {
+  const runCommand = useCommand();
   const { t } = useLocalization();
   return (
     <ListCard>
@@ -27,7 +29,7 @@ export function ContactCard({ phone, email, address, children }: ContactCardProp
           icon={Phone}
           title={isolateLeftToRight(phone)}
           subtitle={t('common.call')}
-          onPress={() => callPhoneNumber(phone)}
+          onPress={() => runCommand(() => callPhoneNumber(phone))}
         />
       )}
       {!!email && (
@@ -35,7 +37,7 @@ export function ContactCard({ phone, email, address, children }: ContactCardProp
           icon={Mail}
           title={email}
           subtitle={t('common.writeEmail')}
-          onPress={() => composeEmail(email)}
+          onPress={() => runCommand(() => composeEmail(email))}
         />
       )}
       {!!address && (
@@ -43,7 +45,7 @@ export function ContactCard({ phone, email, address, children }: ContactCardProp
           icon={MapPin}
           title={address}
           subtitle={t('common.showOnMap')}
-          onPress={() => openMap(address)}
+          onPress={() => runCommand(() => openMap(address))}
         />
       )}
     </ListCard>
