@@ -1,0 +1,2 @@
+export { default as catalog } from '../../locales/th.json' with { type: 'json' };
+export { default as formatData } from '../../formats/th.json' with { type: 'json' };
