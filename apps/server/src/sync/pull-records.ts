@@ -17,10 +17,15 @@ import {
 /** A page ends with the record that takes it past this size. */
 const MAX_PAGE_BYTES = 4_000_000;
 
-interface PageRow extends ResponseHead {
-  recordsJson: string;
-  revision: string;
+interface PageHead extends ResponseHead {
+  revision: number;
   hasMore: boolean;
+}
+
+interface PageRow {
+  /** Only one row has it, and that row has no `recordJson`. */
+  head: PageHead | null;
+  recordJson: string | null;
 }
 
 /** Returns the JSON text of a `SyncResponse<PullPage>`. */
@@ -31,6 +36,7 @@ export async function pullRecords(
   { mark, afterRevision, limit }: PullRequest,
 ): Promise<string> {
   // One statement has one snapshot, so the mark and the conflicts cover every commit in the page.
+  // With a row per record, the driver decodes the first while PostgreSQL still reads the others.
   const { rows } = await pool.query<PageRow>({
     name: 'pull-records',
     text: `
@@ -40,12 +46,17 @@ export async function pullRecords(
         from records where account_id = $1 and collection = $4 and revision > 0 and revision > $5
         order by revision limit $6
       ), page as (
-        select coalesce(string_agg(data::text, ','), '') as "recordsJson",
-          coalesce(max(revision), $5) as revision,
-          count(*) = $6 or coalesce(max(end_offset), 0) >= $7 as "hasMore"
-        from candidates where end_offset - size_bytes < $7
+        select * from candidates where end_offset - size_bytes < $7
       )
-      select * from head, page`,
+      select null::json as head, data::text as "recordJson" from page
+      union all
+      select to_json(page_head), null from (
+        select * from head, (
+          select coalesce(max(revision), $5) as revision,
+            count(*) = $6 or coalesce(max(end_offset), 0) >= $7 as "hasMore"
+          from page
+        ) as page_end
+      ) as page_head`,
     values: [
       ...getHeadParameters(accountId, mark),
       collection,
@@ -54,7 +65,8 @@ export async function pullRecords(
       MAX_PAGE_BYTES,
     ],
   });
-  const { recordsJson, revision, hasMore, ...head } = getAccountRow(rows);
+  const { revision, hasMore, ...head } = getAccountRow(rows.flatMap((row) => row.head ?? []));
+  const recordsJson = rows.flatMap((row) => row.recordJson ?? []).join();
   return serializeResponse(
     head,
     `{"records":[${recordsJson}],"revision":${revision},"hasMore":${hasMore}}`,

@@ -1,6 +1,8 @@
+import type { CatalogItem } from '@craftsman/domain/records/catalog-item';
 import { usePathname } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import Package from 'lucide-react-native/icons/package';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { listCatalogItems } from '../../data/catalog/catalog-items';
 import { usePagedQuery } from '../../data/store/use-query';
 import { EmptyState } from '../../ui/empty-state';
@@ -22,9 +24,29 @@ const SORT_COLUMNS = {
   unitPrice: 'fields.unitPrice',
 } as const;
 
-function CatalogList(): ReactNode {
+function CatalogRow({ item, selected }: { item: CatalogItem; selected: boolean }): ReactNode {
   const localization = useLocalization();
-  const { t } = localization;
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={item.articleNo}
+      trailing={
+        <Text numeric color="secondaryText">
+          {formatUnitPrice(item, localization)}
+        </Text>
+      }
+      href={`/catalog/${item.id}`}
+      selected={selected}
+    >
+      <RejectionBadge recordId={item.id} />
+    </ListRow>
+  );
+}
+
+const MemoizedRow = memo(CatalogRow, isDeepEqual);
+
+function CatalogList(): ReactNode {
+  const { t } = useLocalization();
   const pathname = usePathname();
   const backHref = useTabBackHref('/more');
   const { filter, filterBar } = useListFilter(SORT_COLUMNS, useNameOrder());
@@ -49,21 +71,7 @@ function CatalogList(): ReactNode {
       <PagedList
         {...items}
         emptyState={filter.search === '' ? emptyState : <NoSearchResults />}
-        renderRow={(item) => (
-          <ListRow
-            title={item.name}
-            subtitle={item.articleNo}
-            trailing={
-              <Text numeric color="secondaryText">
-                {formatUnitPrice(item, localization)}
-              </Text>
-            }
-            href={`/catalog/${item.id}`}
-            selected={pathname.includes(item.id)}
-          >
-            <RejectionBadge recordId={item.id} />
-          </ListRow>
-        )}
+        renderRow={(item) => <MemoizedRow item={item} selected={pathname.includes(item.id)} />}
       />
     </Screen>
   );

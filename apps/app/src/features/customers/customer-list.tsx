@@ -1,6 +1,8 @@
+import type { Customer } from '@craftsman/domain/records/customer';
 import { usePathname } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { listCustomers } from '../../data/customers/customers';
 import { usePagedQuery } from '../../data/store/use-query';
 import { Avatar } from '../../ui/avatar';
@@ -21,6 +23,22 @@ const SORT_COLUMNS = {
   postcode: 'fields.postcode',
   town: 'fields.town',
 } as const;
+
+function CustomerRow({ customer, selected }: { customer: Customer; selected: boolean }): ReactNode {
+  const description = describeCustomer(customer);
+  return (
+    <ListRow
+      {...description}
+      leading={<Avatar name={description.title} />}
+      href={`/customers/${customer.id}`}
+      selected={selected}
+    >
+      <RejectionBadge recordId={customer.id} />
+    </ListRow>
+  );
+}
+
+const MemoizedRow = memo(CustomerRow, isDeepEqual);
 
 function CustomerList(): ReactNode {
   const { t } = useLocalization();
@@ -48,19 +66,9 @@ function CustomerList(): ReactNode {
       <PagedList
         {...customers}
         emptyState={filter.search === '' ? emptyState : <NoSearchResults />}
-        renderRow={(customer) => {
-          const description = describeCustomer(customer);
-          return (
-            <ListRow
-              {...description}
-              leading={<Avatar name={description.title} />}
-              href={`/customers/${customer.id}`}
-              selected={pathname.includes(customer.id)}
-            >
-              <RejectionBadge recordId={customer.id} />
-            </ListRow>
-          );
-        }}
+        renderRow={(customer) => (
+          <MemoizedRow customer={customer} selected={pathname.includes(customer.id)} />
+        )}
       />
     </Screen>
   );

@@ -5,9 +5,10 @@ import { isPositive } from '@craftsman/domain/money/decimal';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { useGlobalSearchParams, usePathname } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { listLedgerEntries, type LedgerFilter } from '../../data/ledger/ledger-entries';
 import { usePagedQuery } from '../../data/store/use-query';
 import { EmptyState } from '../../ui/empty-state';
@@ -54,6 +55,8 @@ function LedgerRow({ entry, selected }: { entry: LedgerEntry; selected: boolean 
   );
 }
 
+const MemoizedRow = memo(LedgerRow, isDeepEqual);
+
 function LedgerList(): ReactNode {
   const { t } = useLocalization();
   const pathname = usePathname();
@@ -93,7 +96,7 @@ function LedgerList(): ReactNode {
       <PagedList
         {...entries}
         emptyState={Object.values(filter).some(Boolean) ? <NoSearchResults /> : emptyState}
-        renderRow={(entry) => <LedgerRow entry={entry} selected={pathname.includes(entry.id)} />}
+        renderRow={(entry) => <MemoizedRow entry={entry} selected={pathname.includes(entry.id)} />}
       />
     </Screen>
   );

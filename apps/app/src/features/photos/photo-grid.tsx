@@ -1,5 +1,6 @@
 import { splitIntoRows } from '@craftsman/domain/photos/split-into-rows';
 import type { Photo } from '@craftsman/domain/records/photo';
+import isDeepEqual from 'fast-deep-equal';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,7 +24,7 @@ interface PhotoGridProps {
   selection?: { photoIds: string[]; onChange: ChangePhotoIds };
 }
 
-const MemoizedPhotoTile = memo(PhotoTile);
+const MemoizedPhotoTile = memo(PhotoTile, isDeepEqual);
 
 /** A virtualised grid that fills its parent. */
 export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridProps): ReactNode {

@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { ProjectStage } from '../../data/projects/project-indexes';
-import { listProjects } from '../../data/projects/projects';
+import { listProjects, type ProjectListItem } from '../../data/projects/projects';
 import { usePagedQuery } from '../../data/store/use-query';
 import { EmptyState } from '../../ui/empty-state';
 import { SegmentedField } from '../../ui/fields/segmented-field';
@@ -23,6 +24,33 @@ const SORT_COLUMNS = {
   endDate: 'fields.endDate',
 } as const;
 const STAGES = ['open', 'done', 'archived'] as const;
+
+function ProjectRow({
+  project,
+  selected,
+}: {
+  project: ProjectListItem;
+  selected: boolean;
+}): ReactNode {
+  return (
+    <ListRow
+      title={project.title}
+      subtitle={project.customerName}
+      trailing={<ProjectStatusBadge status={project.status} />}
+      href={`/projects/${project.id}`}
+      selected={selected}
+    >
+      {project.siteAddress !== '' && (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {project.siteAddress}
+        </Text>
+      )}
+      <RejectionBadge recordId={project.id} />
+    </ListRow>
+  );
+}
+
+const MemoizedRow = memo(ProjectRow, isDeepEqual);
 
 function ProjectList(): ReactNode {
   const { t } = useLocalization();
@@ -66,20 +94,7 @@ function ProjectList(): ReactNode {
           )
         }
         renderRow={(project) => (
-          <ListRow
-            title={project.title}
-            subtitle={project.customerName}
-            trailing={<ProjectStatusBadge status={project.status} />}
-            href={`/projects/${project.id}`}
-            selected={pathname.includes(project.id)}
-          >
-            {project.siteAddress !== '' && (
-              <Text variant="caption" color="secondaryText" numberOfLines={2}>
-                {project.siteAddress}
-              </Text>
-            )}
-            <RejectionBadge recordId={project.id} />
-          </ListRow>
+          <MemoizedRow project={project} selected={pathname.includes(project.id)} />
         )}
       />
     </Screen>

@@ -2,6 +2,7 @@ import { MAX_RECORD_LENGTH } from '@craftsman/domain/services/sync-transport';
 import { buildCustomerFields, buildRecord } from '@craftsman/domain/test/record-builders';
 import { backUpAccount } from '@craftsman/server/test/back-up-account';
 import { expect, it } from 'vitest';
+import { bookManualEntry, loadSummary } from '../../../test/bookkeeping-helpers';
 import { listRecords, listServerRecords } from '../../../test/sync/list-records';
 import {
   closeActiveStore,
@@ -238,4 +239,14 @@ it('pushes work that is done during the first sync before that sync ends', async
     'POST /sync/customers',
     'GET /sync/customers',
   ]);
+});
+
+it('adds a pulled ledger entry to a cached summary', async () => {
+  const year = { startDate: '2027-01-01', endDate: '2027-12-31' };
+  const { phone, office } = await createFirm();
+  await phone.run(bookManualEntry);
+  await office.run(bookManualEntry);
+  await office.run(loadSummary, year);
+  await syncInOrder(phone, office);
+  expect((await office.run(loadSummary, year)).expenses).toBe('200.00');
 });

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DocumentListItem } from '../../../data/documents/list-documents';
 import { getListedTotal } from '../../../data/documents/listed-total';
@@ -137,6 +138,8 @@ function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
   );
 }
 
+const MemoizedRow = memo(BodyRow, isDeepEqual);
+
 export function DocumentTable({
   documents,
   ...headerProps
@@ -146,7 +149,7 @@ export function DocumentTable({
       <HeaderRow {...headerProps} />
       <PagedList
         {...documents}
-        renderRow={(document) => <BodyRow document={document} />}
+        renderRow={(document) => <MemoizedRow document={document} />}
         emptyState={<View />}
       />
     </Column>
