@@ -2,7 +2,7 @@ import { loadTranslator } from '@craftsman/i18n/translator';
 import type { Page } from '@playwright/test';
 import { getField, pressControl } from './actions';
 
-export async function drawSignature(page: Page, padLabel: string) {
+async function drawSignature(page: Page, padLabel: string) {
   const pad = page.getByRole('dialog').getByRole('img', { name: padLabel, exact: true });
   await pad.hover({ position: { x: 40, y: 80 } });
   const box = await pad.boundingBox();

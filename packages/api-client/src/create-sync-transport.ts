@@ -2,7 +2,7 @@ import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { SyncTransport } from '@craftsman/domain/services/sync-transport';
 import type { HttpClient } from './http-client';
 
-/** Every retry starts with the count, so a dead connection must not hold it for long. */
+/** Every retry starts with the count, so it must time out soon on a lost connection. */
 const COUNT_TIMEOUT_MS = 10_000;
 
 function createQuery(parameters: Record<string, string | number | null>): string {

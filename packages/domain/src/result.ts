@@ -48,3 +48,8 @@ export function unwrapResult<Value>(result: Result<Value>): Value {
   if (!result.ok) throw new ProblemError(...result.problems);
   return result.value;
 }
+
+/** Throws `problems` as a `ProblemError`, unless there are none. */
+export function assertNoProblems(problems: Problem[]): void {
+  if (problems.length > 0) throw new ProblemError(...problems);
+}

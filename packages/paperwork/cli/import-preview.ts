@@ -11,7 +11,12 @@ import { IMPORT_DEFINITIONS, type ImportKind } from '@craftsman/domain/imports/i
 import { planImport, type ImportPlan } from '@craftsman/domain/imports/plan-import';
 import { readRows } from '@craftsman/domain/imports/read-rows';
 import { getPresetVatRates } from '@craftsman/domain/company/vat';
-import { ProblemError, unwrapResult, type Problem } from '@craftsman/domain/result';
+import {
+  assertNoProblems,
+  ProblemError,
+  unwrapResult,
+  type Problem,
+} from '@craftsman/domain/result';
 import { loadTranslator } from '@craftsman/i18n/translator';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { readSheets } from '../src/imports/read-sheets';
@@ -39,8 +44,7 @@ async function previewFile(kind: ImportKind, path: string): Promise<ImportPlan> 
   if (sheets.length > 1) console.error(`Of ${sheets.length} sheets, only "${sheet.name}" is read.`);
 
   const layout = findLayout(definition, sheet);
-  const problems = definition.checkMapping(layout.mapping);
-  if (problems.length > 0) throw new ProblemError(...problems);
+  assertNoProblems(definition.checkMapping(layout.mapping));
   return planImport(definition, [...readRows(definition, sheet, layout, SETTINGS)], []);
 }
 

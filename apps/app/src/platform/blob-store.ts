@@ -1,6 +1,6 @@
 import type { FileMime } from '@craftsman/domain/records/file-asset';
 
-export interface UriHandle {
+interface UriHandle {
   uri: string;
   release: () => void;
 }

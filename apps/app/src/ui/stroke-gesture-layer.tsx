@@ -1,4 +1,4 @@
-import type { Point } from '@craftsman/domain/signing/rasterize-strokes';
+import type { Point } from '@craftsman/domain/photos/geometry';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -2,6 +2,8 @@ import type { AppointmentFields } from '../records/appointment';
 import { addDays, parsePlainDate } from '../time/plain-date';
 import type { DateRange } from './calendar-days';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 export type AppointmentTime = Pick<AppointmentFields, 'start' | 'end' | 'allDay'>;
 
 export function getDatePart(dateTime: string): string {

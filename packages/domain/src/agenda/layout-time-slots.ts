@@ -5,9 +5,9 @@ import {
   getDatePart,
   getMinuteOfDay,
   isTimeSlot,
+  MINUTES_PER_DAY,
 } from './appointment-time';
 
-const MINUTES_PER_DAY = 24 * 60;
 /** A shorter appointment is drawn with this duration, so that it can be read and pressed. */
 const MIN_SLOT_MINUTES = 45;
 

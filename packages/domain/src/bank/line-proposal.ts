@@ -10,7 +10,7 @@ export type LineAction =
   | { type: 'createEntry'; category: string; vatRate: string | null };
 
 /** Why a line cannot be booked. */
-export type LineBlocker = 'imported' | 'foreignCurrency' | 'currencyMismatch' | 'batchSum';
+type LineBlocker = 'imported' | 'foreignCurrency' | 'currencyMismatch' | 'batchSum';
 
 export interface LineProposal {
   id: string;

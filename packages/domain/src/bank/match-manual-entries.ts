@@ -1,5 +1,5 @@
 import { getSignedEntryAmount } from '../ledger/signed-entry-amount';
-import { groupBy } from '../ledger/group-by';
+import { groupBy } from '../lists/group-by';
 import { MAX_BOOKING_DELAY_DAYS } from '../payments/bank-confirmation';
 import type { LedgerEntry } from '../records/ledger-entry';
 import { addDays } from '../time/plain-date';

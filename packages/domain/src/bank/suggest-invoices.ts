@@ -1,4 +1,4 @@
-import { groupBy } from '../ledger/group-by';
+import { groupBy } from '../lists/group-by';
 import { getRecipientName } from '../payments/invoice-account';
 import { getOpenAmount } from '../payments/open-items';
 import type { Document } from '../records/document';

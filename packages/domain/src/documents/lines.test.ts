@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildLine } from '../../test/record-builders';
-import { getLineTypeChanges, insertLines, moveLine } from './lines';
+import { insertAfterId } from '../lists/edit-by-id';
+import { getLineTypeChanges, moveLine } from './lines';
 
 const lines = ['a', 'b', 'c'].map((id) => buildLine({ id }));
 const joinIds = (result) => result.map((line) => line.id).join('');
@@ -17,7 +18,7 @@ it.each([
   ['a', 'axbc'],
   ['removed', 'abcx'],
 ])('inserts after the line %s', (previousLineId, expectedIds) => {
-  expect(joinIds(insertLines(lines, [buildLine({ id: 'x' })], previousLineId))).toBe(expectedIds);
+  expect(joinIds(insertAfterId(lines, [buildLine({ id: 'x' })], previousLineId))).toBe(expectedIds);
 });
 
 it('keeps the amount of an item that becomes a lump sum', () => {

@@ -1,3 +1,4 @@
+import { removeById } from '../lists/edit-by-id';
 import { isZero, multiplyAmount } from '../money/decimal';
 import { isPricedLine } from '../money/totals';
 import type { CatalogItemFields } from '../records/catalog-item';
@@ -23,36 +24,13 @@ export function getLineTypeChanges(
   return { type, optional: type === 'item' && line.optional };
 }
 
-export function updateLine(
-  lines: DocumentLine[],
-  lineId: string,
-  changes: Partial<DocumentLine>,
-): DocumentLine[] {
-  return lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line));
-}
-
-/** Inserts `newLines` after the line `previousLineId`, or at the end if there is no such line. */
-export function insertLines(
-  lines: DocumentLine[],
-  newLines: DocumentLine[],
-  previousLineId?: string,
-): DocumentLine[] {
-  const previousIndex = lines.findIndex((line) => line.id === previousLineId);
-  const index = previousIndex === -1 ? lines.length : previousIndex + 1;
-  return [...lines.slice(0, index), ...newLines, ...lines.slice(index)];
-}
-
-export function removeLine(lines: DocumentLine[], lineId: string): DocumentLine[] {
-  return lines.filter((line) => line.id !== lineId);
-}
-
 /** Moves the line `lineId` to `targetIndex`, which is clamped to the list. */
 export function moveLine(
   lines: DocumentLine[],
   lineId: string,
   targetIndex: number,
 ): DocumentLine[] {
-  const otherLines = removeLine(lines, lineId);
+  const otherLines = removeById(lines, lineId);
   const index = Math.max(0, targetIndex);
   return [
     ...otherLines.slice(0, index),

@@ -24,7 +24,7 @@ export function defineInput<Value>(parse: (text: string) => Result<Value>): Inpu
   }) as unknown as InputType<Value>;
 }
 
-export function parseRequiredText(text: string): Result<string> {
+function parseRequiredText(text: string): Result<string> {
   return text.trim() === '' ? createFailure('required') : createSuccess(text.trim());
 }
 

@@ -1,11 +1,11 @@
 import { canBeInvoiced, isEffective } from '../documents/document-status';
-import { negateAmount, sumAmounts } from '../money/decimal';
+import { negateAmount, sumAmounts, sumDecimals } from '../money/decimal';
 import type { CompanyFields } from '../records/company';
 import type { Document } from '../records/document';
 import type { Currency } from '../records/field-types';
 import type { LedgerEntryFields } from '../records/ledger-entry';
 import type { WorkReport } from '../records/work-report';
-import { calculateReportTotals, sumHours } from '../reports/report-totals';
+import { calculateReportTotals } from '../reports/report-totals';
 import { calculateCashTotals, deductsInputVat } from './summary';
 
 interface ProjectRecords {
@@ -65,7 +65,7 @@ export function calculateProjectFigures(records: ProjectRecords): ProjectFigures
     const reportTotals = allReports.filter(hasCurrency).map(calculateReportTotals);
     return {
       currency,
-      hours: sumHours(reportTotals.map((totals) => totals.hours)),
+      hours: sumDecimals(reportTotals.map((totals) => totals.hours)),
       quoted: sumAmounts(documents.filter(canBeInvoiced).map((quote) => quote.subtotal)),
       worked: sumAmounts(reportTotals.map((totals) => totals.total)),
       spent: calculateCashTotals(entries, deductsInputVat(records.company)).expenses,

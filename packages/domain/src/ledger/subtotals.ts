@@ -1,7 +1,7 @@
 /** Reduces many records to a few values that give the same summary. */
+import { groupBy } from '../lists/group-by';
 import { calculateTurnover } from '../payments/invoice-account';
 import type { Document } from '../records/document';
-import { groupBy } from './group-by';
 import { countsAsTurnover, type SummaryEntry, type Turnover } from './summary';
 import { sumSplits } from './vat-split';
 

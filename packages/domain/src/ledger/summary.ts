@@ -1,10 +1,10 @@
+import { groupBy } from '../lists/group-by';
 import { calculatePercentage, compareDecimals, subtractAmount, sumAmounts } from '../money/decimal';
 import { calculateTurnover, isPosted } from '../payments/invoice-account';
 import type { CompanyFields } from '../records/company';
 import type { Document, VatAmount } from '../records/document';
 import type { Currency } from '../records/field-types';
 import type { LedgerEntryFields } from '../records/ledger-entry';
-import { groupBy } from './group-by';
 import { getCategory, type Category } from './manual-entry';
 import { isInPeriod, type Period } from './period';
 import { negateSplit, sumSplits, sumVat, type SplitAmount } from './vat-split';

@@ -10,7 +10,7 @@ import { chooseWinners, type GroupDecision } from './choose-winners';
 /** The key in `origins` that stands for every group without a key of its own. */
 export const CREATION = '*';
 
-export interface Origin {
+interface Origin {
   deviceId: string;
   /** The time of the commit, by the server's clock. */
   timeMs: number;

@@ -3,7 +3,7 @@ import type { Document } from '../records/document';
 import { getStamp } from '../records/field-groups';
 import { createConflict, type Conflict } from './conflict';
 
-export interface NumberClaim {
+interface NumberClaim {
   id: string;
   number: string;
 }

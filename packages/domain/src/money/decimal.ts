@@ -14,8 +14,13 @@ export function roundTotal(value: Big.BigSource, currency: Currency): string {
   return roundAmount(Big(value).div(step).round(0, Big.roundHalfUp).times(step));
 }
 
+/** Adds exactly, without rounding. */
+export function sumDecimals(values: readonly string[]): string {
+  return normalizeDecimal(values.reduce((sum, value) => sum.plus(value), Big(0)));
+}
+
 export function sumAmounts(amounts: readonly string[]): string {
-  return roundAmount(amounts.reduce((sum, amount) => sum.plus(amount), Big(0)));
+  return roundAmount(sumDecimals(amounts));
 }
 
 export function subtractAmount(minuend: string, subtrahend: string): string {

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupBy } from '../lists/group-by';
 import type { DocumentContent, DocumentLine, VatAmount } from '../records/document';
 import {
   calculatePercentage,
@@ -64,13 +65,7 @@ function calculateLineTotals(lines: DocumentLine[]): { line: DocumentLine; total
 
 /** Adds the `amounts` that have the same rate. The highest rate comes first. */
 export function sumByVatRate(amounts: VatAmount[]): VatAmount[] {
-  const amountsByRate = new Map<string, VatAmount[]>();
-  for (const amount of amounts) {
-    const vatRate = normalizeDecimal(amount.vatRate);
-    const rateAmounts = amountsByRate.get(vatRate) ?? [];
-    rateAmounts.push(amount);
-    amountsByRate.set(vatRate, rateAmounts);
-  }
+  const amountsByRate = groupBy(amounts, ({ vatRate }) => [normalizeDecimal(vatRate)]);
   const sums = Array.from(amountsByRate, ([vatRate, rateAmounts]) => ({
     vatRate,
     net: sumAmounts(rateAmounts.map((amount) => amount.net)),

@@ -3,7 +3,7 @@ import { decimal, optionalRecordId, plainDate, recordId, shortText } from './fie
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
 /** A booked statement line. Its id derives from the bank's identifier, so it exists once. */
-export const bankTransactionFields = type({
+const bankTransactionFields = type({
   date: plainDate,
   direction: "'credit' | 'debit'",
   amount: decimal,

@@ -13,6 +13,7 @@ import {
   SIGNATURE_FIELDS,
   signatureFields,
   unit,
+  vatAmount,
 } from './field-types';
 import { letterhead } from './letterhead';
 import type { RecordDefinition, StoredRecord } from './record-definition';
@@ -30,8 +31,6 @@ const documentLine = type({
   /** An optional quote line shows its price and is excluded from all sums. */
   optional: 'boolean',
 });
-
-const vatAmount = type({ vatRate: decimal, net: decimal, vat: decimal });
 
 /** An on-account invoice, less its credit notes, as deducted by a final invoice. */
 const deduction = type({

@@ -39,7 +39,7 @@ function compareEntries(left: Entry, right: Entry): number {
 }
 
 /** Returns the entry list that `group` is an element of, or `undefined` for a group of fields. */
-export function findEntryList(collection: CollectionName, group: string): string | undefined {
+function findEntryList(collection: CollectionName, group: string): string | undefined {
   const entryLists: readonly string[] = getRecordDefinition(collection).entryLists ?? [];
   return entryLists.find((listName) => group.startsWith(`${listName}/`));
 }

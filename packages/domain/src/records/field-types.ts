@@ -26,8 +26,11 @@ export const plainDateTime = type(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d$/).n
 export const instant = type(
   /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{3})?(Z|[+-][01]\d:[0-5]\d)$/,
 ).narrow(startsWithExistingDay);
-export const currency = type("'CHF' | 'EUR'");
+export const CURRENCIES = ['CHF', 'EUR'] as const;
+export const currency = type.enumerated(...CURRENCIES);
 export const languageTag = type(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/);
+
+export const vatAmount = type({ vatRate: decimal, net: decimal, vat: decimal });
 
 export const addressFields = type({
   street: shortText,

@@ -6,7 +6,7 @@ export const MAX_FILE_SIZE_MB = 50;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
 /** The metadata of immutable content, which is stored under the same id. */
-export const fileAssetFields = type({
+const fileAssetFields = type({
   /** An `attachment` is a plan or another file that the user added to a project. */
   purpose: "'attachment' | 'photo' | 'thumbnail' | 'signature' | 'logo' | 'receipt'",
   projectId: optionalRecordId,
@@ -23,4 +23,10 @@ export type FileMime = FileAsset['mime'];
 export const fileAssetDefinition: RecordDefinition<FileAssetFields> = {
   fields: fileAssetFields,
   groups: {},
+};
+
+export const FILE_EXTENSIONS: Record<FileMime, string> = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
 };

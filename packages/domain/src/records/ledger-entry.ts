@@ -7,6 +7,7 @@ import {
   plainDate,
   recordId,
   shortText,
+  vatAmount,
 } from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
@@ -24,7 +25,7 @@ const bookingFields = type({
   /** The gross amount. A refund or a reversal is negative income. */
   amount: decimal,
   /** The part of `amount` that this leaves over has no rate: a rounding or an overpayment. */
-  vatSplit: type({ vatRate: decimal, net: decimal, vat: decimal }).array(),
+  vatSplit: vatAmount.array(),
   documentId: optionalRecordId,
   /** The entry that an `undo`, a `reversal` or a `transfer` corrects. */
   originalEntryId: optionalRecordId,

@@ -31,7 +31,7 @@ const materialEntry = entryFields.merge({
   vatRate: decimal,
 });
 
-export const workReportFields = signatureFields.merge({
+const workReportFields = signatureFields.merge({
   projectId: recordId,
   date: plainDate,
   description: longText,
@@ -50,8 +50,8 @@ export const workReportFields = signatureFields.merge({
   /** Marks the second of two versions that devices signed concurrently. It counts in no sum. */
   conflictOfId: optionalRecordId,
   /**
-   * The issued invoice that lists this report. It only keeps the report out of the index of
-   * unbilled reports: the invoices' `workReportIds` decide whether a report is billed.
+   * The issued invoice that bills this report. It only keeps the report out of the index of
+   * unbilled reports: the project's invoices decide whether a report is billed.
    */
   invoiceId: optionalRecordId,
 });

@@ -7,7 +7,7 @@ export function isBillableReport(report: WorkReportFields): boolean {
 }
 
 /** A draft bills its reports too, so that they cannot be put on a second invoice. */
-export function isBillingInvoice(document: Document): boolean {
+function isBillingInvoice(document: Document): boolean {
   const { kind, status, deleted, conflictOfId } = document;
   return kind === 'invoice' && status !== 'cancelled' && !deleted && conflictOfId === null;
 }

@@ -1,3 +1,4 @@
+import { removeById } from '../lists/edit-by-id';
 import type { Entry } from '../records/field-types';
 import type { TimeEntry } from '../records/work-report';
 import type { Worker } from '../records/worker';
@@ -16,21 +17,9 @@ export function appendEntries<Value extends Entry>(
   return [...entries, ...appendedEntries];
 }
 
-export function updateEntry<Value extends Entry>(
-  entries: Value[],
-  entryId: string,
-  changes: Partial<Value>,
-): Value[] {
-  return entries.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry));
-}
-
-export function removeEntry<Value extends Entry>(entries: Value[], entryId: string): Value[] {
-  return entries.filter((entry) => entry.id !== entryId);
-}
-
 /** Puts a removed entry back at its position. */
 export function restoreEntry<Value extends Entry>(entries: Value[], entry: Value): Value[] {
-  return [...removeEntry(entries, entry.id), entry].sort(
+  return [...removeById(entries, entry.id), entry].sort(
     (left, right) => left.position - right.position,
   );
 }

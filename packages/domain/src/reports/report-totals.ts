@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { multiplyAmount, normalizeDecimal, sumAmounts } from '../money/decimal';
+import { multiplyAmount, sumAmounts, sumDecimals } from '../money/decimal';
 import type { Money } from '../payments/open-items';
 import type { MaterialEntry, TimeEntry, WorkReportFields } from '../records/work-report';
 
@@ -9,10 +8,6 @@ export interface ReportTotals {
   laborTotal: string;
   materialTotal: string;
   total: string;
-}
-
-export function sumHours(hours: readonly string[]): string {
-  return normalizeDecimal(hours.reduce((sum, value) => sum.plus(value), Big(0)));
 }
 
 export function calculateTimeAmount({ hours, rate }: TimeEntry): string {
@@ -30,7 +25,7 @@ export function calculateReportTotals({
   const laborTotal = sumAmounts(timeEntries.map(calculateTimeAmount));
   const materialTotal = sumAmounts(materials.map(calculateMaterialAmount));
   return {
-    hours: sumHours(timeEntries.map((entry) => entry.hours)),
+    hours: sumDecimals(timeEntries.map((entry) => entry.hours)),
     laborTotal,
     materialTotal,
     total: sumAmounts([laborTotal, materialTotal]),

@@ -45,7 +45,7 @@ export interface PullPage<Name extends CollectionName> {
   hasMore: boolean;
 }
 
-export interface PushRequest<Name extends CollectionName> {
+interface PushRequest<Name extends CollectionName> {
   mark: CommitMark;
   /** While the device refills a restored server: the mark that the server did not know. */
   lostMark: CommitMark;
@@ -58,7 +58,7 @@ export type PushResult<Name extends CollectionName> =
   | { status: 'merged'; record: RecordOf<Name> }
   | { status: 'rejected'; problems: Problem[] };
 
-export interface ChangeListener {
+interface ChangeListener {
   /** Called with an empty list when the connection opens, and as a heartbeat. */
   onChange: (collections: CollectionName[]) => void;
   onClose: () => void;

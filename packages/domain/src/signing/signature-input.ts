@@ -1,5 +1,5 @@
+import type { Point } from '../photos/geometry';
 import { createProblem, type Problem } from '../result';
-import type { Point } from './rasterize-strokes';
 
 const MIN_STROKE_EXTENT = 8;
 

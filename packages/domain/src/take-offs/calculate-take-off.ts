@@ -1,5 +1,12 @@
 import Big from 'big.js';
-import { multiplyAmount, normalizeDecimal, sumAmounts } from '../money/decimal';
+import { groupBy } from '../lists/group-by';
+import {
+  isZero,
+  multiplyAmount,
+  normalizeDecimal,
+  sumAmounts,
+  sumDecimals,
+} from '../money/decimal';
 import type { CatalogItemFields } from '../records/catalog-item';
 import type { Unit } from '../records/field-types';
 import type { TakeOffContent, TakeOffLine, TakeOffRoom } from '../records/take-off';
@@ -35,10 +42,6 @@ export interface TakeOffCalculation {
   total: string;
 }
 
-function sumQuantities(quantities: string[]): Big {
-  return quantities.reduce((sum, quantity) => sum.plus(quantity), Big(0));
-}
-
 function findProblem(
   netQuantity: Big,
   unit: Unit,
@@ -53,7 +56,7 @@ function calculatePosition(
   deductions: TakeOffLine[],
   items: CatalogItemsById,
 ): Position {
-  const net = Big(calculateQuantity(line)).minus(sumQuantities(deductions.map(calculateQuantity)));
+  const net = Big(calculateQuantity(line)).minus(sumDecimals(deductions.map(calculateQuantity)));
   const netQuantity = normalizeDecimal(net);
   const unit = UNITS_BY_TYPE[line.type];
   const item = line.catalogItemId === null ? undefined : items[line.catalogItemId];
@@ -68,13 +71,9 @@ export function calculateTakeOff(
   content: TakeOffContent,
   items: CatalogItemsById,
 ): TakeOffCalculation {
-  const linesByContainerId = new Map<string, TakeOffLine[]>();
+  const linesByContainerId = groupBy(content.lines, (line) => [line.parentId ?? line.roomId]);
   const listLines = (containerId: string): TakeOffLine[] =>
     linesByContainerId.get(containerId) ?? [];
-  for (const line of content.lines) {
-    const containerId = line.parentId ?? line.roomId;
-    linesByContainerId.set(containerId, [...listLines(containerId), line]);
-  }
 
   const rooms = content.rooms.map((room) => {
     const positions = listLines(room.id).map((line) =>
@@ -86,12 +85,12 @@ export function calculateTakeOff(
     .flatMap((room) => room.positions)
     .filter(({ isBlank, netQuantity }) => !isBlank && Big(netQuantity).gt(0));
   const quantities = POSITION_TYPES.flatMap((type) => {
-    const sum = sumQuantities(
+    const sum = sumDecimals(
       countedPositions
         .filter(({ line }) => line.type === type)
         .map(({ netQuantity }) => netQuantity),
     );
-    return sum.eq(0) ? [] : { unit: UNITS_BY_TYPE[type], quantity: normalizeDecimal(sum) };
+    return isZero(sum) ? [] : { unit: UNITS_BY_TYPE[type], quantity: sum };
   });
   return { rooms, quantities, total: sumAmounts(rooms.map((room) => room.total)) };
 }

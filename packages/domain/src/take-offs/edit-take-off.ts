@@ -1,19 +1,9 @@
+import { insertAfterId, removeById, updateById } from '../lists/edit-by-id';
 import { deriveId } from '../records/derive-id';
 import type { TakeOffContent, TakeOffLine } from '../records/take-off';
 
 function isLineOrItsDeduction(line: TakeOffLine, lineId: string): boolean {
   return line.id === lineId || line.parentId === lineId;
-}
-
-/** Inserts `newItems` after the item `previousId`, or at the end if there is no such item. */
-function insertAfter<Item extends { id: string }>(
-  items: Item[],
-  newItems: Item[],
-  previousId?: string,
-): Item[] {
-  const previousIndex = items.findIndex((item) => item.id === previousId);
-  const index = previousIndex === -1 ? items.length : previousIndex + 1;
-  return [...items.slice(0, index), ...newItems, ...items.slice(index)];
 }
 
 /** The ids derive from `copyId`, so that repeating the edit gives the same result. */
@@ -35,7 +25,7 @@ export function renameRoom(
   roomId: string,
   name: string,
 ): TakeOffContent {
-  return { lines, rooms: rooms.map((room) => (room.id === roomId ? { ...room, name } : room)) };
+  return { lines, rooms: updateById(rooms, roomId, { name }) };
 }
 
 export function duplicateRoom(
@@ -51,14 +41,14 @@ export function duplicateRoom(
     copyId,
   );
   return {
-    rooms: insertAfter(rooms, roomCopies, roomId),
+    rooms: insertAfterId(rooms, roomCopies, roomId),
     lines: [...lines, ...lineCopies.map((line) => ({ ...line, roomId: copyId }))],
   };
 }
 
 export function removeRoom({ rooms, lines }: TakeOffContent, roomId: string): TakeOffContent {
   return {
-    rooms: rooms.filter((room) => room.id !== roomId),
+    rooms: removeById(rooms, roomId),
     lines: lines.filter((line) => line.roomId !== roomId),
   };
 }
@@ -71,7 +61,7 @@ export function addLine(
 ): TakeOffContent {
   return {
     ...addRoom(content, line.roomId),
-    lines: insertAfter(content.lines, [line], previousLineId),
+    lines: insertAfterId(content.lines, [line], previousLineId),
   };
 }
 
@@ -82,7 +72,7 @@ export function updateLine(
 ): TakeOffContent {
   return {
     rooms,
-    lines: lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line)),
+    lines: updateById(lines, lineId, changes),
   };
 }
 
@@ -93,7 +83,7 @@ export function duplicatePosition(
   copyId: string,
 ): TakeOffContent {
   const originals = lines.filter((line) => isLineOrItsDeduction(line, lineId));
-  return { rooms, lines: insertAfter(lines, copyLines(originals, copyId), lineId) };
+  return { rooms, lines: insertAfterId(lines, copyLines(originals, copyId), lineId) };
 }
 
 /** Removes a line with its deductions. */

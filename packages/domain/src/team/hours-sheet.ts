@@ -1,7 +1,6 @@
-import { isPositive } from '../money/decimal';
+import { isPositive, sumDecimals } from '../money/decimal';
 import type { WorkReport } from '../records/work-report';
 import type { Worker } from '../records/worker';
-import { sumHours } from '../reports/report-totals';
 
 interface HoursRow extends Pick<WorkReport, 'date' | 'description' | 'isExtraWork' | 'signerName'> {
   entryId: string;
@@ -39,6 +38,6 @@ export function createHoursSheet(
   return Array.from(groups, ([key, group]) => ({
     ...group,
     key,
-    totalHours: sumHours(group.rows.map((row) => row.hours)),
+    totalHours: sumDecimals(group.rows.map((row) => row.hours)),
   })).filter((workerHours) => workerHours.rows.length > 0);
 }

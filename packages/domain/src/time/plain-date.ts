@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+export const MAX_DATE = '9999-12-31';
+
 /** Plain dates are calculated in UTC, where every day has 24 hours. */
 export function parsePlainDate(date: string): DateTime<true> {
   const dateTime = DateTime.fromISO(date, { zone: 'utc' });

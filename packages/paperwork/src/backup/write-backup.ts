@@ -8,16 +8,12 @@ import {
   type CollectionName,
   type RecordOf,
 } from '@craftsman/domain/records/collections';
-import type { FileAsset, FileMime } from '@craftsman/domain/records/file-asset';
+import { FILE_EXTENSIONS, type FileAsset } from '@craftsman/domain/records/file-asset';
 import { streamZip, type ZipEntry } from '../exports/zip';
 
 /** A page of records is closed once it has this many characters. */
 const PAGE_LENGTH = 500_000;
-const FILE_EXTENSIONS: Record<FileMime, string> = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-};
+
 /** File records are read last, so that they include every file that another record refers to. */
 const COLLECTION_ORDER: CollectionName[] = [
   ...COLLECTION_NAMES.filter((name) => name !== 'files'),

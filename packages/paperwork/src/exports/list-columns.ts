@@ -1,7 +1,7 @@
-import { getCustomerName } from '@craftsman/domain/customers/customer-text';
 import { getDisplayStatus } from '@craftsman/domain/documents/document-status';
+import { getListedAmount } from '@craftsman/domain/documents/listed-amount';
 import { formatPriceInput } from '@craftsman/domain/input/parse-number';
-import { negateAmount } from '@craftsman/domain/money/decimal';
+import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import { getOpenAmount } from '@craftsman/domain/payments/open-items';
 import { formatReference } from '@craftsman/domain/qr-bill/print-formats';
 import type { CatalogItemFields } from '@craftsman/domain/records/catalog-item';
@@ -45,15 +45,11 @@ export function listCatalogColumns({ t, showsVat }: ListContext): ListColumn<Cat
   ];
 }
 
-function getSignedAmount(document: Document, field: 'subtotal' | 'vatTotal' | 'total'): string {
-  return document.kind === 'creditNote' ? negateAmount(document[field]) : document[field];
-}
-
 /** The amounts of a credit note are negative. */
 export function listInvoiceColumns({ t, showsVat, today }: ListContext): ListColumn<Document>[] {
   const vatColumns: ListColumn<Document>[] = [
-    [t('exports.net'), (document) => getSignedAmount(document, 'subtotal')],
-    [t('fields.vatRate'), (document) => getSignedAmount(document, 'vatTotal')],
+    [t('exports.net'), (document) => getListedAmount(document, 'subtotal')],
+    [t('fields.vatRate'), (document) => getListedAmount(document, 'vatTotal')],
   ];
   return [
     [t('fields.date'), ({ date }) => date],
@@ -62,10 +58,7 @@ export function listInvoiceColumns({ t, showsVat, today }: ListContext): ListCol
       t('exports.type'),
       ({ kind }) => t(kind === 'creditNote' ? 'documents.kinds.creditNote' : 'create.invoice'),
     ],
-    [
-      t('fields.customer'),
-      ({ snapshot }) => (snapshot?.customer ? getCustomerName(snapshot.customer) : ''),
-    ],
+    [t('fields.customer'), getRecipientName],
     [t('fields.project'), ({ snapshot }) => snapshot?.projectTitle ?? ''],
     [t('fields.title'), ({ title }) => title],
     [t('fields.status'), (document) => t(`documents.status.${getDisplayStatus(document, today)}`)],
@@ -73,7 +66,7 @@ export function listInvoiceColumns({ t, showsVat, today }: ListContext): ListCol
     [t('documents.status.paid'), ({ paidAt }) => paidAt ?? ''],
     [t('fields.currency'), ({ currency }) => currency],
     ...(showsVat ? vatColumns : []),
-    [t('fields.total'), (document) => getSignedAmount(document, 'total')],
+    [t('fields.total'), (document) => getListedAmount(document, 'total')],
     [t('exports.open'), (document) => (document.kind === 'invoice' ? getOpenAmount(document) : '')],
     // A spreadsheet would round an ungrouped reference, which it takes for a number.
     [t('exports.reference'), ({ reference }) => formatReference(reference ?? '')],

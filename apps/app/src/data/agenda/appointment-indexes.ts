@@ -1,9 +1,7 @@
-import { countMinutes } from '@craftsman/domain/agenda/appointment-time';
+import { countMinutes, MINUTES_PER_DAY } from '@craftsman/domain/agenda/appointment-time';
 import type { Appointment } from '@craftsman/domain/records/appointment';
 import type { IndexDefinition } from '../store/index-definition';
 import { invertKeyPart } from '../store/index-keys';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /**
  * Appointments are indexed by the smallest of these durations that they fit in. A range query then
@@ -22,7 +20,7 @@ export const appointmentIndexes = {
     byProject: ({ projectId, end }) => (projectId === null ? null : [projectId, end]),
   },
   getSearchEntry: (appointment) => ({
-    texts: [appointment.title],
+    texts: [appointment.title, appointment.notes],
     parentIds: [appointment.projectId, appointment.customerId],
     sortKey: [invertKeyPart(appointment.start)],
   }),

@@ -1,5 +1,6 @@
-import { DEVICE_PREFIX_KEY } from '../documents/numbering';
 import type { Store, StoreReader } from '../store/store';
+
+const DEVICE_PREFIX_KEY = 'devicePrefix';
 
 export async function getDevicePrefix(store: StoreReader): Promise<string> {
   return (await store.getLocal<string>(DEVICE_PREFIX_KEY)) ?? '';

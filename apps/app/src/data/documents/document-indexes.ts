@@ -1,10 +1,10 @@
 import { isUntouchedDraft } from '@craftsman/domain/documents/document-status';
+import { getListedAmount } from '@craftsman/domain/documents/listed-amount';
 import type { Document } from '@craftsman/domain/records/document';
 import { listDocumentSearchTexts } from '../search/document-search-texts';
 import { paymentDocumentIndexes } from '../payments/payment-document-indexes';
 import type { IndexDefinition, SearchEntry } from '../store/index-definition';
 import { invertKeyPart } from '../store/index-keys';
-import { getListedTotal } from './listed-total';
 
 const SEQUENCE_KEY_LENGTH = 10;
 
@@ -48,7 +48,7 @@ function getSearchEntry(document: Document): SearchEntry {
       date: Date.parse(document.date),
       title: document.title,
       dueDate: document.dueDate === null ? 0 : Date.parse(document.dueDate),
-      total: Number(getListedTotal(document)),
+      total: Number(getListedAmount(document, 'total')),
       stage: getDocumentStage(document),
     },
   };

@@ -2,16 +2,22 @@ import { applyIssue, applySignature } from '@craftsman/domain/documents/issuing'
 import type { PrintableDocument } from '@craftsman/domain/documents/printable-document';
 import { getSeriesPrefix } from '@craftsman/domain/numbering/next-number';
 import type { Document } from '@craftsman/domain/records/document';
-import { createProblem, ProblemError, unwrapResult } from '@craftsman/domain/result';
+import {
+  assertNoProblems,
+  createProblem,
+  ProblemError,
+  unwrapResult,
+} from '@craftsman/domain/result';
 import type { SignatureInput } from '@craftsman/domain/signing/signature-input';
 import isDeepEqual from 'fast-deep-equal';
 import { getCompany } from '../company/company';
+import { getDevicePrefix } from '../company/device-prefix';
 import { issueIntoAccount } from '../payments/issue-into-account';
 import { getToday } from '../store/record-commands';
 import type { Store } from '../store/store';
 import { findDoubleBilling } from './billing';
 import { loadPrintableDocument } from './load-printable-document';
-import { DEVICE_PREFIX_KEY, getNextNumber, NUMBERING_LOCK } from './numbering';
+import { getNextNumber, NUMBERING_LOCK } from './numbering';
 import { saveSignature } from './save-signature';
 
 /** Returns the document as issued, without storing it. Rejects with every problem that prevents it. */
@@ -20,10 +26,9 @@ async function prepareIssue(store: Store, id: string): Promise<PrintableDocument
   if (!printable) throw new ProblemError(createProblem('recordNotFound'));
   if (printable.document.status !== 'draft') return printable;
 
-  const billingProblems = await findDoubleBilling(store, id);
-  if (billingProblems.length > 0) throw new ProblemError(...billingProblems);
+  assertNoProblems(await findDoubleBilling(store, id));
 
-  const devicePrefix = await store.getLocal<string>(DEVICE_PREFIX_KEY);
+  const devicePrefix = await getDevicePrefix(store);
   const numberPrefix = getSeriesPrefix(await getCompany(store), printable.document, devicePrefix);
   const number = await getNextNumber(store, numberPrefix);
   return { ...printable, document: unwrapResult(applyIssue(printable, number)) };

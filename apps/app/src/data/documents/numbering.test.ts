@@ -2,9 +2,9 @@ import { expect, it } from 'vitest';
 import { shiftClock } from '../../../dev/sample/shift-clock';
 import { openDocumentStore } from '../../../test/open-document-store';
 import { updateCompany } from '../company/company';
+import { setDevicePrefix } from '../company/device-prefix';
 import { deleteRecord } from '../store/record-commands';
 import { issueDocument } from './issue-document';
-import { DEVICE_PREFIX_KEY } from './numbering';
 
 it('leaves no gap for a deleted draft', async () => {
   const { store, insertDraft, insertIssued } = await openDocumentStore({
@@ -72,6 +72,6 @@ it('reuses no number after the first number is lowered', async () => {
 it('gives a device prefix its own series', async () => {
   const { store, insertIssued } = await openDocumentStore();
   await insertIssued();
-  await store.setLocal(DEVICE_PREFIX_KEY, 'B-');
+  await setDevicePrefix(store, 'B-');
   expect((await insertIssued()).number).toBe('R-2027-B-0001');
 });

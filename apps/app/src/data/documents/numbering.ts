@@ -4,15 +4,18 @@ import type { StoreReader } from '../store/store';
 
 /** Hold this lock from reading the next number until it is stored. */
 export const NUMBERING_LOCK = 'documentNumbering';
-export const DEVICE_PREFIX_KEY = 'devicePrefix';
+
+/** Returns the highest sequence in use with `numberPrefix`, or 0. */
+export async function getLastSequence(store: StoreReader, numberPrefix: string): Promise<number> {
+  const range = { prefix: [numberPrefix], limit: 1 };
+  const [lastDocument] = await store.list('documents', 'bySeries', range);
+  return lastDocument?.numberSequence ?? 0;
+}
 
 export async function getNextNumber(
   store: StoreReader,
   numberPrefix: string,
 ): Promise<DocumentNumber> {
-  const [lastDocument] = await store.list('documents', 'bySeries', {
-    prefix: [numberPrefix],
-    limit: 1,
-  });
-  return createNextNumber(await getCompany(store), numberPrefix, lastDocument?.numberSequence ?? 0);
+  const lastSequence = await getLastSequence(store, numberPrefix);
+  return createNextNumber(await getCompany(store), numberPrefix, lastSequence);
 }

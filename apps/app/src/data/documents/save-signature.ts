@@ -1,5 +1,5 @@
 import type { Signature } from '@craftsman/domain/records/field-types';
-import { ProblemError } from '@craftsman/domain/result';
+import { assertNoProblems } from '@craftsman/domain/result';
 import {
   listSignatureProblems,
   type SignatureInput,
@@ -14,8 +14,7 @@ export async function saveSignature(
   { pngBytes, signerName }: SignatureInput,
   projectId: string | null,
 ): Promise<Signature> {
-  const problems = listSignatureProblems(pngBytes.length > 0, signerName);
-  if (problems.length > 0) throw new ProblemError(...problems);
+  assertNoProblems(listSignatureProblems(pngBytes.length > 0, signerName));
   const file = await saveFile(store, {
     purpose: 'signature',
     projectId,

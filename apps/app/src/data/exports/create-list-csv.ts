@@ -1,4 +1,5 @@
 import { isVatRegistered } from '@craftsman/domain/company/vat';
+import { countsAsTurnover } from '@craftsman/domain/ledger/summary';
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import type { Translate } from '@craftsman/i18n/translator';
 import { createCsv } from '@craftsman/paperwork/exports/csv';
@@ -50,13 +51,7 @@ export async function createListCsv(
       return createCsv(await listRows(store, 'catalogItems', listCatalogColumns(context)));
     case 'invoices':
       return createCsv(
-        await listRows(
-          store,
-          'documents',
-          listInvoiceColumns(context),
-          ({ kind, status, conflictOfId }) =>
-            kind !== 'quote' && status !== 'draft' && conflictOfId === null,
-        ),
+        await listRows(store, 'documents', listInvoiceColumns(context), countsAsTurnover),
       );
   }
 }

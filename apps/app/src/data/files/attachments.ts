@@ -1,14 +1,12 @@
 import { MAX_SHORT_TEXT_LENGTH } from '@craftsman/domain/records/field-types';
-import type { FileAsset, FileMime } from '@craftsman/domain/records/file-asset';
+import {
+  FILE_EXTENSIONS,
+  type FileAsset,
+  type FileMime,
+} from '@craftsman/domain/records/file-asset';
 import type { OutgoingFile } from '../../platform/outgoing-file';
 import type { Store, StoreReader } from '../store/store';
 import { readFileContent, saveFile } from './file-content';
-
-export const FILE_EXTENSIONS: Record<FileMime, string> = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-};
 
 export function listAttachments(
   store: StoreReader,

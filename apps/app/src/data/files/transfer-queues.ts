@@ -1,7 +1,7 @@
 import type { Store } from '../store/store';
 import { modifyRows, queryRows } from '../store/table-access';
 
-/** A `download` is needed by a screen now. A `prefetch` is a download ahead of need. */
+/** A `download` is needed by a screen now. A `prefetch` is downloaded for later offline use. */
 export type TransferKind = 'upload' | 'download' | 'prefetch';
 
 /** A durable set of file ids in the device state. */

@@ -3,7 +3,7 @@ import type { Period } from '@craftsman/domain/ledger/period';
 import { calculateSummaries } from '@craftsman/domain/ledger/summary';
 import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
-import type { FileMime } from '@craftsman/domain/records/file-asset';
+import { FILE_EXTENSIONS } from '@craftsman/domain/records/file-asset';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Translate } from '@craftsman/i18n/translator';
@@ -22,12 +22,6 @@ import { readFileContent } from '../files/file-content';
 import { listOpenItemsOn } from '../payments/open-items';
 import type { Store } from '../store/store';
 import { loadPeriodRecords, type PeriodRecords } from './summary';
-
-const EXTENSIONS: Record<FileMime, string> = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-};
 
 interface ArchiveOptions {
   t: Translate;
@@ -58,7 +52,7 @@ async function loadJournalItems(store: Store, entries: LedgerEntry[]): Promise<J
   const createFileName = createFileNamer();
   return entries.map((entry) => {
     const { date, amount, supplier, receiptFileId } = entry;
-    const extension = EXTENSIONS[receipts.get(receiptFileId)?.mime ?? 'image/jpeg'];
+    const extension = FILE_EXTENSIONS[receipts.get(receiptFileId)?.mime ?? 'image/jpeg'];
     return {
       entry,
       projectTitle: projects.get(entry.projectId)?.title ?? '',

@@ -1,4 +1,4 @@
-import { groupBy } from '@craftsman/domain/ledger/group-by';
+import { groupBy } from '@craftsman/domain/lists/group-by';
 import { isPositive } from '@craftsman/domain/money/decimal';
 import {
   getOpenAmount,

@@ -3,6 +3,7 @@ import { mergeRecords } from '@craftsman/domain/merge/merge-records';
 import { getClaimedNumber } from '@craftsman/domain/merge/renumber-documents';
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import type { Document } from '@craftsman/domain/records/document';
+import { getLastSequence } from '../documents/numbering';
 import { getIndexDefinition } from '../store/collection-indexes';
 import type { Store } from '../store/store';
 import { saveNotices } from './notices';
@@ -28,13 +29,7 @@ function createMergeTarget<Name extends CollectionName>(
         return number === null ? [] : [{ id: candidate.id, number }];
       });
     },
-    async getLastSequence(numberPrefix) {
-      const [last] = await store.list('documents', 'bySeries', {
-        prefix: [numberPrefix],
-        limit: 1,
-      });
-      return last?.numberSequence ?? 0;
-    },
+    getLastSequence: (numberPrefix) => getLastSequence(store, numberPrefix),
   };
 }
 

@@ -4,7 +4,7 @@ import {
 } from '@craftsman/domain/payments/corrections';
 import { deriveReplacementId } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
-import { ProblemError } from '@craftsman/domain/result';
+import { assertNoProblems } from '@craftsman/domain/result';
 import { listDerivedDocuments } from '../documents/billing';
 import { createDraft, getDocument } from '../documents/drafts';
 import { getToday } from '../store/record-commands';
@@ -19,8 +19,7 @@ export async function cancelDocument(store: Store, documentId: string): Promise<
 
   await changeInvoiceAccount(store, invoiceId, async () => {
     const quoteInvoices = quoteId ? await listDerivedDocuments(store, quoteId) : [];
-    const problems = listCancellationProblems(document, quoteInvoices);
-    if (problems.length > 0) throw new ProblemError(...problems);
+    assertNoProblems(listCancellationProblems(document, quoteInvoices));
     await writeCancellation(store, documentId, getToday(store));
   });
 }

@@ -6,7 +6,7 @@ import {
 import { calculateDueSplit } from '@craftsman/domain/payments/invoice-account';
 import { createAmountShare } from '@craftsman/domain/payments/share-lines';
 import type { Document } from '@craftsman/domain/records/document';
-import { ProblemError } from '@craftsman/domain/result';
+import { assertNoProblems } from '@craftsman/domain/result';
 import { createDraft } from '../documents/drafts';
 import type { Store } from '../store/store';
 import { getEffectiveAccount } from './load-invoice-account';
@@ -20,8 +20,7 @@ export async function createCreditNote(
 ): Promise<Document> {
   const account = await getEffectiveAccount(store, invoiceId);
   const { invoice } = account;
-  const problems = listCreditNoteProblems(account, { currency: invoice.currency, total: amount });
-  if (problems.length > 0) throw new ProblemError(...problems);
+  assertNoProblems(listCreditNoteProblems(account, { currency: invoice.currency, total: amount }));
 
   const content = createCreditNoteContent(invoice);
   if (compareDecimals(amount, invoice.total) === 0) return createDraft(store, content);

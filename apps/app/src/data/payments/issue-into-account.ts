@@ -1,6 +1,6 @@
 import { listCreditNoteProblems } from '@craftsman/domain/payments/corrections';
 import type { Document } from '@craftsman/domain/records/document';
-import { ProblemError } from '@craftsman/domain/result';
+import { assertNoProblems } from '@craftsman/domain/result';
 import { getDocument } from '../documents/drafts';
 import type { Store } from '../store/store';
 import { listAffectedInvoiceIds } from './list-affected-invoice-ids';
@@ -22,11 +22,9 @@ export async function issueIntoAccount(
   await changeInvoiceAccount(store, invoiceId, async () => {
     const { kind, status } = await getDocument(store, document.id);
     if (kind === 'creditNote' && status === 'draft') {
-      const problems = listCreditNoteProblems(
-        await getEffectiveAccount(store, invoiceId),
-        document,
+      assertNoProblems(
+        listCreditNoteProblems(await getEffectiveAccount(store, invoiceId), document),
       );
-      if (problems.length > 0) throw new ProblemError(...problems);
     }
     await write();
   });

@@ -1,13 +1,12 @@
 import { isZero } from '@craftsman/domain/money/decimal';
 import { calculateOpenAmountOn } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
+import { MAX_DATE } from '@craftsman/domain/time/plain-date';
 import type { OpenItem } from '@craftsman/paperwork/exports/bookkeeping/invoice-csvs';
 import { loadPeriodRecords } from '../ledger/summary';
 import type { StoreReader } from '../store/store';
 import { listAffectedInvoiceIds } from './list-affected-invoice-ids';
 import { loadInvoiceAccount } from './load-invoice-account';
-
-const MAX_DATE = '9999-12-31';
 
 /** Lists the underpaid and the overpaid invoices, earliest due date first. */
 export function listOpenInvoices(store: StoreReader): Promise<Document[]> {

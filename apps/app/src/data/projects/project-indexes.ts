@@ -5,7 +5,7 @@ import { invertKeyPart } from '../store/index-keys';
 /** Planned and active projects are listed together, as `open`. */
 export type ProjectStage = 'open' | 'done' | 'archived';
 
-function getProjectStage({ status }: Project): ProjectStage {
+export function getProjectStage({ status }: Project): ProjectStage {
   return status === 'planned' || status === 'active' ? 'open' : status;
 }
 

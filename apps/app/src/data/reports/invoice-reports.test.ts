@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { buildReportFields } from '@craftsman/domain/test/site-builders';
 import { describe, expect, it } from 'vitest';
+import { issueInvoice } from '../../../test/bookkeeping-helpers';
 import { openSeededStore } from '../../../test/open-test-store';
 import { issueDocument } from '../documents/issue-document';
+import { convertQuoteToInvoice } from '../documents/quotes';
 import { cancelDocument } from '../payments/cancellation';
 import { deleteRecord } from '../store/record-commands';
 import { addReportsToInvoice, invoiceReports } from './invoice-reports';
 import { listUnbilledReports } from './unbilled-reports';
-import { deleteReport } from './work-reports';
+import { deleteReport, updateReport } from './work-reports';
 
 async function openStoreWithReports(...overridesPerReport) {
   const { store, project } = await openSeededStore();
@@ -111,4 +113,29 @@ it('the company-wide query skips archived projects', async () => {
   const { store, projectId } = await openStoreWithReports({});
   await store.update('projects', projectId, { status: 'archived' });
   expect(await listUnbilledReports(store, null)).toEqual([]);
+});
+
+it('the company-wide query lists more than 500 reports', async () => {
+  const { store } = await openStoreWithReports(...Array(501).fill({}));
+  expect((await listUnbilledReports(store, null)).length).toBe(501);
+});
+
+describe("a report that a quote's invoice covers", () => {
+  async function openStoreWithQuoteInvoice() {
+    const { store, projectId, reportIds } = await openStoreWithReports({});
+    const quote = await issueInvoice(store, { kind: 'quote', projectId });
+    await issueDocument(store, (await convertQuoteToInvoice(store, quote.id)).id);
+    return { store, reportId: reportIds[0] };
+  }
+
+  it('leaves the index that the company-wide query reads', async () => {
+    const { store } = await openStoreWithQuoteInvoice();
+    expect(await store.count('workReports', 'withoutInvoice')).toBe(0);
+  });
+
+  it('is unbilled again once it is marked as extra work', async () => {
+    const { store, reportId } = await openStoreWithQuoteInvoice();
+    await updateReport(store, reportId, () => ({ isExtraWork: true }));
+    expect(await listUnbilledReports(store, null)).toHaveLength(1);
+  });
 });

@@ -1,9 +1,9 @@
+import { updateById } from '@craftsman/domain/lists/edit-by-id';
 import { isPositive, normalizeDecimal, subtractAmount } from '@craftsman/domain/money/decimal';
 import { deriveId } from '@craftsman/domain/records/derive-id';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import { createReportFields } from '@craftsman/domain/reports/create-report-fields';
-import { updateEntry } from '@craftsman/domain/reports/report-entries';
 import { calculateTimerHours, type ReportTimer } from '@craftsman/domain/reports/report-timer';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import type { Store, StoreReader } from '../store/store';
@@ -76,7 +76,7 @@ export async function stopTimer(store: Store, timer: ReportTimer): Promise<void>
     await saveRemainingHours(store, report, timer.entryId, hours);
   } else {
     await updateReport(store, timer.reportId, ({ timeEntries }) => ({
-      timeEntries: updateEntry(timeEntries, timer.entryId, { hours }),
+      timeEntries: updateById(timeEntries, timer.entryId, { hours }),
     }));
   }
   await store.removeLocal(TIMER_KEY_PREFIX + timer.entryId);

@@ -1,7 +1,7 @@
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import type { PrintableReport } from '@craftsman/domain/reports/printable-report';
 import { listSigningProblems } from '@craftsman/domain/reports/signing-problems';
-import { createProblem, ProblemError } from '@craftsman/domain/result';
+import { assertNoProblems, createProblem, ProblemError } from '@craftsman/domain/result';
 import type { SignatureInput } from '@craftsman/domain/signing/signature-input';
 import isDeepEqual from 'fast-deep-equal';
 import { saveSignature } from '../documents/save-signature';
@@ -26,8 +26,7 @@ export async function signReport(
   { report, letterhead, chargesVat, photos }: PrintableReport,
   input: SignatureInput,
 ): Promise<WorkReport> {
-  const problems = listSigningProblems(report);
-  if (problems.length > 0) throw new ProblemError(...problems);
+  assertNoProblems(listSigningProblems(report));
 
   const signature = await saveSignature(store, input, report.projectId);
   return updateReport(store, report.id, (storedReport) => {

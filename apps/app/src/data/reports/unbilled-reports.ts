@@ -1,15 +1,10 @@
-import { groupBy } from '@craftsman/domain/ledger/group-by';
+import { billsWholeQuote } from '@craftsman/domain/documents/billing';
+import { isEffective } from '@craftsman/domain/documents/document-status';
+import { groupBy } from '@craftsman/domain/lists/group-by';
 import type { Document } from '@craftsman/domain/records/document';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
-import {
-  findReportInvoice,
-  isBillableReport,
-  isBillingInvoice,
-} from '@craftsman/domain/reports/report-billing';
+import { findReportInvoice, isBillableReport } from '@craftsman/domain/reports/report-billing';
 import type { Store, StoreReader } from '../store/store';
-
-/** Bounds the company-wide query for a company that bills by quote and never invoices a report. */
-const MAX_CANDIDATE_COUNT = 500;
 
 /** Maps the id of each of `reports` that is billed to its invoice. */
 export async function loadBillingInvoices(
@@ -31,7 +26,7 @@ export async function loadBillingInvoices(
 }
 
 async function listCompanyCandidates(store: StoreReader): Promise<WorkReport[]> {
-  const reports = await store.list('workReports', 'withoutInvoice', { limit: MAX_CANDIDATE_COUNT });
+  const reports = await store.list('workReports', 'withoutInvoice');
   const projects = await store.getMany(
     'projects',
     reports.map((report) => report.projectId),
@@ -57,15 +52,15 @@ export async function listUnbilledReports(
   return candidates.filter((report) => isBillableReport(report) && !invoices.has(report.id));
 }
 
-/** Sets `invoiceId` on the reports of an issued invoice, and clears it after a cancellation. Idempotent. */
+/** Makes `invoiceId` agree with the issued invoices, on every report that `invoice` can affect. */
 export async function reconcileBilledReports(store: Store, invoice: Document): Promise<void> {
-  const isIssued = isBillingInvoice(invoice) && invoice.status !== 'draft';
-  const reports = await store.getMany('workReports', invoice.workReportIds);
-  for (const report of reports.values()) {
-    if (isIssued && report.invoiceId === null) {
-      await store.update('workReports', report.id, { invoiceId: invoice.id });
-    } else if (!isIssued && report.invoiceId === invoice.id) {
-      await store.update('workReports', report.id, { invoiceId: null });
-    }
+  const billsReports = invoice.workReportIds.length > 0 || billsWholeQuote(invoice);
+  if (invoice.projectId === null || !billsReports) return;
+
+  const range = { prefix: [invoice.projectId] };
+  const issuedDocuments = (await store.list('documents', 'byProject', range)).filter(isEffective);
+  for (const report of await store.list('workReports', 'byProject', range)) {
+    const invoiceId = findReportInvoice(report, issuedDocuments)?.id ?? null;
+    if (invoiceId !== report.invoiceId) await store.update('workReports', report.id, { invoiceId });
   }
 }

@@ -14,4 +14,13 @@ export const workReportIndexes = {
     withoutInvoice: (report) =>
       isBillableReport(report) && report.invoiceId === null ? [invertKeyPart(report.date)] : null,
   },
+  getSearchEntry: ({ description, materials, timeEntries, projectId, date }) => ({
+    texts: [
+      description,
+      ...materials.map((material) => material.description),
+      ...timeEntries.map((entry) => entry.worker),
+    ],
+    parentIds: [projectId],
+    sortKey: [invertKeyPart(date)],
+  }),
 } satisfies IndexDefinition<WorkReport>;

@@ -56,7 +56,7 @@ export async function findPreviousReport(
   return reports.find((report) => report.id !== id && isBillableReport(report)) ?? null;
 }
 
-/** Reuses an empty report of `date`, so that opening and leaving the editor piles none up. */
+/** Reuses an empty report of `date`, so that empty reports do not accumulate. */
 export function createReport(store: Store, projectId: string, date: string): Promise<WorkReport> {
   return store.runExclusive('createReport', async () => {
     const reports = await listRecentReports(store, projectId, date);
@@ -83,12 +83,13 @@ export async function resumeOrCreateReport(
   return unsignedReport ?? createReport(store, projectId, date);
 }
 
+/** Clears `invoiceId`, because after the edit the quote's invoice may no longer cover the report. */
 export function updateReport(
   store: Store,
   reportId: string,
   edit: (report: WorkReport) => Partial<WorkReportFields>,
 ): Promise<WorkReport> {
-  return store.update('workReports', reportId, edit);
+  return store.update('workReports', reportId, (report) => ({ ...edit(report), invoiceId: null }));
 }
 
 export async function deleteReport(store: Store, reportId: string): Promise<void> {

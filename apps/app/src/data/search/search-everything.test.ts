@@ -1,9 +1,11 @@
+import { createAppointmentDefaults } from '@craftsman/domain/agenda/appointment-form';
 import { buildDocumentFields } from '@craftsman/domain/test/document-builders';
 import {
   buildCustomerFields,
   buildLine,
   buildProjectFields,
 } from '@craftsman/domain/test/record-builders';
+import { buildReportFields } from '@craftsman/domain/test/site-builders';
 import { describe, expect, it } from 'vitest';
 import { openSeededStore } from '../../../test/open-test-store';
 import { searchEverything } from './search-everything';
@@ -45,6 +47,29 @@ it('reports that a group has more hits than its limit', async () => {
   await store.insert('customers', buildCustomerFields());
   const [customers] = await searchEverything(store, 'regula', { customers: 1 });
   expect(customers).toMatchObject({ hits: [{ collection: 'customers' }], hasMore: true });
+});
+
+describe.each([
+  [
+    'workReports',
+    (projectId) => buildReportFields({ projectId, description: 'Schimmel entfernt' }),
+  ],
+  ['appointments', () => ({ ...createAppointmentDefaults('2027-01-08T08:00'), notes: 'Schimmel' })],
+])('%s', (collection, buildFields) => {
+  async function searchWithLimits(limits) {
+    const { store, project } = await openSeededStore();
+    await store.insert(collection, buildFields(project.id));
+    const groups = await searchEverything(store, 'schimmel', limits);
+    return groups.find((group) => group.collection === collection);
+  }
+
+  it('are offered without being searched', async () => {
+    expect(await searchWithLimits({})).toMatchObject({ hits: [], hasMore: true });
+  });
+
+  it('are searched on request', async () => {
+    expect((await searchWithLimits({ [collection]: 20 })).hits).toHaveLength(1);
+  });
 });
 
 describe('ordering by column', () => {

@@ -2,10 +2,12 @@ import { getCustomerName } from '@craftsman/domain/customers/customer-text';
 import type { RecordOf } from '@craftsman/domain/records/collections';
 import type { StoreReader } from '../store/store';
 
-const SEARCHED_COLLECTIONS = ['customers', 'projects', 'documents', 'catalogItems'] as const;
+const PRELOADED_COLLECTIONS = ['customers', 'projects', 'documents', 'catalogItems'] as const;
+/** Their indexes would nearly double the memory of the search, so they load only on request. */
+const DEFERRED_COLLECTIONS = ['workReports', 'appointments'] as const;
 const DEFAULT_LIMIT = 5;
 
-type SearchedCollection = (typeof SEARCHED_COLLECTIONS)[number];
+type SearchedCollection = (typeof PRELOADED_COLLECTIONS | typeof DEFERRED_COLLECTIONS)[number];
 export type SearchLimits = Partial<Record<SearchedCollection, number>>;
 
 export type SearchHit = {
@@ -34,22 +36,30 @@ async function searchCollection(
   return { collection, hits, hasMore: records.length > limit };
 }
 
-/** Returns the groups that have hits. An empty `query` has none. */
+/**
+ * Returns the groups that have or may have hits. A deferred collection is searched only if `limits`
+ * names it. Until then its group has `hasMore` and no hits.
+ */
 export async function searchEverything(
   store: StoreReader,
   query: string,
   limits: SearchLimits = {},
 ): Promise<SearchGroup[]> {
   if (query.trim() === '') return [];
-  const groups = await Promise.all(
-    SEARCHED_COLLECTIONS.map((collection) =>
+  const groups = await Promise.all([
+    ...PRELOADED_COLLECTIONS.map((collection) =>
       searchCollection(store, collection, query, limits[collection] ?? DEFAULT_LIMIT),
     ),
-  );
-  return groups.filter((group) => group.hits.length > 0);
+    ...DEFERRED_COLLECTIONS.map(async (collection): Promise<SearchGroup> => {
+      const limit = limits[collection];
+      if (limit === undefined) return { collection, hits: [], hasMore: true };
+      return searchCollection(store, collection, query, limit);
+    }),
+  ]);
+  return groups.filter(({ hits, hasMore }) => hits.length > 0 || hasMore);
 }
 
 /** Loads the search indexes, so that the first keystroke does not wait for them. */
 export async function preloadSearchIndexes(store: StoreReader): Promise<void> {
-  for (const collection of SEARCHED_COLLECTIONS) await store.search(collection, '', { limit: 0 });
+  for (const collection of PRELOADED_COLLECTIONS) await store.search(collection, '', { limit: 0 });
 }

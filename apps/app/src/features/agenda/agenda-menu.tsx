@@ -1,5 +1,6 @@
 import { getMonthRange } from '@craftsman/domain/agenda/calendar-days';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { MAX_DATE } from '@craftsman/domain/time/plain-date';
 import { router } from 'expo-router';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Download from 'lucide-react-native/icons/download';
@@ -16,8 +17,6 @@ import { useCommand } from '../common/use-command';
 import { exportCalendar } from './export-calendar';
 import type { AgendaProps } from './use-agenda-state';
 import { WorkerFilter } from './worker-filter';
-
-const MAX_DATE = '9999-12-31';
 
 export function AgendaMenu({ agenda }: AgendaProps): ReactNode {
   const { t } = useLocalization();

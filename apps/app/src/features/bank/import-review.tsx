@@ -12,7 +12,7 @@ import { PagedList } from '../../ui/paged-list';
 import { ProgressBar } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
-import { useCommand } from '../common/use-command';
+import { useProgressCommand } from '../common/use-progress-command';
 import { LineActionSheet } from './line-action-sheet';
 import type { ImportPreview } from './preview-files';
 import { ProposalRow } from './proposal-row';
@@ -25,10 +25,9 @@ interface ImportReviewProps {
 
 export function ImportReview({ preview, onBooked, onDiscard }: ImportReviewProps): ReactNode {
   const { t } = useLocalization();
-  const runCommand = useCommand();
+  const { progress, runWithProgress } = useProgressCommand();
   const [proposals, setProposals] = useState(preview.proposals);
   const [editedProposal, setEditedProposal] = useState<LineProposal>();
-  const [bookedPercent, setBookedPercent] = useState<number>();
   const selectedCount = proposals.filter((proposal) => proposal.action.type !== 'skip').length;
   const bookLabel = t('bank.book', { number: selectedCount });
 
@@ -42,16 +41,14 @@ export function ImportReview({ preview, onBooked, onDiscard }: ImportReviewProps
   }
 
   async function handleBook(): Promise<void> {
-    setBookedPercent(0);
-    const result = await runCommand(bookImport, proposals, (fraction: number) =>
-      setBookedPercent(Math.floor(fraction * 100)),
+    const result = await runWithProgress((store, onProgress) =>
+      bookImport(store, proposals, onProgress),
     );
-    setBookedPercent(undefined);
     if (result.ok) onBooked(selectedCount);
   }
 
   const footer =
-    bookedPercent === undefined ? (
+    progress === undefined ? (
       <ButtonBar>
         <Button label={t('common.discard')} onPress={onDiscard} />
         <Button
@@ -62,7 +59,7 @@ export function ImportReview({ preview, onBooked, onDiscard }: ImportReviewProps
         />
       </ButtonBar>
     ) : (
-      <ProgressBar label={bookLabel} fraction={bookedPercent / 100} />
+      <ProgressBar label={bookLabel} fraction={progress} />
     );
   const header = (
     <Column gap="sm" style={{ marginBottom: SPACING.lg }}>

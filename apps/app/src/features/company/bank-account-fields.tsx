@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 import { SegmentedField } from '../../ui/fields/segmented-field';
 import { useLocalization } from '../../ui/localization';
 import { FormField, FormTextField } from '../forms/form-fields';
+import { CURRENCY_OPTIONS } from '../forms/option-fields';
 import type { FormFor } from '../forms/use-draft-form';
 
 const IBAN_PARSERS = { iban: parseOrdinaryIban, qrIban: parseQrIban };
-const CURRENCY_OPTIONS = (['CHF', 'EUR'] as const).map((value) => ({ value, label: value }));
 
 interface BankAccountFieldsProps {
   form: FormFor<typeof bankAccountForm>;

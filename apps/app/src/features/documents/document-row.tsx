@@ -1,8 +1,8 @@
+import { getListedAmount } from '@craftsman/domain/documents/listed-amount';
 import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { ReactNode } from 'react';
-import { getListedTotal } from '../../data/documents/listed-total';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
@@ -26,7 +26,7 @@ interface DocumentRowProps {
 export function DocumentRow({
   document,
   customerName = getRecipientName(document),
-  amount = getListedTotal(document),
+  amount = getListedAmount(document, 'total'),
   badge = <DocumentStatusBadge document={document} />,
   onPress,
 }: DocumentRowProps): ReactNode {

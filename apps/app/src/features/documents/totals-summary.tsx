@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Column, Divider } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { ValueRow } from '../../ui/value-row';
+import { VatRateRows } from '../ledger/vat-rate-rows';
 
 export function TotalsSummary({
   content,
@@ -36,17 +37,7 @@ export function TotalsSummary({
       {content.chargesVat && (hasDiscount || content.deductions.length > 0) && (
         <ValueRow label={t('documents.totals.net')} value={formatAmount(totals.subtotal)} />
       )}
-      {content.chargesVat &&
-        totals.amounts.map(({ vatRate, net, vat }) => (
-          <ValueRow
-            key={vatRate}
-            label={t('documents.totals.vat', {
-              rate: formatPercent(vatRate),
-              net: formatAmount(net),
-            })}
-            value={formatAmount(vat)}
-          />
-        ))}
+      {content.chargesVat && <VatRateRows amounts={totals.amounts} />}
       {!isZero(totals.rounding) && (
         <ValueRow label={t('documents.totals.rounding')} value={formatAmount(totals.rounding)} />
       )}

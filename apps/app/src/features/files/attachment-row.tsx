@@ -1,10 +1,9 @@
-import type { FileAsset } from '@craftsman/domain/records/file-asset';
+import { FILE_EXTENSIONS, type FileAsset } from '@craftsman/domain/records/file-asset';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { getLocalDate } from '@craftsman/domain/time/plain-date';
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { FILE_EXTENSIONS } from '../../data/files/attachments';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
 import { UploadBadge } from '../account/upload-badge';

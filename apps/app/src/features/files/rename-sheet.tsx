@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { renameAttachment } from '../../data/files/attachments';
 import { useLocalization } from '../../ui/localization';
 import { useCommand } from '../common/use-command';
+import { useCommandForm } from '../common/use-command-form';
 import { FormTextField } from '../forms/form-fields';
 import { FormSheet } from '../forms/form-frame';
-import { useDraftForm } from '../forms/use-draft-form';
 
 const renameForm = type({ name: requiredTextInput });
 
@@ -20,15 +20,12 @@ export function RenameSheet({
 }): ReactNode {
   const { t } = useLocalization();
   const runCommand = useCommand();
-  const form = useDraftForm({
+  const form = useCommandForm({
     draftKey: `files/${file.id}`,
     definition: renameForm,
     initialValues: { name: file.name },
-    async onSubmit({ fields }) {
-      const { ok } = await runCommand(renameAttachment, file.id, fields.name);
-      if (ok) onClose();
-      return ok;
-    },
+    save: ({ name }) => runCommand(renameAttachment, file.id, name),
+    onSaved: onClose,
   });
   return (
     <FormSheet form={form} title={t('attachments.rename')} onClose={onClose}>

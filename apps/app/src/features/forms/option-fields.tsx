@@ -1,11 +1,13 @@
 import { HOME_COUNTRY_CODES, listCountryCodes } from '@craftsman/domain/customers/country-codes';
-import { UNITS, type Unit } from '@craftsman/domain/records/field-types';
+import { CURRENCIES, UNITS, type Unit } from '@craftsman/domain/records/field-types';
 import { LANGUAGES } from '@craftsman/i18n/languages';
 import { useMemo, type ReactNode } from 'react';
 import { useCompany } from '../../data/company/use-company';
 import { OptionSheetField, type OptionFieldProps } from '../../ui/fields/option-sheet-field';
 import { SelectField } from '../../ui/fields/select-field';
 import { useLocalization } from '../../ui/localization';
+
+export const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({ value, label: value }));
 
 type PresetFieldProps<Value extends string> = Omit<OptionFieldProps<Value>, 'options' | 'label'> & {
   label?: string;

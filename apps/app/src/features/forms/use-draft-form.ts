@@ -6,7 +6,7 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import { useDraftStorage } from './use-draft-storage';
 import { useFormResolver, type FormDefinition } from './use-form-resolver';
 
-export interface Submission<Output> {
+interface Submission<Output> {
   fields: Output;
   /** The subset of `fields` that the user changed. */
   changes: Partial<Output>;

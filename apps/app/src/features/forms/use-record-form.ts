@@ -2,7 +2,8 @@ import type { CollectionName, FieldsOf, RecordOf } from '@craftsman/domain/recor
 import type { FieldValues } from 'react-hook-form';
 import { saveRecord } from '../../data/store/record-commands';
 import { useCommand } from '../common/use-command';
-import { useDraftForm, type DraftForm, type DraftFormOptions } from './use-draft-form';
+import { useCommandForm } from '../common/use-command-form';
+import type { DraftForm, DraftFormOptions } from './use-draft-form';
 
 interface RecordFormOptions<Name extends CollectionName, Input> extends Omit<
   DraftFormOptions<Input, FieldsOf<Name>>,
@@ -16,16 +17,13 @@ interface RecordFormOptions<Name extends CollectionName, Input> extends Omit<
 /** A `useDraftForm` that creates or updates one record of `collection`. */
 export function useRecordForm<Name extends CollectionName, Input extends FieldValues>(
   collection: Name,
-  { recordId, onSaved, ...options }: RecordFormOptions<NoInfer<Name>, Input>,
+  { recordId, ...options }: RecordFormOptions<NoInfer<Name>, Input>,
 ): DraftForm<Input, FieldsOf<Name>> {
   const runCommand = useCommand();
-  return useDraftForm<Input, FieldsOf<Name>>({
+  return useCommandForm<Input, FieldsOf<Name>, RecordOf<Name>>({
     ...options,
     draftKey: `${collection}/${recordId ?? 'new'}`,
-    async onSubmit(submission) {
-      const result = await runCommand(saveRecord<Name>, collection, recordId, submission);
-      if (result.ok) onSaved(result.value);
-      return result.ok;
-    },
+    save: (fields, changes) =>
+      runCommand(saveRecord<Name>, collection, recordId, { fields, changes }),
   });
 }

@@ -13,14 +13,13 @@ import { SelectField } from '../../ui/fields/select-field';
 import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { FormField, FormTextField } from '../forms/form-fields';
-import { VatRateField } from '../forms/option-fields';
+import { CURRENCY_OPTIONS, VatRateField } from '../forms/option-fields';
 import type { FormFor } from '../forms/use-draft-form';
 import { ProjectField } from '../projects/project-field';
 import { CategoryField } from './category-field';
 import { ReceiptField } from './receipt-field';
 
 const KINDS = ['expense', 'income'] as const;
-const CURRENCY_OPTIONS = (['CHF', 'EUR'] as const).map((value) => ({ value, label: value }));
 
 export function EntryFormFields({ form }: { form: FormFor<typeof manualEntryForm> }): ReactNode {
   const { t } = useLocalization();

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { deleteProject } from '../../data/projects/delete-project';
 import { setProjectStatus } from '../../data/projects/projects';
 import { useRecord } from '../../data/store/use-record';
 import { SegmentedField } from '../../ui/fields/segmented-field';
@@ -24,7 +25,7 @@ import { ProjectTabScreen, type ProjectTabProps } from './project-tab-screen';
 export function ProjectOverviewTab({ project }: ProjectTabProps): ReactNode {
   const { t, formats } = useLocalization();
   const runCommand = useCommand();
-  const deleteWithUndo = useDeleteWithUndo('projects');
+  const deleteWithUndo = useDeleteWithUndo('projects', deleteProject);
   const customer = useRecord('customers', project.customerId);
   // Four statuses do not fit on one line of a phone.
   const StatusField = useTheme().hasSidebar ? SegmentedField : SelectField;

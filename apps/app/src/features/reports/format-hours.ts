@@ -1,5 +1,6 @@
 import type { Localization } from '@craftsman/i18n/localization';
+import { formatQuantityWithUnit } from '../take-offs/format-quantities';
 
-export function formatHours(hours: string, { t, formats }: Localization): string {
-  return `${formats.formatQuantity(hours)}\u00a0${t('units.h')}`;
+export function formatHours(hours: string, localization: Localization): string {
+  return formatQuantityWithUnit(hours, 'h', localization);
 }

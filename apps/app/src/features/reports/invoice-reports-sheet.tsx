@@ -1,3 +1,4 @@
+import { toggleId } from '@craftsman/domain/lists/toggle-id';
 import type { Document } from '@craftsman/domain/records/document';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
@@ -13,7 +14,6 @@ import { Sheet } from '../../ui/overlays/sheet';
 import { ValueRow } from '../../ui/value-row';
 import { useCommand } from '../common/use-command';
 import { getDocumentHref } from '../documents/document-href';
-import { toggleId } from '../photos/toggle-id';
 import { formatReportsTotal } from './format-reports-total';
 
 interface InvoiceReportsSheetProps {

@@ -10,12 +10,14 @@ import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 import { ValueRow } from '../../ui/value-row';
 import { PhotoStrip } from '../photos/photo-strip';
+import { formatQuantityWithUnit } from '../take-offs/format-quantities';
 import { formatHours } from './format-hours';
 import { ExtraWorkBadge } from './report-badges';
 
 function LineRow({ line, showsPrices }: { line: ReportLine; showsPrices: boolean }): ReactNode {
-  const { t, formats } = useLocalization();
-  const quantity = `${formats.formatQuantity(line.qty)}\u00a0${t(`units.${line.unit}`)}`;
+  const localization = useLocalization();
+  const { formats } = localization;
+  const quantity = formatQuantityWithUnit(line.qty, line.unit, localization);
   return (
     <ListRow
       title={line.description}

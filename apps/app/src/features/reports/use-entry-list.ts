@@ -1,9 +1,8 @@
+import { removeById, updateById } from '@craftsman/domain/lists/edit-by-id';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import {
   appendEntries,
-  removeEntry,
   restoreEntry,
-  updateEntry,
   type NewEntry,
 } from '@craftsman/domain/reports/report-entries';
 import { useStore } from '../../data/store/store-context';
@@ -41,9 +40,9 @@ export function useEntryList<Name extends ListName>(
       const copies = sourceEntries.map((entry) => ({ ...entry, id: createId() }));
       editList((entries) => appendEntries(entries, copies));
     },
-    editEntry: (entryId, changes) => editList((entries) => updateEntry(entries, entryId, changes)),
+    editEntry: (entryId, changes) => editList((entries) => updateById(entries, entryId, changes)),
     deleteEntry(entry, displayName) {
-      editList((entries) => removeEntry(entries, entry.id));
+      editList((entries) => removeById(entries, entry.id));
       setInvalidText(entry.id, undefined);
       showToast({
         message: t('common.deleted', { name: displayName }),

@@ -3,15 +3,24 @@ import type { ReactNode } from 'react';
 import type { SearchHit } from '../../data/search/search-everything';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
+import { formatPeriod } from '../agenda/format-appointment';
 import { formatUnitPrice } from '../catalog/format-unit-price';
 import { describeCustomer } from '../customers/describe-customer';
 import { getDocumentHref } from '../documents/document-href';
 import { DocumentRow } from '../documents/document-row';
 import { ProjectStatusBadge } from '../projects/project-status-badge';
 
+const ROUTES = {
+  customers: '/customers',
+  projects: '/projects',
+  catalogItems: '/catalog',
+  workReports: '/reports',
+  appointments: '/appointments',
+};
+
 export function getHitHref(hit: SearchHit): string {
   if (hit.collection === 'documents') return getDocumentHref(hit.record);
-  return `/${hit.collection === 'catalogItems' ? 'catalog' : hit.collection}/${hit.record.id}`;
+  return `${ROUTES[hit.collection]}/${hit.record.id}`;
 }
 
 export function SearchHitRow({ hit, onPress }: { hit: SearchHit; onPress: () => void }): ReactNode {
@@ -32,6 +41,24 @@ export function SearchHitRow({ hit, onPress }: { hit: SearchHit; onPress: () => 
     case 'documents':
       return (
         <DocumentRow document={hit.record} customerName={hit.customerName} onPress={onPress} />
+      );
+    case 'workReports':
+      return (
+        <ListRow
+          {...target}
+          title={localization.t('reports.title', {
+            date: localization.formats.formatDate(hit.record.date),
+          })}
+          subtitle={hit.record.description}
+        />
+      );
+    case 'appointments':
+      return (
+        <ListRow
+          {...target}
+          title={hit.record.title}
+          subtitle={joinNonEmpty([formatPeriod(hit.record, localization), hit.customerName])}
+        />
       );
     case 'catalogItems':
       return (

@@ -83,14 +83,16 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
       return <EmptyState icon={Search} title={t('search.title')} message={t('search.hint')} />;
     }
     if (results.query.trim() === '') return <Spinner />;
-    if (rowCount === 0) return <NoSearchResults />;
     return (
-      <SearchResultList
-        groups={results.groups}
-        highlightedIndex={hasSidebar ? highlightedIndex : -1}
-        highlightRef={highlightRef}
-        onActivate={activateRow}
-      />
+      <>
+        {results.groups.every(({ hits }) => hits.length === 0) && <NoSearchResults />}
+        <SearchResultList
+          groups={results.groups}
+          highlightedIndex={hasSidebar ? highlightedIndex : -1}
+          highlightRef={highlightRef}
+          onActivate={activateRow}
+        />
+      </>
     );
   }
 

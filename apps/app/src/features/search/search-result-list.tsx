@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import type { SearchGroup, SearchHit } from '../../data/search/search-everything';
@@ -13,9 +14,11 @@ const GROUP_TITLE_KEYS = {
   projects: 'navigation.projects',
   documents: 'projects.tabs.documents',
   catalogItems: 'navigation.catalog',
+  workReports: 'projects.tabs.reports',
+  appointments: 'navigation.agenda',
 } as const;
 
-/** A hit, or else the "Show more" row of `group`. */
+/** A hit, or else the row that loads further hits of `group`. */
 export interface ResultRow {
   group: SearchGroup;
   hit?: SearchHit;
@@ -49,6 +52,7 @@ export const SearchResultList = memo(function SearchResultList({
 
   // Keys by position let the next results reuse the mounted rows.
   function renderRow(row: ResultRow, index: number): ReactNode {
+    const isSearched = row.group.hits.length > 0;
     const isHighlighted = row === rows[highlightedIndex];
     return (
       <View
@@ -60,8 +64,8 @@ export const SearchResultList = memo(function SearchResultList({
           <SearchHitRow hit={row.hit} onPress={() => onActivate(row)} />
         ) : (
           <ListRow
-            icon={ChevronDown}
-            title={t('common.showMore')}
+            icon={isSearched ? ChevronDown : Search}
+            title={t(isSearched ? 'common.showMore' : 'common.search')}
             onPress={() => onActivate(row)}
           />
         )}

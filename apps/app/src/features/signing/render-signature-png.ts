@@ -1,4 +1,5 @@
-import { rasterizeStrokes, type Point } from '@craftsman/domain/signing/rasterize-strokes';
+import type { Point } from '@craftsman/domain/photos/geometry';
+import { rasterizeStrokes } from '@craftsman/domain/signing/rasterize-strokes';
 import crc32 from 'crc-32';
 import { strToU8, zlibSync } from 'fflate';
 
@@ -15,7 +16,7 @@ function encodeChunk(chunkType: string, data: number[] | Uint8Array): number[] {
   return [...encodeUint32(data.length), ...body, ...encodeUint32(crc32.buf(body))];
 }
 
-/** Returns black strokes on a transparent ground. Hermes has no canvas to encode them with. */
+/** Returns black strokes on a transparent background. Hermes has no canvas to encode them with. */
 export function renderSignaturePng(strokes: Point[][]): Uint8Array {
   const { width, height, alpha } = rasterizeStrokes(strokes);
   // A scanline is a filter byte, then a grey and an alpha byte per pixel. Only alpha is not 0.

@@ -1,4 +1,4 @@
-import type { Point } from '@craftsman/domain/signing/rasterize-strokes';
+import type { Point } from '@craftsman/domain/photos/geometry';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { parseCalendarDate } from '@craftsman/domain/agenda/calendar-days';
-import { sumHours } from '@craftsman/domain/reports/report-totals';
+import { sumDecimals } from '@craftsman/domain/money/decimal';
 import type { WorkerHours } from '@craftsman/domain/team/hours-sheet';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { createHoursSheetRows } from '@craftsman/paperwork/exports/hours-sheet-rows';
@@ -83,7 +83,7 @@ export function HoursSheetScreen(): ReactNode {
   const sheet = useQuery(loadHoursSheet, date);
   const selection = sheet?.find(({ key }) => key === params.worker);
   const visibleSheet = selection ? [selection] : (sheet ?? []);
-  const totalHours = sumHours(visibleSheet.map((workerHours) => workerHours.totalHours));
+  const totalHours = sumDecimals(visibleSheet.map((workerHours) => workerHours.totalHours));
 
   async function exportSheet(): Promise<void> {
     const { createCsv, CSV_MIME } = await import('@craftsman/paperwork/exports/csv');

@@ -1,3 +1,4 @@
+import { toggleId } from '@craftsman/domain/lists/toggle-id';
 import type { Worker } from '@craftsman/domain/records/worker';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -23,7 +24,7 @@ export function WorkersField({ value, onChange }: WorkersFieldProps): ReactNode 
   const { picker, openPicker } = usePicker(toggleWorker);
 
   function toggleWorker({ id }: Worker): void {
-    onChange(value.includes(id) ? value.filter((workerId) => workerId !== id) : [...value, id]);
+    onChange(toggleId(value, id));
   }
 
   return (

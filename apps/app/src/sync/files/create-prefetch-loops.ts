@@ -3,6 +3,7 @@ import type { FileAsset } from '@craftsman/domain/records/file-asset';
 import type { Project } from '@craftsman/domain/records/project';
 import { getChangedDocumentsSince } from 'rxdb/plugins/core';
 import { requestFileContent } from '../../data/files/file-content';
+import { getProjectStage } from '../../data/projects/project-indexes';
 import { parseRows } from '../../data/store/rows';
 import type { Store } from '../../data/store/store';
 import type { BatchLoop } from './run-batch-loop';
@@ -12,7 +13,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 const MAX_SIGNATURE_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 
 function isOpenProject(project: Project | undefined): boolean {
-  return project?.deleted === false && ['planned', 'active'].includes(project.status);
+  return project?.deleted === false && getProjectStage(project) === 'open';
 }
 
 async function selectNeededFiles(store: Store, files: FileAsset[]): Promise<FileAsset[]> {

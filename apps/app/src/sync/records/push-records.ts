@@ -16,7 +16,7 @@ import { queueRepairs } from './repair-records';
 import type { RowChange } from './replicate-table';
 import { sendRequest, type SyncSession } from './sync-session';
 
-/** Keeps a request within its timeout on a slow mobile connection. A longer record travels alone. */
+/** Keeps a request within its timeout on a slow mobile connection. A longer record is sent alone. */
 const TARGET_REQUEST_LENGTH = 400_000;
 
 type Version = IncomingVersion<CollectionName>;

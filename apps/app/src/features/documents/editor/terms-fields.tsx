@@ -11,10 +11,9 @@ import { SegmentedField } from '../../../ui/fields/segmented-field';
 import { TextField } from '../../../ui/fields/text-field';
 import { Row } from '../../../ui/layout';
 import { useLocalization } from '../../../ui/localization';
+import { CURRENCY_OPTIONS } from '../../forms/option-fields';
 import { getDueDateLabel } from '../document-name';
 import type { DraftFieldsProps } from './editor-props';
-
-const CURRENCY_OPTIONS = (['CHF', 'EUR'] as const).map((value) => ({ value, label: value }));
 
 function DateFields({ draft, editDraft, getFieldError }: DraftFieldsProps): ReactNode {
   const { t } = useLocalization();

@@ -1,12 +1,6 @@
 import { createLine } from '@craftsman/domain/documents/create-line';
-import {
-  getLineTypeChanges,
-  insertLines,
-  isBlankLine,
-  moveLine,
-  removeLine,
-  updateLine,
-} from '@craftsman/domain/documents/lines';
+import { getLineTypeChanges, isBlankLine, moveLine } from '@craftsman/domain/documents/lines';
+import { insertAfterId, removeById, updateById } from '@craftsman/domain/lists/edit-by-id';
 import type { Document, DocumentLine } from '@craftsman/domain/records/document';
 import { MAX_LINE_COUNT } from '@craftsman/domain/records/field-types';
 import { useLayoutEffect, useMemo, useRef } from 'react';
@@ -62,15 +56,15 @@ export function useLineActions(
           return undefined;
         }
         const newLines = contents.map((content) => createLine(createId(), defaultVat, content));
-        editLines((current) => insertLines(current, newLines, previousLineId));
+        editLines((current) => insertAfterId(current, newLines, previousLineId));
         return newLines.at(-1)?.id;
       },
       changeLine(lineId, changes) {
-        editLines((current) => updateLine(current, lineId, changes));
+        editLines((current) => updateById(current, lineId, changes));
       },
       changeLineType(line, type) {
         setInvalidText(line.id, undefined);
-        editLines((current) => updateLine(current, line.id, getLineTypeChanges(line, type)));
+        editLines((current) => updateById(current, line.id, getLineTypeChanges(line, type)));
       },
       shiftLine(lineId, offset) {
         const targetIndex = findLineIndex(lineId) + offset;
@@ -81,7 +75,7 @@ export function useLineActions(
         const restoreLine = (): void =>
           editLines((current) => moveLine([...current, line], line.id, index));
         setInvalidText(line.id, undefined);
-        editLines((current) => removeLine(current, line.id));
+        editLines((current) => removeById(current, line.id));
         if (isBlankLine(line)) return;
         showToast({
           message: t('documents.lines.deleted'),

@@ -1,7 +1,7 @@
 import type { Period } from '@craftsman/domain/ledger/period';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { createDocumentPdf } from '../../../data/pdf/document-pdf';
 import type { Store } from '../../../data/store/store';
 import { exportFile } from '../../../platform/export-file';
@@ -12,6 +12,7 @@ import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
 import { ProgressBar } from '../../../ui/progress';
 import { useCommand } from '../../common/use-command';
+import { useProgressCommand } from '../../common/use-progress-command';
 import { useIsSyncRunning } from '../../sync/use-is-sync-running';
 
 const TABLES = ['summary', 'journal'] as const;
@@ -20,7 +21,7 @@ export function ExportSection({ period }: { period: Period }): ReactNode {
   const { t } = useLocalization();
   const runCommand = useCommand();
   const isSyncRunning = useIsSyncRunning();
-  const [archiveProgress, setArchiveProgress] = useState<number>();
+  const { progress: archiveProgress, runWithProgress } = useProgressCommand();
   const periodName = `${period.startDate} ${period.endDate}`;
 
   async function shareTable(store: Store, table: (typeof TABLES)[number]): Promise<void> {
@@ -34,25 +35,19 @@ export function ExportSection({ period }: { period: Period }): ReactNode {
     });
   }
 
-  async function shareArchive(store: Store): Promise<void> {
+  async function shareArchive(store: Store, onProgress: (fraction: number) => void): Promise<void> {
     const { exportArchive, listArchiveFileIds } =
       await import('../../../data/ledger/bookkeeping-exports');
     if (isSyncRunning) await downloadFiles(store, await listArchiveFileIds(store, period));
     const chunks = exportArchive(store, period, {
       t,
       renderDocument: async ({ id }) => (await createDocumentPdf(store, id)).bytes,
-      onProgress: setArchiveProgress,
+      onProgress,
     });
     await exportStream(
       { name: `${t('navigation.ledger')} ${periodName}.zip`, mime: 'application/zip' },
       chunks,
     );
-  }
-
-  async function handleArchivePress(): Promise<void> {
-    setArchiveProgress(0);
-    await runCommand(shareArchive);
-    setArchiveProgress(undefined);
   }
 
   return (
@@ -72,7 +67,7 @@ export function ExportSection({ period }: { period: Period }): ReactNode {
           title={t('summary.archive')}
           subtitle={t('summary.archiveHint')}
           disabled={archiveProgress !== undefined}
-          onPress={handleArchivePress}
+          onPress={() => runWithProgress(shareArchive)}
         />
       </ListCard>
       {archiveProgress !== undefined && (

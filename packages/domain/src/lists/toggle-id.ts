@@ -1,0 +1,3 @@
+export function toggleId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
+}
