@@ -34,7 +34,7 @@ export function splitIntoGroups<Name extends CollectionName>(
   return values;
 }
 
-function compareEntries(left: Entry, right: Entry): number {
+export function compareEntries(left: Entry, right: Entry): number {
   return left.position - right.position || (left.id < right.id ? -1 : 1);
 }
 

@@ -2,7 +2,7 @@ import { type } from '../arktype';
 import { instant, optionalPlainDate, recordId, shortText } from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
 
-export const photoFields = type({
+const photoFields = type({
   projectId: recordId,
   fileId: recordId,
   thumbnailFileId: recordId,

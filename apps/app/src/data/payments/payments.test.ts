@@ -8,7 +8,7 @@ import {
   loadSummary,
 } from '../../../test/bookkeeping-helpers';
 import { openSeededStore } from '../../../test/open-test-store';
-import { getDocument, updateDraft } from '../documents/drafts';
+import { getDocument } from '../documents/drafts';
 import { issueDocument } from '../documents/issue-document';
 import { convertQuoteToInvoice } from '../documents/quotes';
 import { deleteRecord } from '../store/record-commands';
@@ -195,7 +195,7 @@ describe('credit notes', () => {
 
   test('a draft in another currency is refused at issue', async () => {
     const draft = await createCreditNote(store, invoice.id, '10.00');
-    await updateDraft(store, draft.id, { currency: 'EUR' });
+    await store.update('documents', draft.id, { currency: 'EUR' });
     await expect(issueDocument(store, draft.id)).rejects.toThrow('creditNoteTooHigh');
   });
 });

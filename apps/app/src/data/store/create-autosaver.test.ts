@@ -1,3 +1,4 @@
+import { buildReportFields, buildTimeEntry } from '@craftsman/domain/test/site-builders';
 import { expect, it } from 'vitest';
 import { openSeededStore } from '../../../test/open-test-store';
 import { createAutosaver } from './create-autosaver';
@@ -38,7 +39,7 @@ it('keeps the edit as a draft when the disk is full', async () => {
   await autosaver.flushEdits();
   expect([autosaver.getState().saveProblems, storage.draft]).toEqual([
     [{ code: 'storageFull' }],
-    { notes: 'Unsaved' },
+    { notes: 'Unsaved', stamps: {} },
   ]);
 });
 
@@ -46,4 +47,26 @@ it('saves a draft that was left by a reload', async () => {
   const { store, customer, autosaver } = await createFixture({ draft: { notes: 'Restored' } });
   await autosaver.flushEdits();
   expect((await store.get('customers', customer.id)).notes).toBe('Restored');
+});
+
+it('a draft that was left by a crash keeps the entries that have synced since', async () => {
+  const { store, project } = await openSeededStore();
+  const {
+    id,
+    stamps,
+    timeEntries: [entry],
+  } = await store.insert('workReports', buildReportFields({ projectId: project.id }));
+  const syncedEntry = buildTimeEntry({ worker: 'Ana', position: 2 });
+  const report = await store.update('workReports', id, { timeEntries: [entry, syncedEntry] });
+
+  await createAutosaver(report, {
+    saveEdit: (edit) => store.update('workReports', id, edit),
+    readDraft: () => ({ timeEntries: [{ ...entry, hours: '8' }], stamps }),
+    writeDraft: () => undefined,
+  }).flushEdits();
+
+  expect((await store.get('workReports', id)).timeEntries).toMatchObject([
+    { hours: '8' },
+    { worker: 'Ana' },
+  ]);
 });

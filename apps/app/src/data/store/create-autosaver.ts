@@ -1,3 +1,4 @@
+import { rebaseDraft } from '@craftsman/domain/records/rebase-draft';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type { Problem } from '@craftsman/domain/result';
 import { createLockManager } from '../../platform/create-lock-manager';
@@ -43,7 +44,7 @@ export function createAutosaver<Value extends RecordMetadata>(
   initialRecord: Value,
   { saveEdit, readDraft, writeDraft }: AutosaverDependencies<Value>,
 ): Autosaver<Value> {
-  const draft = readDraft();
+  const draft = rebaseDraft(initialRecord, readDraft());
   const listeners = new Set<() => void>();
   const runExclusive = createLockManager();
   /** Identifies versions that a save has replaced. A slow query may still deliver one. */
@@ -58,7 +59,7 @@ export function createAutosaver<Value extends RecordMetadata>(
 
   function publishState(saveProblems = state.saveProblems): void {
     const changes = combineEdits(pendingEdits)(storedRecord);
-    writeDraft(changes);
+    writeDraft(pendingEdits.length === 0 ? {} : { ...changes, stamps: storedRecord.stamps });
     state = { record: { ...storedRecord, ...changes }, saveProblems };
     for (const listener of listeners) listener();
   }

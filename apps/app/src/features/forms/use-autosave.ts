@@ -1,6 +1,7 @@
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type { Problem } from '@craftsman/domain/result';
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { createAutosaver, type Edit } from '../../data/store/create-autosaver';
 import type { Store } from '../../data/store/store';
 import { useStore } from '../../data/store/store-context';
@@ -37,6 +38,11 @@ export function useAutosave<Value extends RecordMetadata>(
     // Saves a restored draft on mount, and the last edits on unmount.
     void autosaver.flushEdits();
     return () => void autosaver.flushEdits();
+  }, [autosaver]);
+  useEffect(() => {
+    // A phone suspends timers in the background, which would leave the last edits unsaved.
+    const subscription = AppState.addEventListener('change', () => void autosaver.flushEdits());
+    return () => subscription.remove();
   }, [autosaver]);
 
   return { ...state, editRecord: autosaver.editRecord, flushEdits: autosaver.flushEdits };

@@ -1,3 +1,4 @@
+import { toggleId } from '@craftsman/domain/lists/toggle-id';
 import { splitIntoRows } from '@craftsman/domain/photos/split-into-rows';
 import type { Photo } from '@craftsman/domain/records/photo';
 import isDeepEqual from 'fast-deep-equal';
@@ -11,7 +12,6 @@ import { useLocalization } from '../../ui/localization';
 import { createStyles, SPACING, useTheme } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { PhotoTile } from './photo-tile';
-import { toggleId } from './toggle-id';
 
 const MIN_TILE_WIDTHS = { phone: 108, desktop: 160 };
 

@@ -1,3 +1,4 @@
+import { getListedAmount } from '@craftsman/domain/documents/listed-amount';
 import { router } from 'expo-router';
 import isDeepEqual from 'fast-deep-equal';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -5,7 +6,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DocumentListItem } from '../../../data/documents/list-documents';
-import { getListedTotal } from '../../../data/documents/listed-total';
 import type { SearchOrder } from '../../../data/store/store';
 import type { PagedResult } from '../../../data/store/use-query';
 import { Icon } from '../../../ui/icon';
@@ -117,7 +117,7 @@ function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
     dueDate: <Text numeric>{document.dueDate && formats.formatDate(document.dueDate)}</Text>,
     total: (
       <Text numeric align="end">
-        {formats.formatMoney(getListedTotal(document), document.currency)}
+        {formats.formatMoney(getListedAmount(document, 'total'), document.currency)}
       </Text>
     ),
     stage: (

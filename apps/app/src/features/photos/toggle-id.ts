@@ -1,3 +1,0 @@
-export function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
