@@ -37,7 +37,7 @@ function createProject(platform) {
           caller: { name: 'metro', bundler: 'jest', platform },
         },
       ],
-      '\\.(png|xml|ttf|woff2|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js',
+      '\\.(png|xml|ttf|woff2?|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,

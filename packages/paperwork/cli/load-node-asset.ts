@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { TAKUMI_FILE_NAME } from '../src/pdf/engine/takumi-renderer';
 
-const FONTSOURCE_FILE_NAME = /^(?<family>.+)-\w+-(?<weight>\w+)-normal\.woff2$/;
+const FONTSOURCE_FILE_NAME = /^(?<family>.+)-\w+-(?<weight>\w+)-normal\.woff2?$/;
 
 function getModuleSpecifier(fileName: string): string {
-  if (fileName === TAKUMI_FILE_NAME) return `takumi-pdf/${fileName}`;
   const font = FONTSOURCE_FILE_NAME.exec(fileName)?.groups;
   if (!font) return `../fonts/${fileName}`;
   const scope = font.weight === 'wght' ? '@fontsource-variable' : '@fontsource';

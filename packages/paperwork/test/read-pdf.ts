@@ -89,30 +89,20 @@ export async function decodePdfQrCode(bytes: Uint8Array) {
   return decodeQrCode(await rasterizePdfPage(bytes, -1, 8));
 }
 
-/** Counts the characters that print as a box, which is glyph 0 of a font. */
-export function countMissingGlyphs(bytes: Uint8Array) {
+/** Counts the fonts that are not embedded, and the characters that print as a box, which is code 0. */
+export function countFontFaults(bytes: Uint8Array) {
   return readDocument(bytes, async (pdf) => {
-    let missingCount = 0;
+    const counts = { missingFontCount: 0, missingGlyphCount: 0 };
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-      const { fnArray, argsArray } = await (await pdf.getPage(pageNumber)).getOperatorList();
-      const glyphs = argsArray.filter((_, index) => fnArray[index] === OPS.showText).flat(2);
-      missingCount += glyphs.filter((glyph) => glyph.originalCharCode === 0).length;
+      const page = await pdf.getPage(pageNumber);
+      const { fnArray, argsArray } = await page.getOperatorList();
+      const listArguments = (operator: number) =>
+        argsArray.filter((_, index) => fnArray[index] === operator);
+      const fontIds = [...new Set(listArguments(OPS.setFont).map(([id]) => id))];
+      const glyphs = listArguments(OPS.showText).flat(2);
+      counts.missingFontCount += fontIds.filter((id) => page.commonObjs.get(id).missingFile).length;
+      counts.missingGlyphCount += glyphs.filter((glyph) => glyph.originalCharCode === 0).length;
     }
-    return missingCount;
-  });
-}
-
-/** Lists the fonts of the first page. */
-export function listPdfFonts(bytes: Uint8Array) {
-  return readDocument(bytes, async (pdf) => {
-    const page = await pdf.getPage(1);
-    const { fnArray, argsArray } = await page.getOperatorList();
-    const fontIds = argsArray
-      .filter((_, index) => fnArray[index] === OPS.setFont)
-      .map(([id]) => id);
-    return Array.from(new Set(fontIds), (fontId) => {
-      const { name, missingFile } = page.commonObjs.get(fontId);
-      return { name, isEmbedded: !missingFile };
-    });
+    return counts;
   });
 }

@@ -7,11 +7,16 @@ const ARROW_HEAD_LENGTH = 0.055;
 const ARROW_HEAD_ANGLE = Math.PI / 6;
 const ELLIPSE_SEGMENT_COUNT = 72;
 
-interface MarkupPath {
-  /** SVG path data, in image pixels. */
-  pathData: string;
+/** Lengths are in the unit of the image's size. */
+export interface MarkupStroke {
+  polylines: [x: number, y: number][][];
   color: string;
   strokeWidth: number;
+}
+
+interface MarkupPath extends Omit<MarkupStroke, 'polylines'> {
+  /** SVG path data, in image pixels. */
+  pathData: string;
 }
 
 export function getLongerSide({ width, height }: Size): number {
@@ -53,15 +58,22 @@ export function traceShape(shape: MarkupShape, size: Size): Point[][] {
   return shape.type === 'arrow' ? traceArrow(start, end, size) : [traceEllipse(start, end)];
 }
 
-function formatPolyline(polyline: Point[]): string {
-  return `M${polyline.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
-
-/** The screens and the PDF all draw these paths, so markup has the same position in each. */
-export function createMarkupPaths(shapes: MarkupShape[], size: Size): MarkupPath[] {
+/** The screens and the PDF all draw these strokes, so markup has the same position in each. */
+export function createMarkupStrokes(shapes: MarkupShape[], size: Size): MarkupStroke[] {
   return shapes.map((shape) => ({
-    pathData: traceShape(shape, size).map(formatPolyline).join(''),
+    polylines: traceShape(shape, size).map((points) => points.map(({ x, y }) => [x, y])),
     color: shape.color,
     strokeWidth: STROKE_WIDTH * getLongerSide(size),
+  }));
+}
+
+function formatPolyline(polyline: [x: number, y: number][]): string {
+  return `M${polyline.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+export function createMarkupPaths(shapes: MarkupShape[], size: Size): MarkupPath[] {
+  return createMarkupStrokes(shapes, size).map(({ polylines, ...appearance }) => ({
+    pathData: polylines.map(formatPolyline).join(''),
+    ...appearance,
   }));
 }

@@ -1,7 +1,7 @@
 import type { Signature } from '@craftsman/domain/records/field-types';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Localization } from '@craftsman/i18n/localization';
-import type { Html } from './html';
-import type { Block, TableBlock } from './layout';
+import type { Block, TableBlock, TableRow } from './layout';
 import type { RowStyle } from './row-styles';
 
 const SUMMARY_INDENT_MM = 70;
@@ -9,10 +9,6 @@ const SIGNATURE_BOX = { widthMm: 70, heightMm: 22 };
 
 export function createTable(table: Omit<TableBlock, 'type'>): TableBlock {
   return { type: 'table', ...table };
-}
-
-export function createHtmlBlock(content: Html, { keepWithNext = false } = {}): Block {
-  return { type: 'html', content, keepWithNext };
 }
 
 /** Text of any length. An empty text takes no space. */
@@ -35,7 +31,7 @@ export interface SummaryRow {
 export function createSummary(rows: SummaryRow[]): Block {
   return createTable({
     indentMm: SUMMARY_INDENT_MM,
-    columns: [{ width: 'fill' }, { align: 'end' }],
+    columns: [{ width: 'fill' }, { align: 'right' }],
     rows: rows.map(({ label, value, style = 'compact' }, index) => ({
       cells: [label, value],
       style,
@@ -44,24 +40,33 @@ export function createSummary(rows: SummaryRow[]): Block {
   });
 }
 
+function createSignatureLine(captionRows: TableRow[]): TableBlock {
+  return createTable({
+    widthMm: SIGNATURE_BOX.widthMm,
+    columns: [{ width: 'fill' }],
+    rows: [{ cells: [''], style: 'signatureSpace' }, ...captionRows],
+  });
+}
+
+/** A line for the date and a signature on paper. */
+export function createBlankSignatureBlock({ t }: Localization): Block {
+  const caption = joinNonEmpty([t('fields.date'), t('signing.signature')]);
+  return { type: 'frame', tables: [createSignatureLine([{ cells: [caption], style: 'muted' }])] };
+}
+
 /** The signature with the signer's name and the time, or `null` for an unsigned record. */
 export function createSignatureBlock(
   { signatureFileId, signerName, signedAt }: Signature,
   { t, formats }: Localization,
 ): Block | null {
   if (signatureFileId === null || signedAt === null) return null;
-  const caption = createTable({
-    widthMm: SIGNATURE_BOX.widthMm,
-    columns: [{ width: 'fill' }],
-    rows: [
-      { cells: [''], style: 'signatureSpace' },
-      { cells: [signerName] },
-      { cells: [t('pdf.signedAt', { time: formats.formatDateTime(signedAt) })], style: 'caption' },
-    ],
-  });
+  const caption = createSignatureLine([
+    { cells: [signerName] },
+    { cells: [t('pdf.signedAt', { time: formats.formatDateTime(signedAt) })], style: 'caption' },
+  ]);
   return {
     type: 'frame',
     tables: [caption],
-    graphic: { content: { imageFileId: signatureFileId }, side: 'start', ...SIGNATURE_BOX },
+    graphics: [{ content: { imageFileId: signatureFileId }, side: 'start', ...SIGNATURE_BOX }],
   };
 }

@@ -1,7 +1,7 @@
 import { createTable } from './blocks';
 import type { TableBlock } from './layout';
 
-const LABEL_WIDTH_MM = 25;
+const MAX_LABEL_WIDTH_MM = 33;
 
 export type Detail = [label: string, value: string];
 
@@ -12,7 +12,7 @@ export function createDetailsTable(
 ): TableBlock {
   return createTable({
     ...position,
-    columns: [{ width: LABEL_WIDTH_MM, isMuted: true }, { width: 'fill' }],
+    columns: [{ maxWidthMm: MAX_LABEL_WIDTH_MM, isMuted: true }, { width: 'fill' }],
     rows: details.filter(([, value]) => value !== '').map((cells) => ({ cells, style: 'detail' })),
   });
 }

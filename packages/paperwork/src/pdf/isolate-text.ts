@@ -2,7 +2,7 @@ import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import type { TextDirection } from '@craftsman/i18n/languages';
 
 const STRONG_CHARACTER = /[\p{L}\u200e\u200f]/u;
-const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]|\u200f/;
+export const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]|\u200f/;
 
 /** Returns the direction of the first letter. A text without letters runs left to right. */
 export function detectDirection(text: string): TextDirection {
@@ -15,7 +15,7 @@ function isolateLine(line: string, pageDirection: TextDirection): string {
   return pageDirection === 'ltr' ? line : isolateLeftToRight(line);
 }
 
-/** Gives each line of `text` the direction of its first letter. takumi-pdf has no `dir="auto"`. */
+/** Gives each line of `text` the direction of its first letter. */
 export function isolateText(text: string, pageDirection: TextDirection): string {
   return text.replace(/.+/g, (line) => isolateLine(line, pageDirection));
 }

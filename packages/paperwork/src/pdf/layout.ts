@@ -1,16 +1,18 @@
+import type { MarkupStroke } from '@craftsman/domain/photos/markup-paths';
 import type { QrBill } from '@craftsman/domain/qr-bill/qr-bill';
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import type { TextDirection } from '@craftsman/i18n/languages';
 import { loadLocalization, type Localization } from '@craftsman/i18n/localization';
-import type { Html } from './html';
 import type { RowStyle } from './row-styles';
 
 export interface TableColumn {
   /** The headings are repeated on every page. A table without any has no header. */
   heading?: string;
-  /** Millimetres, or `fill` for the remaining width. By default a column is as wide as its texts. */
-  width?: number | 'fill';
-  align?: 'start' | 'end';
+  /** `fill` takes the remaining width. By default a column is as wide as its texts. */
+  width?: 'fill';
+  maxWidthMm?: number;
+  /** For numbers, whose digits line up on the right in every language. Text aligns at the start. */
+  align?: 'right';
   isMuted?: boolean;
 }
 
@@ -20,6 +22,8 @@ type TableCell = string | { text: string; span: number };
 export interface TableRow {
   cells: TableCell[];
   style?: RowStyle;
+  /** Replaces the colour of `style`. It has the form `#rrggbb`. */
+  color?: string;
   keepWithNext?: boolean;
   /** The formatted sum up to and including this row. It is printed if the page ends here. */
   carriedSum?: string;
@@ -33,6 +37,8 @@ export interface TableBlock {
   carriedSumLabel?: string;
   /** The distance from the start of the line. */
   indentMm?: number;
+  /** In a frame, the distance from its top. */
+  topMm?: number;
   /** By default a table reaches the end of the line. */
   widthMm?: number;
 }
@@ -40,28 +46,25 @@ export interface TableBlock {
 export interface Graphic {
   /** An image stands in the top corner of its box. */
   content: { imageFileId: string } | { qrPayload: string };
+  /** Drawn over the content, in millimetres from the top left of the box. */
+  strokes?: MarkupStroke[];
   side: 'start' | 'end';
+  /** The distance from the margin on that side. */
+  indentMm?: number;
   widthMm: number;
   heightMm: number;
 }
 
-/** Tables and a graphic side by side. It stays on one page. */
+/** Tables and graphics side by side. It stays on one page. */
 export interface FrameBlock {
   type: 'frame';
   tables: TableBlock[];
-  graphic?: Graphic | null;
+  graphics?: Graphic[];
   minHeightMm?: number;
   keepWithNext?: boolean;
 }
 
-/** Stays on one page, so it must not contain text of unlimited length. */
-export interface HtmlBlock {
-  type: 'html';
-  content: Html;
-  keepWithNext?: boolean;
-}
-
-export type Block = TableBlock | FrameBlock | HtmlBlock;
+export type Block = TableBlock | FrameBlock;
 
 /** A JSON value, so that it can be sent to the worker or the web view that hosts the engine. */
 export interface PdfLayout {
@@ -94,12 +97,9 @@ export async function applyTemplate<Data>(
   return template(data, letterhead, localization);
 }
 
-function listBlockImageFileIds(block: Block): string[] {
-  if (block.type === 'html') return block.content.imageFileIds;
-  const content = block.type === 'frame' && block.graphic?.content;
-  return content && 'imageFileId' in content ? [content.imageFileId] : [];
-}
-
-export function listImageFileIds(layout: PdfLayout): string[] {
-  return [...new Set(layout.blocks.flatMap(listBlockImageFileIds))];
+export function listImageFileIds({ blocks }: PdfLayout): string[] {
+  const fileIds = blocks
+    .flatMap((block) => (block.type === 'frame' ? (block.graphics ?? []) : []))
+    .flatMap(({ content }) => ('imageFileId' in content ? content.imageFileId : []));
+  return [...new Set(fileIds)];
 }

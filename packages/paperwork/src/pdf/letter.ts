@@ -17,12 +17,14 @@ const SENDER_WIDTH_MM = 105;
 const RECIPIENT_WIDTH_MM = 72;
 /** With the page's margin, this puts the address into the envelope's window. */
 const SENDER_HEIGHT_MM = 33;
-const ADDRESS_HEIGHT_MM = 32;
+const ADDRESS_HEIGHT_MM = 29;
 const DETAILS_WIDTH_MM = 76;
 
 export interface Letter {
   /** Such as "Invoice R-2027-0017". It also names the file and stands in the footer. */
   title: string;
+  /** Follows the title in the file name, where the title alone would be ambiguous. */
+  fileNameDetail?: string | null;
   subject?: string;
   /** Stand beside the address, followed by the project and the site. Empty values are left out. */
   details: Detail[];
@@ -56,7 +58,7 @@ function createSenderBlock(letterhead: Letterhead, { formats }: Localization): B
   return {
     type: 'frame',
     tables: [sender],
-    graphic: imageFileId === null ? null : { content: { imageFileId }, side: 'end', ...LOGO_BOX },
+    graphics: imageFileId === null ? [] : [{ content: { imageFileId }, side: 'end', ...LOGO_BOX }],
     minHeightMm: SENDER_HEIGHT_MM,
   };
 }
@@ -116,7 +118,10 @@ export function createLetter(
   return {
     title: letter.title,
     author: company.name,
-    fileName: joinNonEmpty([letter.title, customer && getCustomerName(customer)], ' '),
+    fileName: joinNonEmpty(
+      [letter.title, letter.fileNameDetail, customer && getCustomerName(customer)],
+      ' ',
+    ),
     language: letterhead.language,
     direction: localization.direction,
     watermark: letter.watermark ?? '',

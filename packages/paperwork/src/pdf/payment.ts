@@ -45,7 +45,7 @@ function createBankDetails(
   return {
     type: 'frame',
     tables: [table],
-    graphic: { content: { qrPayload }, side: 'end', ...EPC_CODE_BOX },
+    graphics: [{ content: { qrPayload }, side: 'end', ...EPC_CODE_BOX }],
   };
 }
 

@@ -31,8 +31,9 @@ const METRICS_BY_STYLE = {
   detail: { fontSize: 11.5, lineHeight: 17 },
   sender: { fontSize: 17, lineHeight: 22, padding: [0, 3], isBold: true },
   recipient: { fontSize: 14, lineHeight: 19 },
-  title: { fontSize: 21, lineHeight: 26, isBold: true },
+  title: { fontSize: 21, lineHeight: 26, padding: [11, 0], isBold: true },
   heading: { fontSize: 13.5, lineHeight: 18, padding: [8, 2], isBold: true },
+  figureHeading: { fontSize: 12.5, lineHeight: 16, padding: [5, 0], isBold: true },
   columnHeadings: {
     fontSize: 10.5,
     lineHeight: 14,
@@ -53,6 +54,18 @@ const METRICS_BY_STYLE = {
 } satisfies Record<string, RowMetrics>;
 
 export type RowStyle = keyof typeof METRICS_BY_STYLE;
+
+/** These scripts are cramped at the line height of Latin text. */
+const TALL_SCRIPT =
+  /[\p{sc=Arabic}\p{sc=Bengali}\p{sc=Devanagari}\p{sc=Tamil}\p{sc=Thai}\p{sc=Han}\p{sc=Hangul}]/u;
+const TALL_LINE_HEIGHT_EM = 1.5;
+
+/** Raises the line height if the script of `text` needs it. */
+export function adjustLineHeight(metrics: RowMetrics, text: string): RowMetrics {
+  if (!TALL_SCRIPT.test(text)) return metrics;
+  const lineHeight = Math.max(metrics.lineHeight, metrics.fontSize * TALL_LINE_HEIGHT_EM);
+  return { ...metrics, lineHeight };
+}
 
 export function getRowMetrics(style: RowStyle = 'body'): RowMetrics {
   return METRICS_BY_STYLE[style];

@@ -5,14 +5,13 @@ function listAssetContexts(): __MetroModuleApi.RequireContext[] {
     require.context(
       '../../../../../node_modules/@fontsource',
       true,
-      /-(bengali|devanagari|ethiopic|tamil|thai)-[47]00-normal\.woff2$|-(emoji-emoji|2-symbols|math-latin)-400-normal\.woff2$/,
+      /-(bengali|devanagari|ethiopic|tamil|thai)-[47]00-normal\.woff$|-(emoji-emoji|2-symbols|math-latin)-400-normal\.woff$/,
     ),
     require.context(
       '../../../../../node_modules/@fontsource-variable',
       true,
       /-\d+-wght-normal\.woff2$/,
     ),
-    require.context('../../../../../node_modules/takumi-pdf/pkg', false, /\.wasm$/),
     require.context(
       '../../../../../node_modules/pdfjs-dist',
       true,

@@ -55,7 +55,7 @@ export function inspectPdf(bytes: Uint8Array): Promise<PdfCondition> {
  */
 export const keepFontsOffline: (language: CjkLanguage) => () => void = () => () => undefined;
 
-/** Hermes has no WebAssembly, so the engine runs in a hidden web view, from the first job on. */
+/** Hermes has no JIT compiler and no Intl.Segmenter, so the engine runs in a hidden web view, from the first job on. */
 export function PdfHostView(): ReactNode {
   const jobId = useSyncExternalStore(jobQueue.subscribe, jobQueue.getCurrentJobId);
   if (jobId === null) return null;

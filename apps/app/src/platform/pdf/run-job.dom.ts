@@ -1,13 +1,8 @@
-import { BROWSER_CSS } from '@craftsman/paperwork/pdf/engine/browser-html';
-import { createMeasurer } from '@craftsman/paperwork/pdf/engine/measurer';
-import {
-  createPdfEngine,
-  type LoadAsset,
-  type RenderLayout,
-} from '@craftsman/paperwork/pdf/engine/pdf-engine';
-import { loadBaseFonts } from '@craftsman/paperwork/pdf/engine/base-fonts';
+import { BROWSER_FONT_FAMILY } from '@craftsman/paperwork/pdf/engine/browser-html';
+import { createPdfEngine, type RenderLayout } from '@craftsman/paperwork/pdf/engine/pdf-engine';
 import { composePages } from '@craftsman/paperwork/pdf/engine/compose-pages';
 import { renderMarkup } from '@craftsman/paperwork/pdf/engine/render-markup';
+import type { MeasureText } from '@craftsman/paperwork/pdf/engine/wrap-text';
 import type { PdfLayout } from '@craftsman/paperwork/pdf/layout';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { inspectPdf } from '../viewer/open-pdf.dom';
@@ -16,27 +11,22 @@ export type HostJob =
   | { type: 'render'; layout: PdfLayout; images: { fileId: string; key: string }[] }
   | { type: 'inspect'; key: string };
 
-/** Without WebAssembly, as in the Lockdown Mode of iOS, the result is markup for expo-print. */
+/**
+ * The result is markup for expo-print in the Lockdown Mode of iOS. That mode removes WebAssembly,
+ * by which it is detected, and the JIT compiler, without which decoding fonts is slow.
+ */
 export type RenderResult = { pdfBase64: string } | { pagesMarkup: string };
 
 let engine: RenderLayout | undefined;
 
-async function paginateInBrowser(layout: PdfLayout, loadAsset: LoadAsset): Promise<string> {
-  const baseFonts = await loadBaseFonts(loadAsset);
-  const style = Object.assign(document.createElement('style'), { textContent: BROWSER_CSS });
-  const container = document.createElement('div');
-  container.style.width = 'max-content';
-  document.body.append(style, container);
-  const measurer = createMeasurer(baseFonts, async (markup) => {
-    container.innerHTML = markup;
-    return container.getBoundingClientRect();
-  });
-  try {
-    return renderMarkup(await composePages(layout, measurer, { hasSeparateSlipPage: true }));
-  } finally {
-    style.remove();
-    container.remove();
-  }
+/** Measures with the system fonts, which expo-print uses too. */
+function paginateInBrowser(layout: PdfLayout): string {
+  const context = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
+  const measureText: MeasureText = (text, { fontSize, isBold }) => {
+    context.font = `${isBold ? 'bold' : 'normal'} ${fontSize}px ${BROWSER_FONT_FAMILY}`;
+    return context.measureText(text).width;
+  };
+  return renderMarkup(composePages(layout, measureText, { hasSeparateSlipPage: true }));
 }
 
 export async function runJob(
@@ -44,8 +34,7 @@ export async function runJob(
   readBytes: (key: string) => Promise<Uint8Array>,
 ): Promise<RenderResult | string> {
   if (job.type === 'inspect') return inspectPdf(await readBytes(job.key));
-  if (typeof WebAssembly === 'undefined')
-    return { pagesMarkup: await paginateInBrowser(job.layout, readBytes) };
+  if (typeof WebAssembly === 'undefined') return { pagesMarkup: paginateInBrowser(job.layout) };
 
   engine ??= createPdfEngine(readBytes);
   const images = await Promise.all(

@@ -1,15 +1,16 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { getImageSource } from '../html';
 import type { PdfImage } from './pdf-engine';
-import { PAGE_CSS } from './render-markup';
+import { getImageSource, PAGE_CSS } from './render-markup';
 
 const PNG_FIRST_BYTE = 0x89;
 
 /** The standard allows each of these typefaces on the slip, and they have the same widths. */
-export const BROWSER_CSS = `
+export const BROWSER_FONT_FAMILY = "'Liberation Sans', Arial, Helvetica, sans-serif";
+
+const BROWSER_CSS = `
   @page { size: A4; margin: 0 }
   * { box-sizing: border-box }
-  body { margin: 0; font-family: 'Liberation Sans', Arial, Helvetica, sans-serif; -webkit-text-size-adjust: none }
+  body { margin: 0; font-family: ${BROWSER_FONT_FAMILY}; -webkit-text-size-adjust: none }
   ${PAGE_CSS}
 `;
 

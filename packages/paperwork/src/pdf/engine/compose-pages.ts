@@ -16,18 +16,19 @@ import {
 } from './geometry';
 import { measureBlocks } from './measure-blocks';
 import { resolveSide } from './measure-table';
-import type { Measurer } from './measurer';
 import { drawStack, getStackHeight } from './page-item';
 import { paginateItems } from './paginate';
-import { wrapText, type TextLine } from './wrap-text';
+import { wrapText, type TextLine, type MeasureText } from './wrap-text';
 
 const FOOTER_FONT = { fontSize: 10 };
+const WATERMARK_FONT = { fontSize: 96, isBold: true };
 const MAX_RUNNING_TITLE_WIDTH = 150 * PX_PER_MM;
 
-function drawWatermark({ watermark, direction }: PdfLayout): TextElement {
+function drawWatermark({ watermark, direction }: PdfLayout, measureText: MeasureText): TextElement {
+  const scale = Math.min(1, CONTENT_WIDTH / measureText(watermark, WATERMARK_FONT));
   const box = { x: 0, y: 112 * PX_PER_MM, width: PAGE_WIDTH, height: 120 };
   const appearance = {
-    font: { fontSize: 96, isBold: true },
+    font: { ...WATERMARK_FONT, fontSize: WATERMARK_FONT.fontSize * scale },
     color: COLORS.watermark,
     rotationDegrees: -24,
   };
@@ -39,25 +40,25 @@ function drawFooterText(line: TextLine, align: TextElement['align'], y: number):
   return { type: 'text', ...line, ...box, align, font: FOOTER_FONT, color: COLORS.muted };
 }
 
-async function createRunningTitle(
+function createRunningTitle(
   { title, author, direction }: PdfLayout,
-  measurer: Measurer,
-): Promise<TextLine> {
+  measureText: MeasureText,
+): TextLine {
   const text = joinNonEmpty([title, author].map((part) => isolateText(part, direction)));
-  const [firstLine] = await wrapText(text, MAX_RUNNING_TITLE_WIDTH, FOOTER_FONT, measurer);
+  const [firstLine] = wrapText(text, MAX_RUNNING_TITLE_WIDTH, FOOTER_FONT, measureText);
   return { text: firstLine?.text ?? '', direction };
 }
 
 /** Returns the positioned elements of each A4 page of `layout`. */
-export async function composePages(
+export function composePages(
   layout: PdfLayout,
-  measurer: Measurer,
+  measureText: MeasureText,
   { hasSeparateSlipPage = false } = {},
-): Promise<PageElement[][]> {
+): PageElement[][] {
   const { direction } = layout;
-  const pages = paginateItems(await measureBlocks(layout.blocks, { measurer, direction }));
-  const runningTitle = await createRunningTitle(layout, measurer);
-  const slip = layout.slip && (await drawSlip(layout.slip, layout.language, measurer));
+  const pages = paginateItems(measureBlocks(layout.blocks, { measureText, direction }));
+  const runningTitle = createRunningTitle(layout, measureText);
+  const slip = layout.slip && drawSlip(layout.slip, layout.language, measureText);
   const hasRoomForSlip = getStackHeight(pages.at(-1) ?? []) <= CONTENT_HEIGHT_ABOVE_SLIP;
   if (slip && (hasSeparateSlipPage || !hasRoomForSlip)) pages.push([]);
 
@@ -66,7 +67,7 @@ export async function composePages(
     const footerTop = pageSlip ? FOOTER_TOP_ABOVE_SLIP : FOOTER_TOP;
     const pageNumber: TextLine = { text: `${index + 1} / ${pages.length}`, direction: 'ltr' };
     return [
-      ...(layout.watermark === '' ? [] : [drawWatermark(layout)]),
+      ...(layout.watermark === '' ? [] : [drawWatermark(layout, measureText)]),
       ...drawStack(items, { x: CONTENT_LEFT, y: CONTENT_TOP }),
       ...(index === 0
         ? []

@@ -42,6 +42,8 @@ export interface StrokeElement extends Shape {
   type: 'stroke';
   polylines: Polyline[];
   strokeWidth: number;
+  /** Applies to line ends and corners. */
+  isRounded?: boolean;
 }
 
 /** As large as its box allows, in the top corner on the side of `align`. */
@@ -51,14 +53,8 @@ export interface ImageElement extends Box {
   align: 'left' | 'right';
 }
 
-interface MarkupElement extends Box {
-  type: 'markup';
-  markup: string;
-  direction: TextDirection;
-}
-
 /** What a finished page consists of. */
-export type PageElement = TextElement | FillElement | StrokeElement | ImageElement | MarkupElement;
+export type PageElement = TextElement | FillElement | StrokeElement | ImageElement;
 
 export function moveElements(elements: PageElement[], offset: Point): PageElement[] {
   return elements.map((element) => ({

@@ -1,7 +1,7 @@
 import { buildLine } from '@craftsman/domain/test/record-builders';
 import { expect, test } from 'vitest';
 import { loadNodeAsset } from '../../../cli/load-node-asset';
-import { countMissingGlyphs, extractPdfText, readPdfPages } from '../../../test/read-pdf';
+import { countFontFaults, extractPdfText, readPdfPages } from '../../../test/read-pdf';
 import { renderDocument } from '../../../test/render-document';
 import { buildLetterhead } from '../../../test/render-pdf';
 import { applyTemplate } from '../layout';
@@ -39,11 +39,22 @@ async function findItem(bytes, text) {
 
 test.each(Object.entries(SAMPLES))('a German invoice has all glyphs for %s', async (_, sample) => {
   const bytes = await renderDocument({ title: sample, closingText: sample });
-  expect(await countMissingGlyphs(bytes)).toBe(0);
+  expect(await countFontFaults(bytes)).toEqual({ missingFontCount: 0, missingGlyphCount: 0 });
 });
 
+test.each(['Ethiopic', 'Tamil', 'Devanagari', 'Bengali', 'Thai', 'Chinese', 'Japanese', 'Korean'])(
+  'copied %s text equals the typed text',
+  async (script) => {
+    expect(await extractPdfText(await renderDescription(SAMPLES[script]))).toContain(
+      SAMPLES[script],
+    );
+  },
+);
+
 test('a script without a font shows as boxes', async () => {
-  expect(await countMissingGlyphs(await renderDescription('Հայ'))).toBe(3);
+  expect(await countFontFaults(await renderDescription('Հայ'))).toMatchObject({
+    missingGlyphCount: 3,
+  });
 });
 
 test('Arabic letters are joined', async () => {

@@ -3,46 +3,40 @@ import koreanRanges from '@fontsource-variable/noto-sans-kr/unicode.json' with {
 import chineseRanges from '@fontsource-variable/noto-sans-sc/unicode.json' with { type: 'json' };
 import type { CjkLanguage } from '../cjk-languages';
 
-interface FontFile {
-  family: string;
+export interface FontFamily {
   fileName: string;
-  /** A variable font has none. */
-  weight?: number;
+  /** A variable font has none, nor has a font with only one weight. */
+  boldFileName?: string;
 }
 
-function listCommittedFiles(family: string): FontFile[] {
-  return [
-    { family, fileName: `${family}-Regular.ttf`, weight: 400 },
-    { family, fileName: `${family}-Bold.ttf`, weight: 700 },
-  ];
+function getCommittedFamily(name: string): FontFamily {
+  return { fileName: `${name}-Regular.ttf`, boldFileName: `${name}-Bold.ttf` };
 }
 
-function listFontsourceFiles(family: string, subset: string, weights = [400, 700]): FontFile[] {
-  return weights.map((weight) => ({
-    family,
-    fileName: `${family}-${subset}-${weight}-normal.woff2`,
-    weight,
-  }));
+/** Static fonts are WOFF, because fontkit can subset a WOFF2 font only if it is variable. */
+function getScriptFamily(script: string): FontFamily {
+  const prefix = `noto-sans-${script}-${script}`;
+  return { fileName: `${prefix}-400-normal.woff`, boldFileName: `${prefix}-700-normal.woff` };
 }
 
 /** The slip's typeface. It covers Latin with Vietnamese, Greek, Cyrillic and Hebrew. */
-const BASE_FONTS = listCommittedFiles('LiberationSans');
+const BASE_FAMILY = getCommittedFamily('LiberationSans');
 
 const SYMBOL_PATTERN = /[\u2011\u2023-\u2025\u2031-\u205f\u2070-\u209f\u2100-\u2bff]/;
 
-const FALLBACK_FONTS: [pattern: RegExp, files: FontFile[]][] = [
-  [/\p{scx=Arabic}/u, listCommittedFiles('NotoSansArabic')],
-  [/\p{sc=Bengali}/u, listFontsourceFiles('noto-sans-bengali', 'bengali')],
-  [/\p{scx=Devanagari}/u, listFontsourceFiles('noto-sans-devanagari', 'devanagari')],
-  [/\p{sc=Ethiopic}/u, listFontsourceFiles('noto-sans-ethiopic', 'ethiopic')],
-  [/\p{sc=Tamil}/u, listFontsourceFiles('noto-sans-tamil', 'tamil')],
-  [/\p{sc=Thai}|฿/u, listFontsourceFiles('noto-sans-thai', 'thai')],
+const FALLBACK_FAMILIES: [pattern: RegExp, family: FontFamily][] = [
+  [/\p{scx=Arabic}/u, getCommittedFamily('NotoSansArabic')],
+  [/\p{sc=Bengali}/u, getScriptFamily('bengali')],
+  [/\p{scx=Devanagari}/u, getScriptFamily('devanagari')],
+  [/\p{sc=Ethiopic}/u, getScriptFamily('ethiopic')],
+  [/\p{sc=Tamil}/u, getScriptFamily('tamil')],
+  [/\p{sc=Thai}|฿/u, getScriptFamily('thai')],
   [
     /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u,
-    listFontsourceFiles('noto-emoji', 'emoji', [400]),
+    { fileName: 'noto-emoji-emoji-400-normal.woff' },
   ],
-  [SYMBOL_PATTERN, listFontsourceFiles('noto-sans-symbols-2', 'symbols', [400])],
-  [SYMBOL_PATTERN, listFontsourceFiles('noto-sans-math', 'latin', [400])],
+  [SYMBOL_PATTERN, { fileName: 'noto-sans-symbols-2-symbols-400-normal.woff' }],
+  [SYMBOL_PATTERN, { fileName: 'noto-sans-math-latin-400-normal.woff' }],
 ];
 
 /** Per language, a family that is cut into about a hundred slices, with the code points of each. */
@@ -54,7 +48,7 @@ const CJK_FAMILIES = {
 const CJK_CHARACTERS =
   /[※℃℉Ⅰ-ⅿ①-⓿\u2e80-\ud7ff\uf900-\ufaff\ufe30-\ufe6f\uff00-\uffef\p{sc=Han}\p{sc=Hangul}]/gu;
 
-interface FontSlice extends FontFile {
+interface FontSlice extends FontFamily {
   pattern: RegExp;
 }
 
@@ -63,11 +57,9 @@ export function listCjkSlices(language: CjkLanguage): FontSlice[] {
   return Object.entries(rangesBySlice).flatMap(([key, ranges]) => {
     const sliceNumber = /\d+/.exec(key)?.[0];
     if (sliceNumber === undefined) return [];
-    const family = `${name}-${sliceNumber}`;
     const characterClass = ranges.replace(/U\+|,/g, ' ').replace(/ *(\w+)/g, '\\u{$1}');
     return {
-      family,
-      fileName: `${family}-wght-normal.woff2`,
+      fileName: `${name}-${sliceNumber}-wght-normal.woff2`,
       pattern: new RegExp(`[${characterClass}]`, 'u'),
     };
   });
@@ -81,7 +73,7 @@ function rankCjkLanguages(text: string, language: string): CjkLanguage[] {
   return /\p{sc=Hangul}/u.test(text) ? ['ko', 'zh', 'ja'] : ['zh', 'ja', 'ko'];
 }
 
-function selectCjkSlices(text: string, language: string): FontFile[] {
+function selectCjkSlices(text: string, language: string): FontFamily[] {
   const characters = [...new Set(text.match(CJK_CHARACTERS))];
   if (characters.length === 0) return [];
   const slices = rankCjkLanguages(text, language).flatMap(listCjkSlices);
@@ -95,11 +87,11 @@ function selectCjkSlices(text: string, language: string): FontFile[] {
 }
 
 /** Returns the fonts that `text` needs, in fallback order. `language` only settles CJK glyph forms. */
-export function selectFonts(text: string, language: string): FontFile[] {
+export function selectFonts(text: string, language: string): FontFamily[] {
   const nonLatinText = text.replace(/[ -\u024f]+/g, '');
   return [
-    ...BASE_FONTS,
-    ...FALLBACK_FONTS.flatMap(([pattern, files]) => (pattern.test(nonLatinText) ? files : [])),
+    BASE_FAMILY,
+    ...FALLBACK_FAMILIES.flatMap(([pattern, family]) => (pattern.test(nonLatinText) ? family : [])),
     ...selectCjkSlices(nonLatinText, language),
   ];
 }

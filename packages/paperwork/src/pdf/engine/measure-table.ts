@@ -1,15 +1,14 @@
 import type { TextDirection } from '@craftsman/i18n/languages';
 import type { TableBlock, TableColumn, TableRow } from '../layout';
-import { COLORS, getRowMetrics } from '../row-styles';
+import { adjustLineHeight, COLORS, getRowMetrics } from '../row-styles';
 import { calculateColumnWidths, indexCells } from './column-widths';
 import { COLUMN_GAP, CONTENT_WIDTH, PX_PER_MM, sumLengths, CONTENT_WIDTH_MM } from './geometry';
-import type { Measurer } from './measurer';
 import { createRowItem, type PageItem } from './page-item';
 import type { Cell } from './rows';
-import { wrapText } from './wrap-text';
+import { wrapText, type MeasureText } from './wrap-text';
 
 export interface LayoutContext {
-  measurer: Measurer;
+  measureText: MeasureText;
   direction: TextDirection;
 }
 
@@ -35,25 +34,28 @@ function locateColumns(
   return { x: direction === 'ltr' ? start : CONTENT_WIDTH - start - width, width };
 }
 
-async function measureRow(
+function measureRow(
   row: TableRow,
   grid: Grid,
-  { measurer, direction }: LayoutContext,
-): Promise<PageItem> {
-  const metrics = getRowMetrics(row.style);
+  { measureText, direction }: LayoutContext,
+): PageItem {
+  const indexedCells = indexCells(row);
+  const rowText = indexedCells.map((cell) => cell.text).join('');
+  const metrics = adjustLineHeight(getRowMetrics(row.style), rowText);
   const cells: Cell[] = [];
-  for (const { text, columnIndex, span } of indexCells(row)) {
-    const { align = 'start', isMuted = metrics.isMuted } = grid.columns[columnIndex] ?? {};
+  for (const { text, columnIndex, span } of indexedCells) {
+    const { align = resolveSide('start', direction), isMuted = metrics.isMuted } =
+      grid.columns[columnIndex] ?? {};
     const { x, width } = locateColumns(grid, columnIndex, span, direction);
-    const lines = await wrapText(text, width, metrics, measurer);
-    const color = isMuted ? COLORS.muted : COLORS.ink;
-    cells.push({ x, width, lines, color, align: resolveSide(align, direction) });
+    const lines = wrapText(text, width, metrics, measureText);
+    const color = row.color ?? (isMuted ? COLORS.muted : COLORS.ink);
+    cells.push({ x, width, lines, color, align });
   }
   const { x, width } = locateColumns(grid, 0, grid.columns.length, direction);
   return { ...createRowItem({ x, width, cells, metrics }), keepWithNext: row.keepWithNext };
 }
 
-export async function measureTable(table: TableBlock, context: LayoutContext): Promise<PageItem[]> {
+export function measureTable(table: TableBlock, context: LayoutContext): PageItem[] {
   const {
     columns,
     rows,
@@ -67,27 +69,26 @@ export async function measureTable(table: TableBlock, context: LayoutContext): P
   const headerRow: TableRow = { cells: headings, style: 'columnHeadings', keepWithNext: true };
   const indent = indentMm * PX_PER_MM;
   const width = widthMm * PX_PER_MM;
-  const widths = await calculateColumnWidths(
-    columns,
-    [headerRow, ...rows],
-    width,
-    context.measurer,
-  );
+  const widths = calculateColumnWidths(columns, { headerRow, rows }, width, context.measureText);
   const grid = { columns, widths, indent };
   const halfWidth = (width - COLUMN_GAP) / 2;
-  const sumGrid: Grid = { columns: [{}, { align: 'end' }], widths: [halfWidth, halfWidth], indent };
+  const sumGrid: Grid = {
+    columns: [{}, { align: 'right' }],
+    widths: [halfWidth, halfWidth],
+    indent,
+  };
 
-  const header = headings.some(Boolean) ? await measureRow(headerRow, grid, context) : undefined;
+  const header = headings.some(Boolean) ? measureRow(headerRow, grid, context) : undefined;
   const items = header ? [header] : [];
   for (const row of rows) {
     const carriedSum = row.carriedSum
-      ? await measureRow(
+      ? measureRow(
           { cells: [carriedSumLabel, row.carriedSum], style: 'subtotal' },
           sumGrid,
           context,
         )
       : undefined;
-    items.push({ ...(await measureRow(row, grid, context)), header, carriedSum });
+    items.push({ ...measureRow(row, grid, context), header, carriedSum });
   }
   return items;
 }

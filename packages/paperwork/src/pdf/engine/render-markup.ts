@@ -1,5 +1,4 @@
-import { escapeHtml, getImageSource } from '../html';
-import { COLORS, type TextFont } from '../row-styles';
+import type { TextFont } from '../row-styles';
 import type { Box, FillElement, PageElement, StrokeElement, TextElement } from './elements';
 import { PAGE_WIDTH, PX_PER_MM } from './geometry';
 
@@ -11,18 +10,21 @@ const PAGE_BOX: Box = {
   height: Math.floor(296 * PX_PER_MM),
 };
 
-/** The classes from `columns` on are for the HTML blocks of templates. */
 export const PAGE_CSS = `
-  .document { color: ${COLORS.ink}; font-size: 12.5px; line-height: 17px; white-space: pre-wrap; overflow-wrap: break-word }
-  .page { position: relative; width: ${PAGE_BOX.width}px; height: ${PAGE_BOX.height}px }
+  .page { position: relative; width: ${PAGE_BOX.width}px; height: ${PAGE_BOX.height}px; white-space: pre }
   .page + .page { break-before: page }
-  .columns { display: flex; justify-content: space-between; align-items: flex-start }
-  .bold { font-weight: 700 }
-  .unwrapped { white-space: pre }
-  .caption { color: ${COLORS.muted}; font-size: 11px; line-height: 16px }
 `;
 
-export function formatFontCss({ fontSize, isBold }: TextFont): string {
+/** The `src` attribute that stands for the content of `fileId`. */
+export function getImageSource(fileId: string): string {
+  return `stored-file:${fileId}`;
+}
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function formatFontCss({ fontSize, isBold }: TextFont): string {
   return `font-size:${fontSize}px;font-weight:${isBold ? 700 : 400}`;
 }
 
@@ -34,7 +36,7 @@ function renderText(element: TextElement): string {
   const { text, direction, align, font, color, height, rotationDegrees } = element;
   const rotationCss = rotationDegrees ? `transform:rotate(${rotationDegrees}deg)` : '';
   const css = `${formatBoxCss(element)};${formatFontCss(font)};line-height:${height}px;text-align:${align};color:${color};${rotationCss}`;
-  return `<div class="unwrapped" dir="${direction}" style="${css}">${escapeHtml(text)}</div>`;
+  return `<div dir="${direction}" style="${css}">${escapeHtml(text)}</div>`;
 }
 
 function formatPathAttributes(shape: FillElement | StrokeElement): string {
@@ -45,7 +47,8 @@ function formatPathAttributes(shape: FillElement | StrokeElement): string {
     return `d="${subpaths.join('')}" fill="${shape.color}"`;
   }
   const subpaths = shape.polylines.map((points) => `M${points.join('L')}`);
-  return `d="${subpaths.join('')}" fill="none" stroke="${shape.color}" stroke-width="${shape.strokeWidth}"`;
+  const rounding = shape.isRounded ? 'stroke-linecap="round" stroke-linejoin="round"' : '';
+  return `d="${subpaths.join('')}" fill="none" stroke="${escapeHtml(shape.color)}" stroke-width="${shape.strokeWidth}" ${rounding}`;
 }
 
 function renderShape(shape: FillElement | StrokeElement): string {
@@ -63,8 +66,6 @@ function renderElement(element: PageElement): string {
       const css = `${formatBoxCss(element)};object-fit:contain;object-position:${element.align} top`;
       return `<img src="${escapeHtml(getImageSource(element.fileId))}" style="${css}">`;
     }
-    case 'markup':
-      return `<div dir="${element.direction}" style="${formatBoxCss(element)}">${element.markup}</div>`;
     default:
       return renderShape(element);
   }
@@ -75,5 +76,5 @@ export function renderMarkup(pages: PageElement[][]): string {
   const renderedPages = pages.map(
     (elements) => `<div class="page">${elements.map(renderElement).join('')}</div>`,
   );
-  return `<div class="document">${renderedPages.join('')}</div>`;
+  return renderedPages.join('');
 }

@@ -6,7 +6,7 @@ import type { QrBill } from '@craftsman/domain/qr-bill/qr-bill';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { moveElements, type PageElement, type Rectangle } from '../engine/elements';
 import { SLIP_TOP } from '../engine/geometry';
-import type { Measurer } from '../engine/measurer';
+import type { MeasureText } from '../engine/wrap-text';
 import { drawBlankBox, drawCutLines, drawSwissCode } from './slip-graphics';
 import { getSlipHeadings, type SlipHeadings } from './slip-headings';
 import {
@@ -21,7 +21,7 @@ import { drawParagraphs, listFieldParagraphs, type SlipField } from './slip-text
 interface SlipContext {
   bill: QrBill;
   headings: SlipHeadings;
-  measurer: Measurer;
+  measureText: MeasureText;
 }
 
 function formatParty(party: Party, { omitsStreets }: SlipTypography): string {
@@ -50,7 +50,7 @@ function listInformationFields(
 }
 
 /** Draws the account, the reference and the debtor in the largest type that fits their area. */
-async function drawInformation(part: SlipPart, context: SlipContext): Promise<PageElement[]> {
+function drawInformation(part: SlipPart, context: SlipContext): PageElement[] {
   const [left, top, , height] = part.informationArea;
   const blankBoxHeight = context.bill.debtor ? 0 : part.blankDebtorSize[1];
   let text = { elements: [] as PageElement[], bottomMm: top };
@@ -59,45 +59,41 @@ async function drawInformation(part: SlipPart, context: SlipContext): Promise<Pa
       listInformationFields(part, typography, context),
       typography,
     );
-    text = await drawParagraphs(paragraphs, part.informationArea, context.measurer);
+    text = drawParagraphs(paragraphs, part.informationArea, context.measureText);
     if (text.bottomMm + blankBoxHeight <= top + height) break;
   }
   if (context.bill.debtor) return text.elements;
   return [...text.elements, drawBlankBox([left, text.bottomMm, ...part.blankDebtorSize])];
 }
 
-async function drawPart(part: SlipPart, context: SlipContext): Promise<PageElement[]> {
-  const { bill, headings, measurer } = context;
+function drawPart(part: SlipPart, context: SlipContext): PageElement[] {
+  const { bill, headings, measureText } = context;
   const title = { text: headings[part.title], sizePt: 11, lineHeightPt: 13, isBold: true };
-  const drawField = async (field: SlipField, area: Rectangle): Promise<PageElement[]> =>
-    (await drawParagraphs(listFieldParagraphs([field], part.typography), area, measurer)).elements;
+  const drawField = (field: SlipField, area: Rectangle): PageElement[] =>
+    drawParagraphs(listFieldParagraphs([field], part.typography), area, measureText).elements;
   return [
-    ...(await drawParagraphs([title], part.titleArea, measurer)).elements,
-    ...(await drawInformation(part, context)),
-    ...(await drawField([headings.currency, bill.currency], part.currencyArea)),
-    ...(await drawField([headings.amount, formatSlipAmount(bill.amount ?? '')], part.amountArea)),
+    ...drawParagraphs([title], part.titleArea, measureText).elements,
+    ...drawInformation(part, context),
+    ...drawField([headings.currency, bill.currency], part.currencyArea),
+    ...drawField([headings.amount, formatSlipAmount(bill.amount ?? '')], part.amountArea),
     ...(bill.amount === null ? [drawBlankBox(part.blankAmountBox)] : []),
   ];
 }
 
 /** The receipt and the payment part. They are never mirrored, and their formats never localised. */
-export async function drawSlip(
-  bill: QrBill,
-  language: string,
-  measurer: Measurer,
-): Promise<PageElement[]> {
+export function drawSlip(bill: QrBill, language: string, measureText: MeasureText): PageElement[] {
   const headings = getSlipHeadings(language);
-  const context = { bill, headings, measurer };
-  const acceptancePoint = await drawParagraphs(
+  const context = { bill, headings, measureText };
+  const acceptancePoint = drawParagraphs(
     [{ text: headings.acceptancePoint, sizePt: 6, lineHeightPt: 8, isBold: true, align: 'right' }],
     ACCEPTANCE_POINT_AREA,
-    measurer,
+    measureText,
   );
   const elements = [
     ...drawCutLines(),
-    ...(await drawPart(RECEIPT, context)),
+    ...drawPart(RECEIPT, context),
     ...acceptancePoint.elements,
-    ...(await drawPart(PAYMENT_PART, context)),
+    ...drawPart(PAYMENT_PART, context),
     ...drawSwissCode(bill),
   ];
   return moveElements(elements, { x: 0, y: SLIP_TOP });

@@ -1,8 +1,7 @@
 import type { Rectangle, TextElement } from '../engine/elements';
 import { PX_PER_MM, PX_PER_PT } from '../engine/geometry';
-import type { Measurer } from '../engine/measurer';
 import { drawCell } from '../engine/rows';
-import { wrapText } from '../engine/wrap-text';
+import { wrapText, type MeasureText } from '../engine/wrap-text';
 import { COLORS } from '../row-styles';
 import type { SlipTypography } from './slip-parts';
 
@@ -30,18 +29,18 @@ export function listFieldParagraphs(
 }
 
 /** Draws `paragraphs` from the top of an area that is given in millimetres. */
-export async function drawParagraphs(
+export function drawParagraphs(
   paragraphs: SlipParagraph[],
   [leftMm, topMm, widthMm]: Rectangle,
-  measurer: Measurer,
-): Promise<{ elements: TextElement[]; bottomMm: number }> {
+  measureText: MeasureText,
+): { elements: TextElement[]; bottomMm: number } {
   const elements: TextElement[] = [];
   const x = leftMm * PX_PER_MM;
   const width = widthMm * PX_PER_MM;
   let y = topMm * PX_PER_MM;
   for (const { text, sizePt, lineHeightPt, isBold, align = 'left' } of paragraphs) {
     const font = { fontSize: sizePt * PX_PER_PT, lineHeight: lineHeightPt * PX_PER_PT, isBold };
-    const lines = await wrapText(text, width, font, measurer);
+    const lines = wrapText(text, width, font, measureText);
     elements.push(...drawCell({ lines, x, width, align, color: COLORS.black }, font, y));
     y += lines.length * font.lineHeight;
   }

@@ -39,33 +39,33 @@ function listColumns(
     },
     {
       heading: t('fields.quantity'),
-      align: 'end',
-      formatCell: (line) => (line.type === 'lumpSum' ? '' : formats.formatQuantity(line.qty)),
+      align: 'right',
+      formatCell: (line) =>
+        line.type === 'lumpSum' ? t('pdf.lumpSum') : formats.formatQuantity(line.qty),
     },
     {
-      formatCell: (line) =>
-        line.type === 'lumpSum' ? t('pdf.lumpSum') : (unitNames.get(line.unit) ?? ''),
+      formatCell: (line) => (line.type === 'lumpSum' ? '' : (unitNames.get(line.unit) ?? '')),
     },
     {
       heading: t('fields.unitPrice'),
-      align: 'end',
+      align: 'right',
       formatCell: (line) => formats.formatPrice(line.unitPrice),
     },
     hasDiscounts && {
       heading: t('pdf.discount'),
-      align: 'end',
+      align: 'right',
       formatCell: ({ discountPct }) =>
         isZero(discountPct) ? '' : formats.formatPercent(discountPct),
     },
     chargesVat &&
       vatRates.size > 1 && {
         heading: t('fields.vatRate'),
-        align: 'end',
+        align: 'right',
         formatCell: (line) => formats.formatPercent(line.vatRate),
       },
     {
       heading: t('pdf.amountIn', { currency }),
-      align: 'end',
+      align: 'right',
       formatCell: ({ optional, total }) =>
         optional ? `(${formats.formatAmount(total)})` : formats.formatAmount(total),
     },

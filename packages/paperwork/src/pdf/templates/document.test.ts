@@ -151,3 +151,47 @@ test('the EPC code of a EUR invoice scans', async () => {
   );
   expect(await decodePdfQrCode(bytes)).toEqual(expect.arrayContaining(['BCD', 'EUR108.10']));
 });
+
+async function readArabicItems(overrides) {
+  const [page] = await readPdfPages(
+    await renderDocument(overrides, { customer: { language: 'ar' } }),
+  );
+  return page.items;
+}
+
+test('amounts line up on the right in a right-to-left document', async () => {
+  const items = await readArabicItems({});
+  const getRightEdge = (text) => items.find((item) => item.text === text).right;
+  expect(getRightEdge('8.10')).toBeCloseTo(getRightEdge('108.10'), 1);
+});
+
+test('the number of a deducted invoice keeps its order in a right-to-left document', async () => {
+  const amounts = [{ vatRate: '8.1', net: '50.00', vat: '4.05' }];
+  const deductions = [{ number: '2027-0003', date: '2027-01-02', amounts }];
+  const items = await readArabicItems({ invoiceType: 'final', deductions });
+  expect(items.map((item) => item.text)).toContain('2027-0003');
+});
+
+test('long Tamil headings leave a large amount on one line', async () => {
+  const lines = [
+    buildLine({ type: 'lumpSum', unitPrice: '777777.77' }),
+    buildLine({ unit: 'h', discountPct: '12.5' }),
+    buildLine({ vatRate: '2.6' }),
+  ];
+  const text = await extractPdfText(
+    await renderDocument({ lines }, { customer: { language: 'ta' } }),
+  );
+  expect(text.match(/7,?77,777\.77/g)).toHaveLength(2);
+});
+
+test('a final invoice states the remaining VAT below its total', async () => {
+  const amounts = [{ vatRate: '8.1', net: '50.00', vat: '4.05' }];
+  const deductions = [{ number: 'R-2027-0003', date: '2027-01-02', amounts }];
+  expect(await renderText({ invoiceType: 'final', deductions })).toContain(
+    '-4.05 Total CHF 54.05 Restbetrag exkl. MWST 50.00 MWST 8.1% auf 50.00 4.05',
+  );
+});
+
+test('an unsigned quote has a line for a signature on paper', async () => {
+  expect(await renderText({ kind: 'quote' })).toContain('Datum · Unterschrift');
+});

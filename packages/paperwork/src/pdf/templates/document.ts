@@ -5,7 +5,7 @@ import type { DocumentFields } from '@craftsman/domain/records/document';
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Localization } from '@craftsman/i18n/localization';
-import { createParagraph, createSignatureBlock } from '../blocks';
+import { createBlankSignatureBlock, createParagraph, createSignatureBlock } from '../blocks';
 import type { Detail } from '../details';
 import { isolateText } from '../isolate-text';
 import type { PdfLayout } from '../layout';
@@ -106,7 +106,8 @@ export function createDocumentLayout(
         payment && payment.bankDetails,
         // A signature must not stand alone on a page.
         createParagraph(document.closingText, 'compact', { keepWithNext: true }),
-        createSignatureBlock(document, localization),
+        createSignatureBlock(document, localization) ??
+          (document.kind === 'quote' && createBlankSignatureBlock(localization)),
       ],
       slip: payment?.slip,
     },

@@ -1,7 +1,7 @@
 import { buildReportFields } from '@craftsman/domain/test/site-builders';
 import { LANGUAGES } from '@craftsman/i18n/languages';
 import { describe, expect, it } from 'vitest';
-import { countMissingGlyphs, listPdfFonts } from '../../../test/read-pdf';
+import { countFontFaults } from '../../../test/read-pdf';
 import { renderDocument } from '../../../test/render-document';
 import { buildLetterhead, createSolidImage, renderTemplate } from '../../../test/render-pdf';
 import { createPhotoReportLayout } from './photo-report';
@@ -29,9 +29,7 @@ function createCharacterSample(text) {
 }
 
 async function expectCompleteFonts(bytes) {
-  const fonts = await listPdfFonts(bytes);
-  expect(new Set(fonts.map((font) => font.isEmbedded))).toEqual(new Set([true]));
-  expect(await countMissingGlyphs(bytes)).toBe(0);
+  expect(await countFontFaults(bytes)).toEqual({ missingFontCount: 0, missingGlyphCount: 0 });
 }
 
 describe.each(LANGUAGES)('PDFs in $code', ({ code, loadBundle }) => {

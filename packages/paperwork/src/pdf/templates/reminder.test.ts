@@ -3,6 +3,7 @@ import { buildRecord } from '@craftsman/domain/test/record-builders';
 import { expect, test } from 'vitest';
 import { decodePdfQrCode, extractPdfText } from '../../../test/read-pdf';
 import { buildLetterhead, renderTemplate } from '../../../test/render-pdf';
+import { applyTemplate } from '../layout';
 import { createReminderLayout } from './reminder';
 
 const REFERENCE = '210000000003139471430009017';
@@ -28,6 +29,16 @@ function renderReminder(level, language = 'de') {
 test('the slip asks for the open amount under the reference of the invoice', async () => {
   const payload = await decodePdfQrCode(await renderReminder(1));
   expect([payload[18], payload[28]]).toEqual(['48.10', REFERENCE]);
+});
+
+test('the file name has the number of the invoice', async () => {
+  const reminder = { level: 1, date: '2027-02-15', dueDate: '2027-02-25' };
+  const layout = await applyTemplate(
+    createReminderLayout,
+    { invoice, reminder },
+    buildLetterhead(),
+  );
+  expect(layout.fileName).toBe('Zahlungserinnerung R-2027-0001 Regula Müller');
 });
 
 test.each([

@@ -28,7 +28,7 @@ function createInvoiceTable(invoice: Document, localization: Localization): Bloc
       { heading: t('fields.description'), width: 'fill' },
       { heading: t('fields.date') },
       { heading: t('pdf.dueDate') },
-      { heading: t('pdf.amountIn', { currency: invoice.currency }), align: 'end' },
+      { heading: t('pdf.amountIn', { currency: invoice.currency }), align: 'right' },
     ],
     rows: [{ cells }],
   });
@@ -61,6 +61,7 @@ export function createReminderLayout(
   return createLetter(
     {
       title: t(`reminders.level${reminder.level}`),
+      fileNameDetail: invoice.number,
       subject: invoice.title,
       details: [
         [t('fields.date'), formats.formatDate(reminder.date)],

@@ -91,13 +91,13 @@ function createPositionsTable(
   const columns: TableColumn[] = [
     { heading: t('fields.description'), width: 'fill' },
     { heading: t('takeOffs.calculation') },
-    { heading: t('fields.quantity'), align: 'end' },
+    { heading: t('fields.quantity'), align: 'right' },
     {},
   ];
   if (pricing) {
     columns.push(
-      { heading: t('fields.unitPrice'), align: 'end' },
-      { heading: t('pdf.amountIn', { currency: pricing.currency }), align: 'end' },
+      { heading: t('fields.unitPrice'), align: 'right' },
+      { heading: t('pdf.amountIn', { currency: pricing.currency }), align: 'right' },
     );
   }
   const rows = listFilledRooms(calculation)

@@ -54,10 +54,10 @@ function createEntriesTable(
 
   const columns: TableColumn[] = [
     { heading: t('fields.description'), width: 'fill' },
-    { heading: t('fields.quantity'), align: 'end' },
+    { heading: t('fields.quantity'), align: 'right' },
     { heading: t('fields.unit') },
-    { heading: t('fields.unitPrice'), align: 'end' },
-    { heading: t('pdf.amountIn', { currency: report.currency }), align: 'end' },
+    { heading: t('fields.unitPrice'), align: 'right' },
+    { heading: t('pdf.amountIn', { currency: report.currency }), align: 'right' },
   ];
   if (!report.showsPrices) {
     return createTable({

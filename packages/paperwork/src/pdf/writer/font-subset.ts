@@ -1,31 +1,37 @@
+import CRC32 from 'crc-32';
 import type { Font } from 'fontkit';
-import { formatHexWord, formatNumbers, type PdfFile } from './pdf-file';
+import type { ShapedGlyph } from '../text/shape-segment';
+import { formatHexWord, formatNumbers, formatUtf16, type PdfFile } from './pdf-file';
 
-const PDF_UNITS_PER_EM = 1000;
+export const PDF_UNITS_PER_EM = 1000;
 const SUBSET_TAG_LENGTH = 6;
+/** Viewers copy a glyph without any text as a control character. */
+const ZERO_WIDTH_SPACE = '\u200b';
 
 /** Collects the glyphs that a PDF uses, and embeds them as a composite font. */
 export interface FontSubset {
-  /** Returns the hexadecimal codes that show `characters`. */
-  encodeText(characters: string[]): string;
+  resourceName: string;
+  /** Returns the hexadecimal code that shows `shapedGlyph`. */
+  encodeGlyph(shapedGlyph: ShapedGlyph): string;
   embedFont(file: PdfFile): string;
 }
 
+/** What one code of the font stands for. A glyph that shows several texts has a code for each. */
+type CodeEntry = Pick<ShapedGlyph, 'glyph' | 'text'>;
+
 /** Six letters that differ between subsets, so that merging two PDFs does not confuse their fonts. */
-function createSubsetTag(characters: string[]): string {
-  const hash = characters.reduce(
-    (value, character) => (value * 31 + character.charCodeAt(0)) % 26 ** SUBSET_TAG_LENGTH,
-    0,
-  );
-  const digits = hash.toString(26).padStart(SUBSET_TAG_LENGTH, '0');
-  return digits.replace(/./g, (digit) => String.fromCharCode(65 + parseInt(digit, 26)));
+function createSubsetTag(program: Uint8Array): string {
+  const digits = Math.abs(CRC32.buf(program)).toString(26).padStart(SUBSET_TAG_LENGTH, '0');
+  return digits
+    .slice(-SUBSET_TAG_LENGTH)
+    .replace(/./g, (digit) => String.fromCharCode(65 + parseInt(digit, 26)));
 }
 
 /** Lets a viewer search and copy the text. */
-function createUnicodeMap(codesByCharacter: Map<string, string>): string {
-  const mappings = [...codesByCharacter].map(
-    ([character, code]) =>
-      `1 beginbfchar <${code}> <${formatHexWord(character.charCodeAt(0))}> endbfchar`,
+function createUnicodeMap(entries: CodeEntry[]): string {
+  const mappings = entries.map(
+    ({ text }, code) =>
+      `1 beginbfchar <${formatHexWord(code)}> <${formatUtf16(text || ZERO_WIDTH_SPACE)}> endbfchar`,
   );
   return [
     '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
@@ -37,53 +43,58 @@ function createUnicodeMap(codesByCharacter: Map<string, string>): string {
   ].join('\n');
 }
 
-export function createFontSubset(font: Font): FontSubset {
+function embedFont(file: PdfFile, font: Font, entries: CodeEntry[]): string {
+  const formatLengths = (...lengths: number[]): string =>
+    formatNumbers(...lengths.map((length) => (length * PDF_UNITS_PER_EM) / font.unitsPerEm));
+
   const subset = font.createSubset();
-  const codesByCharacter = new Map<string, string>();
+  const subsetGlyphIds = entries.map(({ glyph }) => subset.includeGlyph(glyph));
+  const program = subset.encode();
+  const name = `/${createSubsetTag(program)}+${font.postscriptName}`;
+  const fontFile = file.addStream(program, `/Length1 ${program.length}`);
+  const glyphMap = file.addStream(
+    new Uint8Array(subsetGlyphIds.flatMap((glyphId) => [glyphId >> 8, glyphId & 0xff])),
+  );
+  const unicodeMap = file.addStream(createUnicodeMap(entries));
+  const widths = formatLengths(...entries.map(({ glyph }) => glyph.advanceWidth));
+  const { minX, minY, maxX, maxY } = font.bbox;
 
-  function formatLengths(...lengths: number[]): string {
-    return formatNumbers(...lengths.map((length) => (length * PDF_UNITS_PER_EM) / font.unitsPerEm));
+  const descriptor = file.addObject(
+    `<< /Type /FontDescriptor /FontName ${name} /FontFile2 ${fontFile} /Flags 4 /ItalicAngle 0` +
+      ` /Ascent ${formatLengths(font.ascent)} /Descent ${formatLengths(font.descent)} /StemV 0` +
+      ` /CapHeight ${formatLengths(font.capHeight)} /FontBBox [${formatLengths(minX, minY, maxX, maxY)}] >>`,
+  );
+  const glyphFont = file.addObject(
+    `<< /Type /Font /Subtype /CIDFontType2 /BaseFont ${name} /FontDescriptor ${descriptor}` +
+      ` /W [0 [${widths}]] /CIDToGIDMap ${glyphMap}` +
+      ' /CIDSystemInfo << /Registry (Adobe) /Ordering (Identity) /Supplement 0 >> >>',
+  );
+  return file.addObject(
+    `<< /Type /Font /Subtype /Type0 /BaseFont ${name} /Encoding /Identity-H` +
+      ` /DescendantFonts [${glyphFont}] /ToUnicode ${unicodeMap} >>`,
+  );
+}
+
+export function createFontSubset(font: Font, resourceName: string): FontSubset {
+  // Indexed by code. Code 0 is reserved for the glyph of missing characters.
+  const entries: CodeEntry[] = [{ glyph: font.getGlyph(0), text: '\ufffd' }];
+  const hexCodes = new Map<ShapedGlyph, string>();
+
+  function assignCode({ glyph, text }: ShapedGlyph): number {
+    if (glyph.id === 0) return 0;
+    const code = entries.findIndex((entry) => entry.glyph.id === glyph.id && entry.text === text);
+    return code === -1 ? entries.push({ glyph, text }) - 1 : code;
   }
 
-  function includeCharacter(character: string): string {
-    const subsetGlyphId = subset.includeGlyph(font.glyphForCodePoint(character.charCodeAt(0)));
-    const code = formatHexWord(subsetGlyphId);
-    codesByCharacter.set(character, code);
-    return code;
-  }
-
-  function embedFont(file: PdfFile): string {
-    const name = `/${createSubsetTag([...codesByCharacter.keys()])}+${font.postscriptName}`;
-    const program = subset.encode();
-    const fontFile = file.addStream(program, `/Length1 ${program.length}`);
-    const unicodeMap = file.addStream(createUnicodeMap(codesByCharacter));
-    const widths = [...codesByCharacter].map(([character, code]) => {
-      const { advanceWidth } = font.glyphForCodePoint(character.charCodeAt(0));
-      return `${parseInt(code, 16)} [${formatLengths(advanceWidth)}]`;
-    });
-    const { minX, minY, maxX, maxY } = font.bbox;
-
-    const descriptor = file.addObject(
-      `<< /Type /FontDescriptor /FontName ${name} /FontFile2 ${fontFile} /Flags 4 /ItalicAngle 0` +
-        ` /Ascent ${formatLengths(font.ascent)} /Descent ${formatLengths(font.descent)} /StemV 0` +
-        ` /CapHeight ${formatLengths(font.capHeight)} /FontBBox [${formatLengths(minX, minY, maxX, maxY)}] >>`,
-    );
-    const glyphFont = file.addObject(
-      `<< /Type /Font /Subtype /CIDFontType2 /BaseFont ${name} /FontDescriptor ${descriptor}` +
-        ` /W [${widths.join(' ')}] /CIDToGIDMap /Identity` +
-        ' /CIDSystemInfo << /Registry (Adobe) /Ordering (Identity) /Supplement 0 >> >>',
-    );
-    return file.addObject(
-      `<< /Type /Font /Subtype /Type0 /BaseFont ${name} /Encoding /Identity-H` +
-        ` /DescendantFonts [${glyphFont}] /ToUnicode ${unicodeMap} >>`,
-    );
+  function includeGlyph(shapedGlyph: ShapedGlyph): string {
+    const hexCode = formatHexWord(assignCode(shapedGlyph));
+    hexCodes.set(shapedGlyph, hexCode);
+    return hexCode;
   }
 
   return {
-    encodeText: (characters) =>
-      characters
-        .map((character) => codesByCharacter.get(character) ?? includeCharacter(character))
-        .join(''),
-    embedFont,
+    resourceName,
+    encodeGlyph: (shapedGlyph) => hexCodes.get(shapedGlyph) ?? includeGlyph(shapedGlyph),
+    embedFont: (file) => embedFont(file, font, entries),
   };
 }

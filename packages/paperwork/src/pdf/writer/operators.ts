@@ -1,46 +1,18 @@
 /** Content stream operators. They expect CSS pixels from the top left, as `PAGE_TRANSFORM` sets up. */
-import type { GlyphRun } from '../engine/base-fonts';
-import type { FillElement, ImageElement, StrokeElement, TextElement } from '../engine/elements';
+import type { FillElement, ImageElement, StrokeElement } from '../engine/elements';
 import { PAGE_HEIGHT, PX_PER_PT } from '../engine/geometry';
 import type { RasterImage } from './raster-image';
 import { formatNumbers } from './pdf-file';
 
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+export const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 export const PAGE_TRANSFORM = `${formatNumbers(1 / PX_PER_PT, 0, 0, -1 / PX_PER_PT, 0, PAGE_HEIGHT / PX_PER_PT)} cm`;
 
 /** `color` has the form `#rrggbb`. */
-function formatColor(color: string): string {
+export function formatColor(color: string): string {
   return formatNumbers(
     ...[1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) / 255),
   );
-}
-
-export function formatTextOperators(
-  element: TextElement,
-  { font, width: textWidth }: GlyphRun,
-  hexCodes: string,
-): string {
-  const {
-    x,
-    y,
-    width,
-    height,
-    align,
-    color,
-    font: { fontSize },
-    rotationDegrees = 0,
-  } = element;
-  // The start of the baseline, from the centre of the box.
-  const offsetX = (width - textWidth) * ALIGNMENT_FRACTIONS[align] - width / 2;
-  const offsetY = ((font.ascent + font.descent) / font.unitsPerEm / 2) * fontSize;
-  const cosine = Math.cos((rotationDegrees * Math.PI) / 180);
-  const sine = Math.sin((rotationDegrees * Math.PI) / 180);
-  const originX = x + width / 2 + offsetX * cosine - offsetY * sine;
-  const originY = y + height / 2 + offsetX * sine + offsetY * cosine;
-
-  const matrix = formatNumbers(cosine, sine, sine, -cosine, originX, originY);
-  return `BT ${formatColor(color)} rg /${font.postscriptName} ${formatNumbers(fontSize)} Tf ${matrix} Tm <${hexCodes}> Tj ET`;
 }
 
 function formatPath(shape: FillElement | StrokeElement): string {
@@ -52,7 +24,8 @@ function formatPath(shape: FillElement | StrokeElement): string {
   const segments = shape.polylines.flatMap((points) =>
     points.map((point, index) => `${formatNumbers(...point)} ${index === 0 ? 'm' : 'l'}`),
   );
-  return `${color} RG ${formatNumbers(shape.strokeWidth)} w ${segments.join('\n')} S`;
+  const capAndJoin = shape.isRounded ? '1 J 1 j' : '0 J 0 j';
+  return `${color} RG ${formatNumbers(shape.strokeWidth)} w ${capAndJoin} ${segments.join('\n')} S`;
 }
 
 export function formatShapeOperators(shape: FillElement | StrokeElement): string {

@@ -3,13 +3,15 @@ import { zlibSync } from 'fflate';
 /** The comment's non-ASCII bytes mark the file as binary. */
 const FILE_HEADER = '%PDF-1.7\n%äöü\n';
 
+/** `FlateDecode` data is a result of `compressBytes`, and `DCTDecode` data is a JPEG. */
+export type StreamFilter = 'FlateDecode' | 'DCTDecode';
+
 /** Collects the objects of a PDF. Each method returns a reference such as `3 0 R`. */
 export interface PdfFile {
   /** A function is called when the file is serialised, so it can refer to later objects. */
   addObject(source: string | (() => string)): string;
   addStream(content: string | Uint8Array, dictionaryEntries?: string): string;
-  /** `data` is a result of `compressBytes`. */
-  addCompressedStream(data: Uint8Array, dictionaryEntries?: string): string;
+  addEncodedStream(data: Uint8Array, filter: StreamFilter, dictionaryEntries?: string): string;
   serialize(trailerEntries: string): Uint8Array;
 }
 
@@ -17,8 +19,12 @@ export function compressBytes(bytes: Uint8Array): Uint8Array {
   return zlibSync(bytes, { level: 3 });
 }
 
+function countBytes(parts: Uint8Array[]): number {
+  return parts.reduce((length, part) => length + part.length, 0);
+}
+
 function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  const bytes = new Uint8Array(countBytes(parts));
   let offset = 0;
   for (const part of parts) {
     bytes.set(part, offset);
@@ -37,9 +43,12 @@ export function formatHexWord(value: number): string {
 }
 
 /** UTF-16 in hexadecimal, which needs no escaping. */
+export function formatUtf16(text: string): string {
+  return text.replace(/./gs, (codeUnit) => formatHexWord(codeUnit.charCodeAt(0)));
+}
+
 export function formatTextString(text: string): string {
-  const words = text.split('').map((codeUnit) => formatHexWord(codeUnit.charCodeAt(0)));
-  return `<feff${words.join('')}>`;
+  return `<feff${formatUtf16(text)}>`;
 }
 
 export function createPdfFile(): PdfFile {
@@ -53,30 +62,34 @@ export function createPdfFile(): PdfFile {
     return `${objects.length} 0 R`;
   }
 
-  function addCompressedStream(data: Uint8Array, dictionaryEntries = ''): string {
-    const dictionary = `<< ${dictionaryEntries} /Filter /FlateDecode /Length ${data.length} >>`;
+  function addEncodedStream(
+    data: Uint8Array,
+    filter: StreamFilter,
+    dictionaryEntries = '',
+  ): string {
+    const dictionary = `<< ${dictionaryEntries} /Filter /${filter} /Length ${data.length} >>`;
     return appendObject(() => [`${dictionary}\nstream\n`, data, '\nendstream']);
   }
 
   return {
     addObject: (source) => appendObject(() => [typeof source === 'string' ? source : source()]),
     addStream: (content, entries) =>
-      addCompressedStream(compressBytes(encodePart(content)), entries),
-    addCompressedStream,
+      addEncodedStream(compressBytes(encodePart(content)), 'FlateDecode', entries),
+    addEncodedStream,
     serialize(trailerEntries) {
       const header = encodePart(FILE_HEADER);
       const bodies = objects.map((getParts, index) =>
-        concatenateBytes([`${index + 1} 0 obj\n`, ...getParts(), '\nendobj\n'].map(encodePart)),
+        [`${index + 1} 0 obj\n`, ...getParts(), '\nendobj\n'].map(encodePart),
       );
       const entryCount = objects.length + 1;
       let crossReferences = `xref\n0 ${entryCount}\n0000000000 65535 f \n`;
       let offset = header.length;
       for (const body of bodies) {
         crossReferences += `${String(offset).padStart(10, '0')} 00000 n \n`;
-        offset += body.length;
+        offset += countBytes(body);
       }
       const trailer = `trailer\n<< /Size ${entryCount} ${trailerEntries} >>\nstartxref\n${offset}\n%%EOF\n`;
-      return concatenateBytes([header, ...bodies, encodePart(crossReferences + trailer)]);
+      return concatenateBytes([header, ...bodies.flat(), encodePart(crossReferences + trailer)]);
     },
   };
 }

@@ -1,17 +1,13 @@
 import type { Font } from 'fontkit';
-import { createGlyphRun, type BaseFonts } from '../engine/base-fonts';
-import type { ImageElement, PageElement, TextElement } from '../engine/elements';
+import type { ImageElement, PageElement } from '../engine/elements';
 import { PAGE_HEIGHT, PAGE_WIDTH, PX_PER_PT } from '../engine/geometry';
 import type { PdfLayout } from '../layout';
+import type { TextShaper } from '../text/text-shaper';
 import { createFontSubset, type FontSubset } from './font-subset';
-import {
-  formatImageOperators,
-  formatShapeOperators,
-  formatTextOperators,
-  PAGE_TRANSFORM,
-} from './operators';
+import { formatImageOperators, formatShapeOperators, PAGE_TRANSFORM } from './operators';
 import { createPdfFile, formatNumbers, formatTextString, type PdfFile } from './pdf-file';
 import { embedImage, type RasterImage } from './raster-image';
+import { formatTextOperators } from './text-operators';
 
 type Metadata = Pick<PdfLayout, 'title' | 'author' | 'language'>;
 
@@ -44,52 +40,40 @@ function finishFile(
   return file.serialize(`/Root ${catalog} /Info ${info}`);
 }
 
-/** Returns `null` if a page has text that needs shaping, free markup or an image other than a PNG. */
 export function writePdf(
   pages: PageElement[][],
   metadata: Metadata,
-  baseFonts: BaseFonts,
-  imagesByFileId: Map<string, RasterImage | null>,
-): Uint8Array | null {
+  { shapeLine }: TextShaper,
+  imagesByFileId: Map<string, RasterImage>,
+): Uint8Array {
   const file = createPdfFile();
   const subsets = new Map<Font, FontSubset>();
   const imageEntries: string[] = [];
 
-  function writeText(element: TextElement): string | null {
-    const run = createGlyphRun(baseFonts, element.text, element.font);
-    if (!run) return null;
-    const subset = subsets.get(run.font) ?? createFontSubset(run.font);
-    subsets.set(run.font, subset);
-    return formatTextOperators(element, run, subset.encodeText(run.characters));
+  function getSubset(font: Font): FontSubset {
+    const subset = subsets.get(font) ?? createFontSubset(font, `Font${subsets.size}`);
+    subsets.set(font, subset);
+    return subset;
   }
 
-  function writeImage(element: ImageElement): string | null {
+  function writeImage(element: ImageElement): string {
     const image = imagesByFileId.get(element.fileId);
-    if (!image) return null;
+    if (!image) throw new Error(`No image has the fileId ${element.fileId}`);
     const resourceName = `Image${imageEntries.length}`;
     imageEntries.push(`/${resourceName} ${embedImage(file, image)}`);
     return formatImageOperators(element, image, resourceName);
   }
 
-  function writeElement(element: PageElement): string | null {
-    if (element.type === 'markup') return null;
-    if (element.type === 'text') return writeText(element);
+  function writeElement(element: PageElement): string {
+    if (element.type === 'text') return formatTextOperators(element, shapeLine(element), getSubset);
     return element.type === 'image' ? writeImage(element) : formatShapeOperators(element);
   }
 
-  const pageContents: string[] = [];
-  for (const elements of pages) {
-    const operators = [PAGE_TRANSFORM];
-    for (const element of elements) {
-      const elementOperators = writeElement(element);
-      if (elementOperators === null) return null;
-      operators.push(elementOperators);
-    }
-    pageContents.push(operators.join('\n'));
-  }
-
-  const fontEntries = [...subsets].map(
-    ([font, subset]) => `/${font.postscriptName} ${subset.embedFont(file)}`,
+  const pageContents = pages.map((elements) =>
+    [PAGE_TRANSFORM, ...elements.map(writeElement)].join('\n'),
+  );
+  const fontEntries = [...subsets.values()].map(
+    (subset) => `/${subset.resourceName} ${subset.embedFont(file)}`,
   );
   const resources = file.addObject(
     `<< /Font << ${fontEntries.join(' ')} >> /XObject << ${imageEntries.join(' ')} >> >>`,
