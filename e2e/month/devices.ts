@@ -1,22 +1,27 @@
 import { decodePdfQrCode, extractPdfText } from '@craftsman/paperwork/test/read-pdf';
 import type { Page } from '@playwright/test';
-import { captureDownload, chooseFiles, getControl, pressControl } from '../support/actions';
+import {
+  captureDownload,
+  chooseFiles,
+  disconnectNetwork,
+  getControl,
+  pressControl,
+} from '../support/actions';
 
-/** The month is March 2025, which starts its first week on Monday the 3rd. */
+/** Sets the clocks to `day` of March 2025. The elapsed time is added, so no clock goes back. */
 export async function setDayOfMonth(pages: Page[], day: number) {
   for (const page of pages) {
     await page.clock.setSystemTime(Date.UTC(2025, 2, day, 9) + Math.round(performance.now()));
   }
 }
 
-/** Runs `runActions` without a network, once the service worker has cached the app. */
+/** Runs `runActions` without a network, and then waits until their records and files are sent. */
 export async function runOffline(page: Page, runActions: () => Promise<unknown>) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, {
-    timeout: 60_000,
-  });
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await runActions();
+  await getControl(page, /^Offline, pendent/).waitFor();
   await page.context().setOffline(false);
+  await getControl(page, 'Synchronisiert').waitFor({ timeout: 30_000 });
 }
 
 /** Presses an item of the sidebar or of the tab bar. */

@@ -104,4 +104,10 @@ export async function signIn(phone: Page, email: string) {
   await fillFields(phone, { 'E-Mail': email, Passwort: PASSWORD });
   await pressControl(phone, 'Anmelden');
   await expect(getControl(phone, 'Synchronisiert')).toBeVisible();
+
+  // The PDFs that are made offline need the logo.
+  await openSection(phone, 'Mehr');
+  await pressControl(phone, 'Einstellungen');
+  await pressControl(phone, 'Firma');
+  await expect(phone.getByRole('img', { name: 'Logo' }).first()).toBeVisible();
 }

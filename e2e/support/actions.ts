@@ -27,12 +27,17 @@ export function setInterfaceLanguage(page: Page, language: string) {
   return page.evaluate((code) => localStorage.setItem('language', code), language);
 }
 
-/** Waits until the app is cached, turns the network off and starts the app again at `path`. */
-export async function goOffline(page: Page, path: string) {
+/** Waits until the app is cached, and turns the network off. */
+export async function disconnectNetwork(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, {
     timeout: 60_000,
   });
   await page.context().setOffline(true);
+}
+
+/** Starts the app again at `path`, with the network off. */
+export async function goOffline(page: Page, path: string) {
+  await disconnectNetwork(page);
   await page.goto(path);
 }
 

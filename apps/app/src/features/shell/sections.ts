@@ -29,7 +29,13 @@ export const SECTIONS = {
 
 export type SectionName = keyof typeof SECTIONS;
 
+/** Routes that belong to a section, though they lie outside its own. */
+const RELATED_HREFS: Partial<Record<SectionName, string[]>> = {
+  agenda: ['/appointments'],
+  projects: ['/reports', '/photos', '/take-offs'],
+};
+
 export function isInSection(pathname: string, name: SectionName): boolean {
-  const { href } = SECTIONS[name];
-  return pathname === href || pathname.startsWith(`${href}/`);
+  const hrefs = [SECTIONS[name].href, ...(RELATED_HREFS[name] ?? [])];
+  return hrefs.some((href) => pathname === href || pathname.startsWith(`${href}/`));
 }
