@@ -41,7 +41,7 @@ function writeToIndexedDb(page: Page, databaseName: string, objectStoreName: str
 }
 
 /** `page` must show the app, which creates the database. */
-export async function copyStoreToBrowser(store: Store, page: Page) {
+async function copyStoreToBrowser(store: Store, page: Page) {
   for (const table of Object.values(store.database.collections)) {
     const rows = await queryRows(table, { field: 'id', bounds: { $gte: '' } });
     for (let offset = 0; offset < rows.length; offset += ROWS_PER_TRANSFER) {

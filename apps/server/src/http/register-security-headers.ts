@@ -10,7 +10,7 @@ export async function registerSecurityHeaders(
       useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
-        // The PDF engine is WebAssembly. This source does not allow eval() of JavaScript.
+        // The PDF viewer's image decoders are WebAssembly. This does not allow eval() of JavaScript.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         workerSrc: ["'self'"],
         // react-native-web inserts its style sheet at run time.

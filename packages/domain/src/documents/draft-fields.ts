@@ -1,4 +1,5 @@
 import { isVatRegistered } from '../company/vat';
+import { sumGross } from '../ledger/vat-split';
 import { calculateTotals, type PricedContent } from '../money/totals';
 import type { CompanyFields } from '../records/company';
 import type { Deduction, DocumentContent, DocumentFields, DocumentKind } from '../records/document';
@@ -88,6 +89,14 @@ export function moveDates(
   return { date: newDate, dueDate: addDays(dueDate, countDaysBetween(date, newDate)) };
 }
 
+/** For a document that shows no VAT, although the on-account invoice may have charged some. */
+function convertToGrossDeduction(deduction: Deduction): Deduction {
+  return {
+    ...deduction,
+    amounts: [{ vatRate: '0', net: sumGross(deduction.amounts), vat: '0.00' }],
+  };
+}
+
 /** Applies `context` to an editable document. The stored totals are left to `applyTotals`. */
 export function refreshDraft<Fields extends DocumentFields>(
   draft: Fields,
@@ -98,10 +107,11 @@ export function refreshDraft<Fields extends DocumentFields>(
   const datedDraft = { ...draft, ...moveDates(draft, followsToday ? today : draft.date) };
   // A credit note mirrors the VAT and the deductions of its invoice, whatever has changed since.
   if (draft.kind === 'creditNote') return datedDraft;
+  const chargesVat = isVatRegistered(company);
   return {
     ...datedDraft,
-    chargesVat: isVatRegistered(company),
-    deductions,
+    chargesVat,
+    deductions: chargesVat ? deductions : deductions.map(convertToGrossDeduction),
     invoiceType: deductions.length > 0 ? 'final' : draft.invoiceType,
   };
 }

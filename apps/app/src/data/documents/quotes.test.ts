@@ -2,7 +2,9 @@ import { buildDocumentFields } from '@craftsman/domain/test/document-builders';
 import { buildLine } from '@craftsman/domain/test/record-builders';
 import { describe, expect, it } from 'vitest';
 import { openDocumentStore } from '../../../test/open-document-store';
+import { updateCompany } from '../company/company';
 import { cancelDocument } from '../payments/cancellation';
+import { createOnAccountInvoice } from '../payments/quote-billing';
 import { deleteRecord } from '../store/record-commands';
 import { findDoubleBilling } from './billing';
 import { updateDraft } from './drafts';
@@ -133,4 +135,18 @@ it('an issued quote keeps its currency, in which its on-account invoices are ded
   const { store, insertIssued } = await openDocumentStore();
   const quote = await insertIssued({ kind: 'quote' });
   await expect(updateDraft(store, quote.id, { currency: 'EUR' })).rejects.toThrow('statusForbids');
+});
+
+it('after VAT deregistration, the final invoice deducts gross amounts and has no VAT', async () => {
+  const { store, insertIssued } = await openDocumentStore();
+  const quote = await insertIssued({ kind: 'quote' });
+  const onAccount = await createOnAccountInvoice(store, quote.id, { mode: 'percent', share: '50' });
+  await issueDocument(store, onAccount.id);
+  await updateCompany(store, { vatMethod: 'notRegistered' });
+
+  expect(await convertQuoteToInvoice(store, quote.id)).toMatchObject({
+    subtotal: '45.95',
+    vatTotal: '0.00',
+    total: '45.95',
+  });
 });
