@@ -30,6 +30,14 @@
         outline: 2px solid #3c82d6;
         outline-offset: 1px;
       }
+      /* A heading takes the focus after a navigation, but it is not a control. */
+      h1:focus-visible {
+        outline: none;
+      }
+      /* By default, a Korean line may break inside a word. */
+      :lang(ko) {
+        word-break: keep-all;
+      }
     </style>
   </head>
   <body>

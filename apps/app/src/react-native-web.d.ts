@@ -4,6 +4,7 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     dir?: 'ltr' | 'rtl';
+    lang?: string;
     href?: string;
     'aria-current'?: 'page' | 'date';
     'aria-invalid'?: boolean;

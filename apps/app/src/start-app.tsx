@@ -1,6 +1,7 @@
 import type { Services } from '@craftsman/domain/services/services';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { openDeviceStore } from './data/store/open-device-store';
 import { AccountEnvironmentContext } from './sync/account/account-context';
@@ -16,5 +17,7 @@ export function startApp(services: Services, openStore = openDeviceStore): void 
       </AccountEnvironmentContext>
     );
   }
+  // LocalizedUi hides the splash screen once the store and the catalog have loaded.
+  void preventAutoHideAsync();
   registerRootComponent(App);
 }

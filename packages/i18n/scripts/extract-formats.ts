@@ -14,6 +14,9 @@ const BASE_LOCALES: Partial<Record<string, string>> = { de: 'de-CH', en: 'en-GB'
 /** The alphabetical order of these languages is that of their accent-free, lower-case letters. */
 const LANGUAGES_WITHOUT_COLLATION = ['de', 'en', 'fr', 'id', 'it', 'nl', 'pt', 'rm', 'so', 'sw'];
 
+/** More characters than this do not fit in a calendar column on a phone. */
+const MAX_WEEKDAY_HEADING_LENGTH = 6;
+
 /** A Tuesday with a one-digit day and month, which reveals zero padding. */
 const SAMPLE_DATE = Date.UTC(2027, 0, 5, 15, 30);
 const MONTH_DATES = Array.from({ length: 12 }, (_, monthIndex) => Date.UTC(2027, monthIndex, 5));
@@ -74,6 +77,7 @@ function extractRegionalData(locale: string): RegionalFormatData {
     moneyParts.filter((part) => part.type === type).map((part) => normalizeText(part.value));
   const { weekInfo } = new Intl.Locale(locale) as Intl.Locale & { weekInfo: { firstDay: number } };
   const monthAndYear = { month: 'long', year: 'numeric' } as const;
+  const shortWeekdays = extractNames(WEEKDAY_DATES, { weekday: 'short' });
 
   return {
     decimalMark: listMoneyParts('decimal').join(),
@@ -94,7 +98,10 @@ function extractRegionalData(locale: string): RegionalFormatData {
     months: extractNames(MONTH_DATES, monthAndYear, 'month'),
     shortMonths: extractNames(MONTH_DATES, { month: 'short' }),
     weekdays: extractNames(WEEKDAY_DATES, { dateStyle: 'full' }, 'weekday'),
-    shortWeekdays: extractNames(WEEKDAY_DATES, { weekday: 'short' }),
+    shortWeekdays,
+    weekdayHeadings: shortWeekdays.every((name) => name.length <= MAX_WEEKDAY_HEADING_LENGTH)
+      ? shortWeekdays
+      : extractNames(WEEKDAY_DATES, { weekday: 'narrow' }),
     dayPeriods: extractNames(DAY_PERIOD_DATES, { hour: 'numeric', hour12: true }, 'dayPeriod'),
   };
 }

@@ -21,6 +21,8 @@ export interface RegionalFormatData extends NumericPatterns {
   /** From Monday. */
   weekdays: string[];
   shortWeekdays: string[];
+  /** The short names, or initials where those are too wide for a calendar column. */
+  weekdayHeadings: string[];
   dayPeriods: string[];
 }
 

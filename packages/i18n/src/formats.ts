@@ -27,6 +27,8 @@ export interface Formats {
   formatMonthAndYear: (date: string) => string;
   formatShortMonth: (date: string) => string;
   formatShortWeekday: (date: string) => string;
+  /** Fits in a calendar column on a phone. */
+  formatWeekdayHeading: (date: string) => string;
   /** Formats the wall-clock time written in `dateTime`. An offset is ignored. */
   formatTime: (dateTime: string) => string;
   /** Formats the wall-clock date and time written in `dateTime`. An offset is ignored. */
@@ -64,6 +66,7 @@ function formatCalendarValue(data: RegionalFormatData, pattern: string, dateTime
     dd: day,
     EEEE: data.weekdays[weekdayIndex],
     E: data.shortWeekdays[weekdayIndex],
+    EEEEE: data.weekdayHeadings[weekdayIndex],
     HH: hour,
     h: Number(hour) % 12 || 12,
     mm: minute.slice(0, 2),
@@ -121,6 +124,7 @@ export function createFormats(
     formatMonthAndYear: (date) => formatCalendarValue(data, data.monthAndYearPattern, date),
     formatShortMonth: (date) => formatCalendarValue(data, '{LLL}', date),
     formatShortWeekday: (date) => formatCalendarValue(data, '{E}', date),
+    formatWeekdayHeading: (date) => formatCalendarValue(data, '{EEEEE}', date),
     formatTime,
     formatDateTime: (dateTime) => `${formatDate(dateTime)}, ${formatTime(dateTime)}`,
     formatCountry: (countryCode) => formatData.countryNames[countryCode] ?? countryCode,

@@ -16,3 +16,7 @@ export function removePreferences(keyPrefix: string): void {
     if (key.startsWith(keyPrefix)) Storage.removeItemSync(key);
   }
 }
+
+/** Reports a change by another browser tab. A phone runs one instance of the app. */
+export const subscribeToPreference: (key: string, listener: () => void) => () => void = () => () =>
+  undefined;

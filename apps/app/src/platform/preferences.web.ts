@@ -12,3 +12,11 @@ export function removePreferences(keyPrefix: string): void {
     if (key.startsWith(keyPrefix)) localStorage.removeItem(key);
   }
 }
+
+export function subscribeToPreference(key: string, listener: () => void): () => void {
+  function handleStorage(event: StorageEvent): void {
+    if (event.key === key) listener();
+  }
+  window.addEventListener('storage', handleStorage);
+  return () => window.removeEventListener('storage', handleStorage);
+}

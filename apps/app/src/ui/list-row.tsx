@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStyles, SPACING, useTheme } from './theme';
 import { Touchable, type PressTarget } from './touchable';
@@ -41,18 +41,21 @@ export function ListRow({
   const content = (
     <>
       {icon ? <Icon glyph={icon} color={destructive ? colors.danger : colors.primary} /> : leading}
-      <Column flex={1}>
-        <Text numberOfLines={2} color={destructive ? 'danger' : 'text'} style={styles.title}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {subtitle}
+      <Row flex={1} wrap justify="flex-end">
+        <Column style={styles.texts}>
+          <Text numberOfLines={2} color={destructive ? 'danger' : 'text'} style={styles.title}>
+            {title}
           </Text>
-        )}
-        {children}
-      </Column>
-      {trailing ?? chevron}
+          {!!subtitle && (
+            <Text variant="caption" color="secondaryText" numberOfLines={4}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </Column>
+        {trailing}
+      </Row>
+      {trailing === undefined && chevron}
     </>
   );
 
@@ -83,6 +86,8 @@ const useStyles = createStyles(({ colors, controlHeight }) => ({
     paddingVertical: SPACING.md,
     outlineOffset: -3,
   },
+  // With large text, `trailing` moves below the texts rather than squeezing them.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 132, minWidth: 'auto', maxWidth: '100%' },
   title: { fontWeight: '500' },
   action: { marginEnd: SPACING.sm },
 }));

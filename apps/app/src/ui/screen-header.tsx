@@ -1,11 +1,16 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { useLocalization } from './localization';
 import { goBack } from './navigation/go-back';
+import { useHeadingFocus } from './navigation/use-heading-focus';
 import { Text } from './text';
 import { createStyles, SPACING, useTheme } from './theme';
+
+/** The longest word that fits between the buttons on a small phone. */
+const MAX_INLINE_WORD_LENGTH = 11;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -28,11 +33,18 @@ export function ScreenHeader({
   const { t } = useLocalization();
   const { hasSidebar } = useTheme();
   const styles = useStyles();
-  // A record's name needs the full width of a phone, so it stands below the buttons.
-  const isStacked = !hasSidebar && backHref !== undefined && subtitle !== undefined;
+  const headingRef = useHeadingFocus();
+  const { fontScale } = useWindowDimensions();
+  const hasLongWord = title
+    .split(' ')
+    .some((word) => word.length * fontScale > MAX_INLINE_WORD_LENGTH);
+  const isRecordName = backHref !== undefined && subtitle !== undefined;
+  // Such a title needs the full width of a phone, so it stands below the buttons.
+  const isStacked = !hasSidebar && (isRecordName || hasLongWord);
   const titles = (
     <Column flex={isStacked ? undefined : 1}>
       <Text
+        ref={headingRef}
         role="heading"
         variant={hasLongTitle && !hasSidebar ? 'heading' : 'title'}
         numberOfLines={3}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { createStyles, useTheme, type ColorName, type Theme, type Tone } from './theme';
 
@@ -11,6 +11,7 @@ interface TextProps extends NativeTextProps {
   bold?: boolean;
   /** Uses tabular figures and does not shrink, so that amounts line up and never wrap. */
   numeric?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

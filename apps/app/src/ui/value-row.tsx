@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
+import { SPACING } from './theme';
 
 interface ValueRowProps {
   label: string;
@@ -12,8 +14,15 @@ interface ValueRowProps {
 /** A label with an amount or another short value at the end of the line. */
 export function ValueRow({ label, value, bold }: ValueRowProps): ReactNode {
   return (
-    <Row role="group" aria-label={label} justify="space-between" align="baseline" gap="lg">
-      <Text bold={bold} color={bold ? 'text' : 'secondaryText'}>
+    <Row
+      role="group"
+      aria-label={label}
+      wrap
+      justify="flex-end"
+      align="baseline"
+      style={styles.row}
+    >
+      <Text bold={bold} color={bold ? 'text' : 'secondaryText'} style={styles.label}>
         {label}
       </Text>
       <Text bold={bold} numeric>
@@ -22,3 +31,8 @@ export function ValueRow({ label, value, bold }: ValueRowProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.lg, rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: '30%' },
+});

@@ -63,16 +63,17 @@ export function AppointmentBar({
   }
 
   const showsTime = isTimeSlot(appointment) && appointment.type !== 'deadline';
+  const time = showsTime && localization.formats.formatTime(appointment.start);
   return (
     <View testID="appointment-bar" style={frameStyle}>
       <Touchable
         href={`/appointments/${appointment.id}`}
-        aria-label={formatAppointmentLabel(appointment, localization)}
+        aria-label={formatAppointmentLabel(appointment, [time, appointment.title], localization)}
         style={barStyle}
       >
         {showsTime ? (
           <Text variant="caption" tone={tone} numeric>
-            {localization.formats.formatTime(appointment.start)}
+            {time}
           </Text>
         ) : (
           <Icon glyph={icon} color={toneColors.text} size={13} />

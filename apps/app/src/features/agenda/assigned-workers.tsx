@@ -13,19 +13,21 @@ interface AssignedWorkersProps {
   workers: Worker[];
 }
 
+export function listAssignedWorkers(appointment: Appointment, workers: Worker[]): Worker[] {
+  return workers.filter((worker) => appointment.workerIds.includes(worker.id));
+}
+
 export function AssignedWorkers({ appointment, workers }: AssignedWorkersProps): ReactNode {
   return (
     <View style={styles.list}>
-      {workers
-        .filter((worker) => appointment.workerIds.includes(worker.id))
-        .map((worker) => (
-          <Row key={worker.id} gap="xs" style={styles.worker}>
-            <WorkerDot color={worker.color} />
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
-              {worker.name}
-            </Text>
-          </Row>
-        ))}
+      {listAssignedWorkers(appointment, workers).map((worker) => (
+        <Row key={worker.id} gap="xs" style={styles.worker}>
+          <WorkerDot color={worker.color} />
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {worker.name}
+          </Text>
+        </Row>
+      ))}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { createStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { APPOINTMENT_APPEARANCES } from './appointment-appearances';
-import { AssignedWorkers } from './assigned-workers';
+import { AssignedWorkers, listAssignedWorkers } from './assigned-workers';
 import { formatAppointmentLabel, formatPeriodInDay } from './format-appointment';
 import { getNewAppointmentHref } from './new-appointment-href';
 import type { AgendaProps } from './use-agenda-state';
@@ -36,6 +36,9 @@ function TimeSlotBlock({ agenda, slot }: AgendaProps & { slot: TimeSlot }): Reac
   const { tone } = APPOINTMENT_APPEARANCES[appointment.type];
   const { background, text } = useTheme().tones[tone];
   const isDetailed = endMinute - startMinute >= MIN_DETAILED_MINUTES;
+  const period = formatPeriodInDay(appointment, localization);
+  const visibleWorkers = isDetailed ? listAssignedWorkers(appointment, agenda.workers) : [];
+  const visibleTexts = [appointment.title, period, ...visibleWorkers.map(({ name }) => name)];
   const frameStyle: ViewStyle = {
     top: convertMinutesToHeight(startMinute),
     height: convertMinutesToHeight(endMinute - startMinute),
@@ -46,15 +49,15 @@ function TimeSlotBlock({ agenda, slot }: AgendaProps & { slot: TimeSlot }): Reac
     <View style={[styles.slotFrame, frameStyle]}>
       <Touchable
         href={`/appointments/${appointment.id}`}
-        aria-label={formatAppointmentLabel(appointment, localization)}
+        aria-label={formatAppointmentLabel(appointment, visibleTexts, localization)}
         style={[styles.slot, { backgroundColor: background, borderColor: text }]}
       >
         <View>
           <Text variant="caption" tone={tone} bold numberOfLines={isDetailed ? 2 : 1}>
             {appointment.title}
           </Text>
-          <Text variant="caption" tone={tone} numberOfLines={1}>
-            {formatPeriodInDay(appointment, localization)}
+          <Text variant="caption" tone={tone} numberOfLines={isDetailed ? 2 : 1}>
+            {period}
           </Text>
           {isDetailed && <AssignedWorkers appointment={appointment} workers={agenda.workers} />}
         </View>

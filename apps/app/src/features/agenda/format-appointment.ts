@@ -28,13 +28,17 @@ export function formatPeriodInDay(time: AppointmentTime, localization: Localizat
   return time.allDay ? localization.t('agenda.allDay') : formatTimeRange(time, localization);
 }
 
-/** The accessible name of a bar or a time slot, which shows type and time by colour and position. */
+/**
+ * The accessible name of a bar or a time slot, which shows type and time by colour and position.
+ * It starts with `visibleTexts`, which is what a user of voice control says.
+ */
 export function formatAppointmentLabel(
   appointment: Appointment,
+  visibleTexts: (string | false)[],
   localization: Localization,
 ): string {
   return joinNonEmpty([
-    appointment.title,
+    ...visibleTexts,
     localization.t(`agenda.types.${appointment.type}`),
     formatPeriod(appointment, localization),
   ]);

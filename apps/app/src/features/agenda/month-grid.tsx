@@ -32,7 +32,7 @@ export function MonthGrid({ agenda }: AgendaProps): ReactNode {
             adjustsFontSizeToFit
             style={styles.weekday}
           >
-            {formats.formatShortWeekday(date)}
+            {formats.formatWeekdayHeading(date)}
           </Text>
         ))}
       </View>

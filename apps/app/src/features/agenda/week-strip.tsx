@@ -35,7 +35,7 @@ export function WeekStrip({
             style={[styles.day, isSelected && styles.selectedDay]}
           >
             <Text color="secondaryText" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
-              {formats.formatShortWeekday(date)}
+              {formats.formatWeekdayHeading(date)}
             </Text>
             <DayNumber date={date} isToday={date === agenda.today} />
           </Touchable>

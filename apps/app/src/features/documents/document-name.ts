@@ -9,7 +9,9 @@ export function getKindLabel({ kind, invoiceType }: Document, t: Translate): str
 
 /** Such as "Invoice R-2027-0012". A draft has no number. */
 export function getDocumentName(document: Document, t: Translate): string {
-  return joinNonEmpty([getKindLabel(document, t), document.number], ' ');
+  const { kind, invoiceType, number } = document;
+  if (number === null) return getKindLabel(document, t);
+  return t(`pdf.titles.${kind === 'invoice' ? invoiceType : kind}`, { number });
 }
 
 /** The title, preceded by the kind unless that is a plain quote or invoice. */

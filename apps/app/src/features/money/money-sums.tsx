@@ -5,7 +5,9 @@ import { Column } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 
-/** One line per currency, since currencies are never added together. */
+const SPACE_BESIDE_CURRENCY = /(?<=[A-Z])\u00a0|\u00a0(?=[A-Z])/;
+
+/** One line per currency, since currencies are never added together. Large text may wrap at the currency. */
 export function MoneySums({
   sums,
   ...textProps
@@ -16,7 +18,7 @@ export function MoneySums({
     <Column>
       {(sums.length > 0 ? sums : [zero]).map(({ currency, amount }) => (
         <Text key={currency} numeric {...textProps}>
-          {formats.formatMoney(amount, currency)}
+          {formats.formatMoney(amount, currency).replace(SPACE_BESIDE_CURRENCY, ' ')}
         </Text>
       ))}
     </Column>

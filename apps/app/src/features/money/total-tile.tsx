@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Total } from '../../data/money/overview';
 import { Icon, type IconGlyph } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
 import { createStyles, RADIUS, SPACING, useTheme, type Tone } from '../../ui/theme';
@@ -29,18 +29,20 @@ export function TotalTile({ label, icon, tone, total, href }: TotalTileProps): R
         <Icon glyph={icon} color={text} />
       </View>
       <Column flex={1}>
-        <Text variant="caption" color="secondaryText">
-          {label}
-        </Text>
+        <Row justify="space-between">
+          <Text variant="caption" color="secondaryText">
+            {label}
+          </Text>
+          <Text variant="caption" numeric color="secondaryText">
+            {total && formats.formatQuantity(total.count)}
+          </Text>
+        </Row>
         {total ? (
           <MoneySums sums={total.sums} variant="heading" />
         ) : (
           <Text variant="heading">…</Text>
         )}
       </Column>
-      <Text numeric color="secondaryText">
-        {total && formats.formatQuantity(total.count)}
-      </Text>
       <Icon glyph={ChevronRight} />
     </Touchable>
   );

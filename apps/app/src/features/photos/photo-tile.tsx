@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../ui/badge';
+import type { BadgeAppearance } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
@@ -26,6 +26,29 @@ interface PhotoTileProps extends PressTarget {
   checked?: boolean;
 }
 
+/** A `Badge` is too wide for a tile in many languages, so the icon and the word stand apart. */
+function StatusOverlay({ label, tone, icon }: BadgeAppearance & { label: string }): ReactNode {
+  const { text, background: backgroundColor } = useTheme().tones[tone];
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.statusIcon, { backgroundColor }]}>
+        <Icon glyph={icon} color={text} size={16} />
+      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        bold
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.statusLabel, { backgroundColor }]}
+      >
+        {label}
+      </Text>
+    </>
+  );
+}
+
 /** A square thumbnail with its markup, its status, and its caption or else its date. */
 export function PhotoTile({ photo, checked, href, onPress }: PhotoTileProps): ReactNode {
   const { t, formats } = useLocalization();
@@ -35,7 +58,7 @@ export function PhotoTile({ photo, checked, href, onPress }: PhotoTileProps): Re
   const status = getPhotoStatus(photo);
   const statusText = t(`photos.status.${status}`);
   const label = joinNonEmpty(
-    [t('create.photo'), photo.caption, statusText, formats.formatDateTime(photo.takenAt)],
+    [t('create.photo'), statusText, photo.caption, formats.formatDateTime(photo.takenAt)],
     ', ',
   );
 
@@ -49,7 +72,9 @@ export function PhotoTile({ photo, checked, href, onPress }: PhotoTileProps): Re
           </View>
         )}
         <UploadBadge fileId={photo.fileId} />
-        {status !== 'progress' && <Badge {...BADGE_APPEARANCES[status]} label={statusText} />}
+        {status !== 'progress' && (
+          <StatusOverlay {...BADGE_APPEARANCES[status]} label={statusText} />
+        )}
       </View>
       <Text variant="caption" color="secondaryText" numberOfLines={1}>
         {photo.caption || formats.formatDate(photo.takenAt)}
@@ -89,6 +114,14 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: tones.neutral.background,
   },
+  statusIcon: {
+    position: 'absolute',
+    top: SPACING.xs,
+    start: SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.round,
+  },
+  statusLabel: { fontSize: 12, marginHorizontal: -SPACING.xs, marginBottom: -SPACING.xs },
   checkbox: {
     position: 'absolute',
     top: SPACING.sm,

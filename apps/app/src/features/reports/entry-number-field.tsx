@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { NUMBER_FORMATS, NumberField } from '../../ui/fields/number-field';
+import { useRowFieldStyle } from '../../ui/fields/use-row-field-style';
 import type { ReportEditorProps } from './use-report-editor';
+
+export const ENTRY_FIELD_WIDTH = 72;
 
 interface EntryNumberFieldProps extends ReportEditorProps {
   /** `<entry id>/<field name>`. */
@@ -17,6 +20,7 @@ export function EntryNumberField({
   format,
   ...props
 }: EntryNumberFieldProps): ReactNode {
+  const fieldStyle = useRowFieldStyle(ENTRY_FIELD_WIDTH);
   return (
     <NumberField
       {...props}
@@ -24,7 +28,7 @@ export function EntryNumberField({
       invalidText={editor.invalidTexts[fieldKey]}
       onInvalidTextChange={(text) => editor.setInvalidText(fieldKey, text)}
       error={editor.getFieldError(fieldKey)}
-      style={{ flex: 1 }}
+      style={fieldStyle}
     />
   );
 }

@@ -4,12 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
+import { useRowFieldStyle } from '../../ui/fields/use-row-field-style';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { SPACING } from '../../ui/theme';
 import { ValueRow } from '../../ui/value-row';
 import { UnitField } from '../forms/option-fields';
-import { EntryNumberField } from './entry-number-field';
+import { ENTRY_FIELD_WIDTH, EntryNumberField } from './entry-number-field';
 import { useEntryList } from './use-entry-list';
 import type { ReportEditorProps } from './use-report-editor';
 
@@ -21,6 +22,7 @@ interface MaterialRowProps extends ReportEditorProps {
 export function MaterialRow({ editor, entry, autoFocus }: MaterialRowProps): ReactNode {
   const { t, formats } = useLocalization();
   const { editEntry, deleteEntry } = useEntryList(editor, 'materials');
+  const unitStyle = useRowFieldStyle(ENTRY_FIELD_WIDTH);
   const name = entry.description || t('reports.material');
   return (
     <Column role="group" aria-label={name} gap="sm" style={{ padding: SPACING.lg }}>
@@ -42,7 +44,7 @@ export function MaterialRow({ editor, entry, autoFocus }: MaterialRowProps): Rea
           onPress={() => deleteEntry(entry, name)}
         />
       </Row>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <EntryNumberField
           editor={editor}
           fieldKey={`${entry.id}/qty`}
@@ -54,7 +56,7 @@ export function MaterialRow({ editor, entry, autoFocus }: MaterialRowProps): Rea
         <UnitField
           value={entry.unit}
           onChange={(unit) => editEntry(entry.id, { unit })}
-          style={{ flex: 1 }}
+          style={unitStyle}
         />
         <EntryNumberField
           editor={editor}

@@ -42,7 +42,7 @@ export function TimeEntryRow({ editor, entry, timer }: TimeEntryRowProps): React
         <Text numeric>{formats.formatAmount(calculateTimeAmount(entry))}</Text>
       </Row>
       <Row align="flex-end">
-        <Row flex={1} align="flex-start">
+        <Row flex={1} wrap align="flex-start">
           {timer ? (
             <TimerField timer={timer} />
           ) : (

@@ -1,9 +1,11 @@
+import { isolateParameters } from '@craftsman/i18n/isolate-parameters';
 import { findLanguage } from '@craftsman/i18n/languages';
 import { loadLocalization, type Localization } from '@craftsman/i18n/localization';
 import { getLocales } from 'expo-localization';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { applyLanguage } from '../../platform/apply-language';
-import { readPreference, writePreference } from '../../platform/preferences';
+import { readPreference, subscribeToPreference, writePreference } from '../../platform/preferences';
 import { UiProvider } from '../../ui/ui-provider';
 
 const LANGUAGE_PREFERENCE = 'language';
@@ -42,12 +44,18 @@ export function LocalizedUi({
     void loadLocalization({ language, country, formatLocale }).then((loaded) => {
       if (!isCurrent) return;
       applyLanguage(findLanguage(language));
-      setLocalization(loaded);
+      setLocalization(isolateParameters(loaded));
+      hideSplashScreen();
     });
     return () => {
       isCurrent = false;
     };
   }, [language, country, formatLocale]);
+
+  useEffect(
+    () => subscribeToPreference(LANGUAGE_PREFERENCE, () => setLanguage(readLanguage())),
+    [],
+  );
 
   const changeLanguage = useCallback((newLanguage: string) => {
     setLanguage(newLanguage);

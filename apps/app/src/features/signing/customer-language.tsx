@@ -1,4 +1,5 @@
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
+import { isolateParameters } from '@craftsman/i18n/isolate-parameters';
 import {
   loadLocalization,
   type LocaleSettings,
@@ -11,7 +12,7 @@ import { LocalizationContext } from '../../ui/localization';
 import { createTheme, ThemeContext, useTheme } from '../../ui/theme';
 
 function queryLocalization(_store: StoreReader, settings: LocaleSettings): Promise<Localization> {
-  return loadLocalization(settings);
+  return loadLocalization(settings).then(isolateParameters);
 }
 
 /** Gives `children` the texts, formats and direction of the letterhead's language. */

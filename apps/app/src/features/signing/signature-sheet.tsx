@@ -99,14 +99,18 @@ export function SignatureSheet({
   children,
   ...formProps
 }: SignatureSheetProps): ReactNode {
-  const { t, direction } = useLocalization();
+  const { t, language, direction } = useLocalization();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <SafeAreaView dir={direction} style={[styles.fill, Platform.OS !== 'web' && { direction }]}>
+        <SafeAreaView
+          lang={language}
+          dir={direction}
+          style={[styles.fill, Platform.OS !== 'web' && { direction }]}
+        >
           <Row justify="space-between" style={styles.header}>
             <Column flex={1}>
               <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>

@@ -22,7 +22,7 @@ export function DateField({
   mode = 'date',
   ...fieldProps
 }: DateFieldProps): ReactNode {
-  const { formats } = useLocalization();
+  const { formats, direction } = useLocalization();
   const [isFocused, setIsFocused] = useState(false);
   const style = useDomControlStyle(fieldProps.error);
   // While a year is typed, the input passes through values such as 0020, which must not be saved.
@@ -55,7 +55,7 @@ export function DateField({
             style={isFocused ? style : { ...style, WebkitTextFillColor: 'transparent' }}
           />
           {!isFocused && value !== null && (
-            <Text aria-hidden numeric style={styles.formattedValue}>
+            <Text aria-hidden numeric style={[styles.formattedValue, styles[direction]]}>
               {formatDateValue(value, mode, formats)}
             </Text>
           )}
@@ -66,5 +66,8 @@ export function DateField({
 }
 
 const styles = StyleSheet.create({
-  formattedValue: { position: 'absolute', start: SPACING.md + 1, pointerEvents: 'none' },
+  formattedValue: { position: 'absolute', pointerEvents: 'none' },
+  ltr: { start: SPACING.md + 1 },
+  // The browser's language decides on which side the input's calendar button is.
+  rtl: { alignSelf: 'center' },
 });

@@ -9,6 +9,7 @@ import { ListCard } from '../../../ui/card';
 import { Checkbox } from '../../../ui/fields/checkbox';
 import { SelectField } from '../../../ui/fields/select-field';
 import { TextField, type TextFieldProps } from '../../../ui/fields/text-field';
+import { useRowFieldStyle } from '../../../ui/fields/use-row-field-style';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
@@ -37,26 +38,27 @@ interface PricingFieldsProps extends LineEditorProps {
 function PricingFields({ quantityProps, ...editor }: PricingFieldsProps): ReactNode {
   const { t } = useLocalization();
   const { line, options, actions } = editor;
+  const fieldStyle = useRowFieldStyle(100);
   return (
     <>
       <Row wrap gap="md" align="flex-start">
         {line.type === 'item' && (
           <>
-            <LineNumberInput field="qty" editor={editor} {...quantityProps} style={styles.field} />
+            <LineNumberInput field="qty" editor={editor} {...quantityProps} style={fieldStyle} />
             <UnitField
               value={line.unit}
               onChange={(unit) => actions.changeLine(line.id, { unit })}
-              style={styles.field}
+              style={fieldStyle}
             />
           </>
         )}
-        <LineNumberInput field="unitPrice" editor={editor} style={styles.field} />
-        <LineNumberInput field="discountPct" editor={editor} style={styles.field} />
+        <LineNumberInput field="unitPrice" editor={editor} style={fieldStyle} />
+        <LineNumberInput field="discountPct" editor={editor} style={fieldStyle} />
         {options.chargesVat && (
           <VatRateField
             value={line.vatRate}
             onChange={(vatRate) => actions.changeLine(line.id, { vatRate })}
-            style={styles.field}
+            style={fieldStyle}
           />
         )}
       </Row>
@@ -149,6 +151,5 @@ export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   doneButton: { minWidth: '40%' },
 });
