@@ -6,7 +6,11 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '*.config.ts'];
 const PHONE_FILES = ['apps/app/src/**', 'packages/*/src/**'];
-const BROWSER_FILES = ['**/*.{web,worker,dom}.{ts,tsx}'];
+const BROWSER_FILES = [
+  '**/*.{web,worker,dom}.{ts,tsx}',
+  // On a phone, the PDF engine runs in a web view.
+  'packages/paperwork/src/pdf/engine/wrap-text.ts',
+];
 const TEXT_PROPS = '/^(label|title|subtitle|description|placeholder|hint|message|aria-label)$/';
 
 const HERMES_MESSAGE = 'Hermes does not provide this API.';

@@ -2,6 +2,7 @@ import type { Font, Glyph, GlyphPosition } from 'fontkit';
 import { sumLengths } from '../engine/geometry';
 import type { FontStack } from './font-stack';
 
+const MAX_CACHED_WORD_COUNT = 5000;
 const VISIBLE_CHARACTER = /\P{Default_Ignorable_Code_Point}/gu;
 /** Before a letter that no virama joins to the previous one. */
 const BENGALI_SYLLABLE_BOUNDARY = /(?<!\u09cd\u200d?)(?=\p{sc=Bengali})(?=\p{L})/u;
@@ -19,6 +20,8 @@ export interface ShapedSegment {
   glyphs: ShapedGlyph[];
   widthEm: number;
 }
+
+const wordCachesByFont = new WeakMap<Font, Map<string, ShapedGlyph[]>>();
 
 function selectFont(codePoints: number[], stack: FontStack): Font {
   const countGlyphs = (font: Font): number =>
@@ -65,8 +68,18 @@ function layOutWord(word: string, font: Font): ShapedGlyph[] {
     .flatMap((part, index) => layOutGlyphs(part, font, index === 0 ? {} : { init: false }));
 }
 
+/** Labels recur in every document, and a live preview repeats nearly every word. */
+function getWordGlyphs(word: string, font: Font): ShapedGlyph[] {
+  const cache = wordCachesByFont.get(font) ?? new Map<string, ShapedGlyph[]>();
+  wordCachesByFont.set(font, cache);
+  if (cache.size > MAX_CACHED_WORD_COUNT) cache.clear();
+  const glyphs = cache.get(word) ?? layOutWord(word, font);
+  cache.set(word, glyphs);
+  return glyphs;
+}
+
 function listGlyphs(segment: string, codePoints: number[], font: Font): ShapedGlyph[] {
-  if (segment.length > 1 && codePoints.length > 0) return layOutWord(segment, font);
+  if (segment.length > 1 && codePoints.length > 0) return getWordGlyphs(segment, font);
   return codePoints.map((codePoint) => {
     const glyph = font.glyphForCodePoint(codePoint);
     return { glyph, text: segment, xAdvance: glyph.advanceWidth, xOffset: 0, yOffset: 0 };

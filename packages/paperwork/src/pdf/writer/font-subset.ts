@@ -1,10 +1,9 @@
-import CRC32 from 'crc-32';
 import type { Font } from 'fontkit';
 import type { ShapedGlyph } from '../text/shape-segment';
+import { getFontProgram } from './font-program';
 import { formatHexWord, formatNumbers, formatUtf16, type PdfFile } from './pdf-file';
 
 export const PDF_UNITS_PER_EM = 1000;
-const SUBSET_TAG_LENGTH = 6;
 /** Viewers copy a glyph without any text as a control character. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
@@ -18,14 +17,6 @@ export interface FontSubset {
 
 /** What one code of the font stands for. A glyph that shows several texts has a code for each. */
 type CodeEntry = Pick<ShapedGlyph, 'glyph' | 'text'>;
-
-/** Six letters that differ between subsets, so that merging two PDFs does not confuse their fonts. */
-function createSubsetTag(program: Uint8Array): string {
-  const digits = Math.abs(CRC32.buf(program)).toString(26).padStart(SUBSET_TAG_LENGTH, '0');
-  return digits
-    .slice(-SUBSET_TAG_LENGTH)
-    .replace(/./g, (digit) => String.fromCharCode(65 + parseInt(digit, 26)));
-}
 
 /** Lets a viewer search and copy the text. */
 function createUnicodeMap(entries: CodeEntry[]): string {
@@ -47,11 +38,15 @@ function embedFont(file: PdfFile, font: Font, entries: CodeEntry[]): string {
   const formatLengths = (...lengths: number[]): string =>
     formatNumbers(...lengths.map((length) => (length * PDF_UNITS_PER_EM) / font.unitsPerEm));
 
-  const subset = font.createSubset();
-  const subsetGlyphIds = entries.map(({ glyph }) => subset.includeGlyph(glyph));
-  const program = subset.encode();
-  const name = `/${createSubsetTag(program)}+${font.postscriptName}`;
-  const fontFile = file.addStream(program, `/Length1 ${program.length}`);
+  const glyphIds = entries.map(({ glyph }) => glyph.id);
+  const program = getFontProgram(font, glyphIds);
+  const subsetGlyphIds = glyphIds.map((glyphId) => program.glyphIds.indexOf(glyphId));
+  const name = `/${program.name}`;
+  const fontFile = file.addEncodedStream(
+    program.compressedBytes,
+    'FlateDecode',
+    `/Length1 ${program.byteLength}`,
+  );
   const glyphMap = file.addStream(
     new Uint8Array(subsetGlyphIds.flatMap((glyphId) => [glyphId >> 8, glyphId & 0xff])),
   );

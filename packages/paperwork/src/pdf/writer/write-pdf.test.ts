@@ -46,6 +46,12 @@ test('the same document gives the same bytes', async () => {
   expect(Buffer.compare(await renderDocument(), await renderDocument())).toBe(0);
 });
 
+test('an earlier document does not change the bytes of a later one', async () => {
+  const expectedBytes = await renderDocument();
+  await renderDocument({ closingText: 'Łódź Жук' });
+  expect(Buffer.compare(await renderDocument(), expectedBytes)).toBe(0);
+});
+
 /** A square logo is 24 mm wide, and the page is rasterised at one pixel per millimetre. */
 const MIN_LOGO_PIXEL_COUNT = 22 ** 2;
 
