@@ -11,6 +11,11 @@ import { LANGUAGES } from '../src/languages';
 /** The variant that applies in a country that has none of its own, where it is not CLDR's default. */
 const BASE_LOCALES: Partial<Record<string, string>> = { de: 'de-CH', en: 'en-GB', pt: 'pt-PT' };
 
+/** CLDR writes Tigrinya dates with the month first, which would mislead on a Swiss invoice. */
+const OVERRIDES: Partial<Record<string, Partial<RegionalFormatData>>> = {
+  ti: { datePattern: '{dd}/{MM}/{y}' },
+};
+
 /** The alphabetical order of these languages is that of their accent-free, lower-case letters. */
 const LANGUAGES_WITHOUT_COLLATION = ['de', 'en', 'fr', 'id', 'it', 'nl', 'pt', 'rm', 'so', 'sw'];
 
@@ -103,6 +108,7 @@ function extractRegionalData(locale: string): RegionalFormatData {
       ? shortWeekdays
       : extractNames(WEEKDAY_DATES, { weekday: 'narrow' }),
     dayPeriods: extractNames(DAY_PERIOD_DATES, { hour: 'numeric', hour12: true }, 'dayPeriod'),
+    ...OVERRIDES[new Intl.Locale(locale).language],
   };
 }
 
