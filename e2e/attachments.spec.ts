@@ -74,7 +74,7 @@ offlineTest(
 
 test('a renamed file downloads under its new name', { tag: '@phone' }, async ({ page }) => {
   await page.goto((await seedFile(page)).tabPath);
-  await pressControl(page, 'Plan');
+  await pressControl(page, 'Actions: Plan');
   await pressControl(page, 'Rename');
   await fillFields(page, { Name: 'Grundriss EG' });
   await pressControl(page, 'Save');
@@ -86,7 +86,7 @@ test('a renamed file downloads under its new name', { tag: '@phone' }, async ({ 
 
 test('deleting a file in the viewer returns to the tab', { tag: '@phone' }, async ({ page }) => {
   await page.goto((await seedFile(page)).viewerPath);
-  await pressControl(page, 'Plan');
+  await pressControl(page, 'Actions: Plan');
   await pressControl(page, 'Delete');
 
   await expect(page.getByText('No plans or files yet')).toBeVisible();

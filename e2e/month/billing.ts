@@ -1,6 +1,6 @@
 import { buildPayment, buildStatement } from '@craftsman/paperwork/test/build-statement';
 import type { Page } from '@playwright/test';
-import { fillFields, getControl, getField, pressControl } from '../support/actions';
+import { getControl, getField, pressControl } from '../support/actions';
 import { expectAmount, pressInDialogs } from '../support/bookkeeping';
 import { expect } from '../support/fixtures';
 import { downloadSlip, openQuoteInOffice, openSection, uploadFile } from './devices';

@@ -54,7 +54,7 @@ const useStyles = createStyles(({ colors, controlHeight, hasSidebar }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minWidth: hasSidebar ? '22%' : '47%',
+    minWidth: hasSidebar ? '23.5%' : '48.5%',
     maxWidth: '100%',
     minHeight: controlHeight,
     paddingHorizontal: SPACING.md,

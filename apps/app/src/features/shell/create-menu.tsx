@@ -1,5 +1,5 @@
 import type { Project } from '@craftsman/domain/records/project';
-import { router, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -7,6 +7,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState, type ReactNode } from 'react';
 import { useLocalization } from '../../ui/localization';
 import { ActionMenu } from '../../ui/overlays/action-menu';
+import { getNewAppointmentHref } from '../agenda/new-appointment-href';
 import { ProjectPicker } from '../projects/project-field';
 import { SECTIONS } from './sections';
 
@@ -19,6 +20,7 @@ export function CreateMenu({
   const { t } = useLocalization();
   const openProjectId = /^\/projects\/([\da-f-]{36})/.exec(usePathname())?.[1];
   const projectQuery = openProjectId ? `?projectId=${openProjectId}` : '';
+  const { date: selectedDate } = useGlobalSearchParams<{ date?: string }>();
   const [pathAwaitingProject, setPathAwaitingProject] = useState<string>();
 
   function createInProject(path: string): void {
@@ -52,7 +54,7 @@ export function CreateMenu({
           {
             label: t('agenda.appointment'),
             icon: SECTIONS.agenda.icon,
-            href: `/appointments/new${projectQuery}`,
+            href: getNewAppointmentHref({ date: selectedDate, projectId: openProjectId }),
           },
           {
             label: t('create.quote'),
