@@ -1,7 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../photos/geometry';
 
 /** One byte per pixel, row by row: 0 is transparent and 255 is opaque. */
 interface AlphaMask {

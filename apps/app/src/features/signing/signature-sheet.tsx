@@ -1,5 +1,5 @@
+import type { Point } from '@craftsman/domain/photos/geometry';
 import { MAX_SHORT_TEXT_LENGTH } from '@craftsman/domain/records/field-types';
-import type { Point } from '@craftsman/domain/signing/rasterize-strokes';
 import {
   containsStroke,
   listSignatureProblems,
