@@ -15,11 +15,15 @@ export async function createPdf(
   onProgress?: (fraction: number) => void,
 ): Promise<OutgoingFile> {
   const fileIds = listImageFileIds(layout);
-  const images: PdfImage[] = [];
-  for (const fileId of fileIds) {
-    images.push({ fileId, bytes: await readFileContent(store, fileId) });
-    onProgress?.(images.length / (fileIds.length + 1));
+  let readCount = 0;
+
+  async function readImage(fileId: string): Promise<PdfImage> {
+    const bytes = await readFileContent(store, fileId);
+    readCount += 1;
+    onProgress?.(readCount / (fileIds.length + 1));
+    return { fileId, bytes };
   }
-  const bytes = await renderLayout(layout, images);
+
+  const bytes = await renderLayout(layout, await Promise.all(fileIds.map(readImage)));
   return { name: `${layout.fileName}.pdf`, mime: 'application/pdf', bytes };
 }
