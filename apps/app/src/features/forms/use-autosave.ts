@@ -1,10 +1,13 @@
+import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type { Problem } from '@craftsman/domain/result';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { reportDraftConflict } from '../../data/notices/report-draft-conflict';
 import { createAutosaver, type Edit } from '../../data/store/create-autosaver';
 import type { Store } from '../../data/store/store';
 import { useStore } from '../../data/store/store-context';
+import { useCommand } from '../common/use-command';
 import { useDraftStorage } from './use-draft-storage';
 
 export interface Autosave<Value> {
@@ -20,10 +23,12 @@ export interface Autosave<Value> {
 
 /** Saves an editor's changes while the user types. Key the calling component by the record's id. */
 export function useAutosave<Value extends RecordMetadata>(
+  collection: CollectionName,
   storedRecord: Value,
   saveCommand: (store: Store, id: string, edit: Edit<Value>) => Promise<Value>,
 ): Autosave<Value> {
   const store = useStore();
+  const runCommand = useCommand();
   const draftStorage = useDraftStorage<Value>(`autosave/${storedRecord.id}`);
   const [autosaver] = useState(() =>
     createAutosaver(storedRecord, {
@@ -34,9 +39,14 @@ export function useAutosave<Value extends RecordMetadata>(
   const state = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
 
   useEffect(() => autosaver.setStoredRecord(storedRecord), [autosaver, storedRecord]);
+  const saveRestoredDraft = useEffectEvent(async () => {
+    const draft = draftStorage.readDraft();
+    if (Object.keys(draft).length === 0) return;
+    await runCommand(reportDraftConflict, collection, storedRecord, draft);
+    await autosaver.flushEdits();
+  });
   useEffect(() => {
-    // Saves a restored draft on mount, and the last edits on unmount.
-    void autosaver.flushEdits();
+    void saveRestoredDraft();
     return () => void autosaver.flushEdits();
   }, [autosaver]);
   useEffect(() => {

@@ -91,7 +91,7 @@ function PhotoDetail({ storedPhoto }: { storedPhoto: Photo }): ReactNode {
   const { t, formats } = useLocalization();
   const { hasSplitView } = useTheme();
   const styles = useStyles();
-  const autosave = useAutosave(storedPhoto, updatePhoto);
+  const autosave = useAutosave('photos', storedPhoto, updatePhoto);
   const deleteWithUndo = useDeleteWithUndo('photos');
   const maxHeight =
     useWindowDimensions().height * MAX_HEIGHT_FRACTIONS[hasSplitView ? 'desktop' : 'phone'];

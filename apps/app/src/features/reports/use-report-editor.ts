@@ -29,7 +29,7 @@ export function useReportEditor(storedReport: WorkReport): ReportEditor {
   const { t } = useLocalization();
   const runCommand = useCommand();
   const showToast = useToast();
-  const autosave = useAutosave(storedReport, updateReport);
+  const autosave = useAutosave('workReports', storedReport, updateReport);
   const { id, projectId, date } = autosave.record;
   const invalidInputs = useInvalidInputs(id);
   const previousReport = useQuery(findPreviousReport, { id, projectId, date }) ?? null;

@@ -47,7 +47,7 @@ function useCatalogItems({ lines }: TakeOff): CatalogItemsById | undefined {
 function TakeOffForm({ storedTakeOff }: { storedTakeOff: TakeOff }): ReactNode {
   const { t } = useLocalization();
   const { hasSplitView: showsTable } = useTheme();
-  const autosave = useAutosave(storedTakeOff, updateTakeOff);
+  const autosave = useAutosave('takeOffs', storedTakeOff, updateTakeOff);
   const { record: takeOff, editRecord } = autosave;
   const project = useRecord('projects', takeOff.projectId);
   const deleteWithUndo = useDeleteWithUndo('takeOffs');

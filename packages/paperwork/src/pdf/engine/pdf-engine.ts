@@ -5,7 +5,7 @@ import { createImageConverter } from '../writer/raster-image';
 import { writePdf } from '../writer/write-pdf';
 import { composePages } from './compose-pages';
 
-/** Reads a font or a WebAssembly module by its file name. */
+/** Reads a font by its file name. */
 export type LoadAsset = (fileName: string) => Promise<Uint8Array>;
 
 export interface PdfImage {

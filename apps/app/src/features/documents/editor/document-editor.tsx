@@ -39,7 +39,11 @@ function useRefreshedDraft(draft: Document): Document {
 export function DocumentEditor({ storedDraft }: { storedDraft: Document }): ReactNode {
   const { translateProblem } = useLocalization();
   const showToast = useToast();
-  const { record, editRecord, flushEdits, saveProblems } = useAutosave(storedDraft, updateDraft);
+  const { record, editRecord, flushEdits, saveProblems } = useAutosave(
+    'documents',
+    storedDraft,
+    updateDraft,
+  );
   const draft = useRefreshedDraft(record);
   const invalidInputs = useInvalidInputs(draft.id);
   const lineActions = useLineActions(draft.lines, editRecord, invalidInputs.setInvalidText);

@@ -23,7 +23,7 @@ import { MarkupToolbar, type ToolSettings } from './markup-toolbar';
 function MarkupEditor({ storedPhoto }: { storedPhoto: Photo }): ReactNode {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const autosave = useAutosave(storedPhoto, updatePhoto);
+  const autosave = useAutosave('photos', storedPhoto, updatePhoto);
   const { record: photo, editRecord } = autosave;
   const shapes = useMemo(() => parseMarkup(photo.markupJson), [photo.markupJson]);
   const [settings, setSettings] = useState<ToolSettings>({
