@@ -78,7 +78,7 @@ test('a renamed file downloads under its new name', { tag: '@phone' }, async ({ 
   await pressControl(page, 'Rename');
   await fillFields(page, { Name: 'Grundriss EG' });
   await pressControl(page, 'Save');
-  await pressControl(page, 'Grundriss EG');
+  await pressControl(page, 'Actions: Grundriss EG');
 
   const download = await captureDownload(page, () => pressControl(page, 'Download'));
   expect(download).toEqual({ name: 'Grundriss EG.pdf', bytes: Buffer.from(PLAN.bytes) });
