@@ -1,6 +1,7 @@
 import { rebaseDraft } from '@craftsman/domain/records/rebase-draft';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type { Problem } from '@craftsman/domain/result';
+import isDeepEqual from 'fast-deep-equal';
 import { createLockManager } from '../../platform/create-lock-manager';
 import { listProblems } from './list-problems';
 
@@ -104,6 +105,8 @@ export function createAutosaver<Value extends RecordMetadata>(
     setStoredRecord(record) {
       // During a save, `record` may already contain the pending edits. The save's result replaces it.
       if (isSaving || supersededVersions.has(getVersion(record))) return;
+      // Each save comes back through the query, and need not render the editor again.
+      if (isDeepEqual(record, storedRecord)) return;
       storedRecord = record;
       publishState();
     },

@@ -7,8 +7,8 @@ import { PdfPreview } from '../pdf/pdf-preview';
 import { usePdf } from '../pdf/use-pdf';
 import { useDebouncedValue } from './use-debounced-value';
 
-/** Rendering starts in a pause, so that it does not compete with typing. */
-const RENDER_DELAY_MS = 400;
+/** Longer than the time between two autosaves, so that rendering waits for a pause in typing. */
+const RENDER_DELAY_MS = 800;
 
 function LivePdf({ source }: { source: DocumentPdfSource }): ReactNode {
   const { letterhead, ...data } = useDebouncedValue(source, RENDER_DELAY_MS);

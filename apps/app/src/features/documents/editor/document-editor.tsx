@@ -23,6 +23,7 @@ import { DocumentFrame } from '../document-frame';
 import { SourceDocumentRow } from '../source-document-row';
 import { getInvalidLineTexts, hasInvalidInput } from './invalid-inputs';
 import { LinesEditor } from './lines-editor';
+import { MemoizedFields } from './memoized-fields';
 import { PartyFields } from './party-fields';
 import { TermsFields } from './terms-fields';
 import { TotalsCard } from './totals-card';
@@ -48,9 +49,9 @@ export function DocumentEditor({ storedDraft }: { storedDraft: Document }): Reac
   const invalidInputs = useInvalidInputs(draft.id);
   const lineActions = useLineActions(draft.lines, editRecord, invalidInputs.setInvalidText);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const getFieldError = useFieldErrors(
-    isSubmitted ? listContentProblems(draft) : listDateProblems(draft),
-  );
+  const shownProblems = isSubmitted ? listContentProblems(draft) : listDateProblems(draft);
+  const getFieldError = useFieldErrors(shownProblems);
+  const fieldProps = { draft, editDraft: editRecord, problems: shownProblems };
   const totals = calculateTotals(draft);
   const rows = draft.lines.map((line, index) => ({
     line,
@@ -78,10 +79,10 @@ export function DocumentEditor({ storedDraft }: { storedDraft: Document }): Reac
     >
       <SourceDocumentRow content={draft} />
       <UnbilledReportsBanner draft={draft} />
-      <PartyFields draft={draft} editDraft={editRecord} getFieldError={getFieldError} />
+      <MemoizedFields Fields={PartyFields} {...fieldProps} />
       <LinesEditor rows={rows} actions={lineActions} error={getFieldError('lines')} />
       <TotalsCard draft={draft} totals={totals} editDraft={editRecord} {...invalidInputs} />
-      <TermsFields draft={draft} editDraft={editRecord} getFieldError={getFieldError} />
+      <MemoizedFields Fields={TermsFields} {...fieldProps} />
     </DocumentFrame>
   );
 }

@@ -3,7 +3,7 @@ import type { DocumentLine } from '@craftsman/domain/records/document';
 import isDeepEqual from 'fast-deep-equal';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
 import { Column, Divider, Row } from '../../../ui/layout';
@@ -87,6 +87,9 @@ export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode 
   const [selection, setSelection] = useState<Selection>({});
   const [isReordering, setIsReordering] = useState(false);
   const selectedRow = rows.find((row) => row.line.id === selection.lineId);
+  // Behind an open sheet, the list is updated after the keystroke has been painted.
+  const deferredRows = useDeferredValue(rows);
+  const listedRows = selectedRow ? deferredRows : rows;
 
   function addLine(content: Partial<DocumentLine>): void {
     setIsReordering(false);
@@ -116,7 +119,7 @@ export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode 
       <ListCard>
         {rows.length > 0 && (
           <Column>
-            {rows.map((row, index) => (
+            {listedRows.map((row, index) => (
               <MemoizedRow
                 key={row.line.id}
                 {...row}

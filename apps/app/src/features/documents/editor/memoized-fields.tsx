@@ -1,0 +1,27 @@
+import type { Problem } from '@craftsman/domain/result';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+import { useFieldErrors } from '../../common/use-field-errors';
+import type { DraftFieldsProps } from './editor-props';
+
+/** What editing or saving a line changes in a draft. */
+const LINE_FIELDS = ['lines', 'subtotal', 'vatTotal', 'total', 'stamps', 'updatedAt'];
+
+interface MemoizedFieldsProps extends Omit<DraftFieldsProps, 'getFieldError'> {
+  /** Must not read any of `LINE_FIELDS`. */
+  Fields: (props: DraftFieldsProps) => ReactNode;
+  problems: Problem[];
+}
+
+function FieldsWithErrors({ Fields, problems, ...props }: MemoizedFieldsProps): ReactNode {
+  return <Fields {...props} getFieldError={useFieldErrors(problems)} />;
+}
+
+function omitLineFields({ draft, ...props }: MemoizedFieldsProps): object {
+  return { ...props, draft: Object.entries(draft).filter(([name]) => !LINE_FIELDS.includes(name)) };
+}
+
+/** Renders `Fields`, but not again for a keystroke in a line. */
+export const MemoizedFields = memo(FieldsWithErrors, (previous, next) =>
+  isDeepEqual(omitLineFields(previous), omitLineFields(next)),
+);
