@@ -11,8 +11,8 @@ import { useQuery } from '../../data/store/use-query';
 import { getSyncStatus } from '../../sync/records/sync-status';
 import { useNameOrder } from '../common/use-list-filter';
 
-/** Lets the first screen load before the caches do. */
-const PRELOAD_DELAY_MS = 1_000;
+/** Lets the first screen load before the caches do, also on a slow device. */
+const PRELOAD_DELAY_MS = 2_000;
 
 async function hasSyncedOnce(store: StoreReader): Promise<boolean> {
   return (await getSyncStatus(store)).lastSyncMs !== null;
