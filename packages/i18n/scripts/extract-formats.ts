@@ -21,6 +21,7 @@ const LANGUAGES_WITHOUT_COLLATION = ['de', 'en', 'fr', 'id', 'it', 'nl', 'pt', '
 
 /** More characters than this do not fit in a calendar column on a phone. */
 const MAX_WEEKDAY_HEADING_LENGTH = 6;
+const WIDE_LETTER = /\p{Script=Tamil}/u;
 
 /** A Tuesday with a one-digit day and month, which reveals zero padding. */
 const SAMPLE_DATE = Date.UTC(2027, 0, 5, 15, 30);
@@ -34,6 +35,10 @@ function normalizeText(text: string): string {
     .replace(/[\u200e\u200f\u061c]/g, '')
     .replaceAll('\u202f', '\u00a0')
     .replaceAll("'", '’');
+}
+
+function fitsCalendarColumn(name: string): boolean {
+  return name.length <= MAX_WEEKDAY_HEADING_LENGTH && !WIDE_LETTER.test(name);
 }
 
 function extractRegionalData(locale: string): RegionalFormatData {
@@ -104,7 +109,7 @@ function extractRegionalData(locale: string): RegionalFormatData {
     shortMonths: extractNames(MONTH_DATES, { month: 'short' }),
     weekdays: extractNames(WEEKDAY_DATES, { dateStyle: 'full' }, 'weekday'),
     shortWeekdays,
-    weekdayHeadings: shortWeekdays.every((name) => name.length <= MAX_WEEKDAY_HEADING_LENGTH)
+    weekdayHeadings: shortWeekdays.every(fitsCalendarColumn)
       ? shortWeekdays
       : extractNames(WEEKDAY_DATES, { weekday: 'narrow' }),
     dayPeriods: extractNames(DAY_PERIOD_DATES, { hour: 'numeric', hour12: true }, 'dayPeriod'),

@@ -19,6 +19,7 @@ import {
 import { Button } from '../../ui/button';
 import { DateField } from '../../ui/fields/date-field';
 import { TextField } from '../../ui/fields/text-field';
+import { useRowFieldStyle } from '../../ui/fields/use-row-field-style';
 import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Screen } from '../../ui/screen';
@@ -46,6 +47,7 @@ function useCatalogItems({ lines }: TakeOff): CatalogItemsById | undefined {
 
 function TakeOffForm({ storedTakeOff }: { storedTakeOff: TakeOff }): ReactNode {
   const { t } = useLocalization();
+  const dateFieldStyle = useRowFieldStyle(160);
   const { hasSplitView: showsTable } = useTheme();
   const autosave = useAutosave('takeOffs', storedTakeOff, updateTakeOff);
   const { record: takeOff, editRecord } = autosave;
@@ -101,7 +103,7 @@ function TakeOffForm({ storedTakeOff }: { storedTakeOff: TakeOff }): ReactNode {
           label={t('fields.date')}
           value={takeOff.date}
           onChange={(date) => date && editRecord({ date })}
-          style={styles.dateField}
+          style={dateFieldStyle}
         />
       </Row>
       <RoomsContext value={takeOff.rooms}>
@@ -144,6 +146,5 @@ export function TakeOffScreen(): ReactNode {
 const styles = StyleSheet.create({
   headFields: { maxWidth: 640 },
   titleField: { flexGrow: 4, flexBasis: 150 },
-  dateField: { flexGrow: 1, flexBasis: 160 },
   addRoomButton: { alignSelf: 'flex-start' },
 });

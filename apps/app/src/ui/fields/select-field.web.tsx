@@ -17,7 +17,7 @@ export function SelectField<Value extends string>({
   const { iconSize } = useTheme();
   const style = {
     ...useDomControlStyle(fieldProps.error),
-    paddingInline: `${SPACING.md}px ${iconSize + SPACING.sm}px`,
+    paddingInline: `${SPACING.md}px ${iconSize + SPACING.xs}px`,
   };
   return (
     <Field {...fieldProps}>
