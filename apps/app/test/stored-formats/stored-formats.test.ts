@@ -1,0 +1,42 @@
+import { executeStatement } from '@craftsman/server/dev/local-postgres';
+import { createTestBackend } from '@craftsman/server/test/create-test-backend';
+import { startTestServer } from '@craftsman/server/test/start-test-server';
+import initSqlJs from 'sql.js';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { dumpStore, restoreBackupBytes } from '../backup-helpers';
+import { openTestStore } from '../open-test-store';
+import { createSqlJsDriverFactory } from '../sql-js-driver';
+import { connectTransport } from '../sync/test-devices';
+import { syncOnce } from '../sync/sync-once';
+import { FIXTURE_EMAIL, listFixtureVersions, readFixture } from './fixture-files';
+
+describe.each(listFixtureVersions())('data stored by version %s', (version) => {
+  const expected = JSON.parse(readFixture(version, 'expected.json'));
+
+  it('opens from a phone database', async () => {
+    const { Database } = await initSqlJs();
+    const databases = new Map([['test', new Database(readFixture(version, 'phone.sqlite'))]]);
+    const store = await openTestStore({ openDriver: createSqlJsDriverFactory(databases) });
+    expect((await dumpStore(store)).records).toMatchObject(expected.records);
+  });
+
+  it('restores from a backup file', async () => {
+    const store = await openTestStore();
+    await restoreBackupBytes(store, readFixture(version, 'backup.zip'));
+    expect(await dumpStore(store)).toMatchObject(expected);
+  });
+
+  it('syncs from a server dump', async () => {
+    const backend = await createTestBackend(() => undefined);
+    onTestFinished(backend.remove);
+    const { DATABASE_URL } = backend.environment;
+    await executeStatement(DATABASE_URL, readFixture(version, 'server.sql').toString());
+    const server = await startTestServer({ DATABASE_URL });
+    onTestFinished(server.close);
+
+    const store = await openTestStore();
+    await syncOnce(store, connectTransport(await server.signIn(FIXTURE_EMAIL)));
+
+    expect((await dumpStore(store)).records).toMatchObject(expected.records);
+  });
+});
