@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{apps,packages}/**/*.test.ts'],
     env: { TZ: 'Europe/Zurich' },
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
