@@ -1,6 +1,6 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { createPickedFile } from '../platform/pick-files.web';
 import { Card } from './card';
 import type { DropZoneProps } from './drop-zone-props';
@@ -8,6 +8,7 @@ import { EmptyState } from './empty-state';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { useLocalization } from './localization';
+import { Overlay } from './overlays/overlay';
 import { Text } from './text';
 import { createStyles, RADIUS, SPACING, useTheme } from './theme';
 
@@ -51,17 +52,13 @@ export function DropZone({ onDrop, hintHidden }: DropZoneProps): ReactNode {
         </Row>
       )}
       {enteredCount > 0 && (
-        <Modal
-          transparent
-          aria-label={t('picker.dropFiles')}
-          onRequestClose={() => setEnteredCount(0)}
-        >
+        <Overlay label={t('picker.dropFiles')} onClose={() => setEnteredCount(0)}>
           <View style={styles.scrim}>
             <Card>
               <EmptyState icon={Upload} title={t('picker.dropFiles')} />
             </Card>
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   );

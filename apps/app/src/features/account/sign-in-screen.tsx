@@ -27,7 +27,7 @@ export function SignInScreen(): ReactNode {
   async function completeSignIn(newSession: Session, joinsLocalData: boolean): Promise<void> {
     writePreference(SERVER_PREFERENCE, newSession.serverUrl);
     setIsCompleting(true);
-    router.setParams({ '#': undefined, token: undefined });
+    router.setParams({ '#': '', token: undefined });
     await runCommand(() => signIn(newSession, { joinsLocalData }));
     setIsCompleting(false);
   }
