@@ -8,7 +8,7 @@ test.beforeEach(async ({ page }) => {
   await pressControl(page, 'New item');
 });
 
-test('an item is added, edited and deleted', async ({ page }) => {
+test('an item is added, edited and deleted @desktop', async ({ page }) => {
   await fillFields(page, { Description: 'Grundierung', Price: '6,50' });
   await pressControl(page, 'Save');
   await pressControl(page, 'Grundierung 6.50 / m²');

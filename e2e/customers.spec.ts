@@ -15,7 +15,7 @@ test('search ignores case and accents @phone', async ({ page }) => {
   await expect(getControl(page, /Regula Müller/)).toBeVisible();
 });
 
-test('markup and emoji in a name stay text', async ({ page }) => {
+test('markup and emoji in a name stay text @phone', async ({ page }) => {
   const name = '<script>alert(1)</script> 🎨';
   await seedDevice(page, insertMinimalFirm);
   await page.goto('/customers');

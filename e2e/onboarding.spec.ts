@@ -7,7 +7,7 @@ function chooseLogo(page, file) {
   return chooseFiles(page, () => pressControl(page, 'Choose logo'), [file]);
 }
 
-test('onboarding stores the company', async ({ page }) => {
+test('onboarding stores the company @desktop', async ({ page }) => {
   await page.goto('/');
   await completeOnboarding(page);
   await page.goto('/settings/bank');

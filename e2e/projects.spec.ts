@@ -2,7 +2,7 @@ import { fillFields, getControl, getField, pressControl } from './support/action
 import { expect, test } from './support/fixtures';
 import { insertMinimalFirm, seedDevice } from './support/seed-device';
 
-test('the customer picker creates a missing customer', async ({ page }) => {
+test('the customer picker creates a missing customer @phone', async ({ page }) => {
   await seedDevice(page, insertMinimalFirm);
   await page.goto('/projects/new');
   await fillFields(page, { Title: 'Fassade' });
