@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import { fillFields, getField, goOffline, pressControl } from './support/actions';
+import { fillFields, getField, goOffline, pressControl, waitUntilCached } from './support/actions';
 import { expect, offlineTest } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding';
 
@@ -9,7 +9,9 @@ const updateTest = offlineTest.extend({
   deployment: ({}, provide) => provide({ version: 1 }),
   baseURL: async ({ baseURL, deployment }, provide) => {
     const proxy = createServer(async (request, response) => {
-      const upstream = await fetch(baseURL + request.url);
+      const upstream = await fetch(baseURL + request.url, {
+        headers: { accept: request.headers.accept },
+      });
       response.writeHead(upstream.status, { 'content-type': upstream.headers.get('content-type') });
       response.write(Buffer.from(await upstream.arrayBuffer()));
       response.end(request.url === '/sw.js' ? `\n// ${deployment.version}` : '');
@@ -42,7 +44,7 @@ offlineTest('the app is installable @desktop', async ({ page, context }) => {
 
 updateTest('an update keeps the open form @desktop', async ({ page, deployment }) => {
   await page.goto('/onboarding/company');
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await waitUntilCached(page);
   await fillFields(page, { 'Company name': 'Gipserei Rossi' });
 
   deployment.version = 2;

@@ -8,7 +8,7 @@ import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { addFromGallery, getPhotoTiles, readDisplayedPhoto, seedPhotosTab } from './support/photos';
 
-const launchOptions = getLaunchOptions();
+const launchOptions = getLaunchOptions({ needsCamera: true });
 test.use({
   launchOptions: {
     ...launchOptions,

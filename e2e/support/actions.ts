@@ -27,11 +27,15 @@ export function setInterfaceLanguage(page: Page, language: string) {
   return page.evaluate((code) => localStorage.setItem('language', code), language);
 }
 
-/** Waits until the app is cached, and turns the network off. */
-export async function disconnectNetwork(page: Page) {
+export async function waitUntilCached(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, {
     timeout: 60_000,
   });
+}
+
+/** Waits until the app is cached, and turns the network off. */
+export async function disconnectNetwork(page: Page) {
+  await waitUntilCached(page);
   await page.context().setOffline(true);
 }
 

@@ -2,20 +2,13 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
-/** The headless shell comes first, because it runs the tests with a third less CPU time. */
-const EXECUTABLE_NAMES = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-  'chrome.exe',
-];
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-export function getLaunchOptions(): LaunchOptions {
+/** Prefers the headless shell, which needs a third less CPU time but has no camera permission. */
+export function getLaunchOptions({ needsCamera = false } = {}): LaunchOptions {
+  const names = needsCamera ? BROWSER_NAMES : ['chromium-headless-shell', ...BROWSER_NAMES];
   const directories = (process.env.PATH ?? '').split(delimiter);
-  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
-    directories.map((directory) => join(directory, name)),
-  );
+  const candidates = names.flatMap((name) => directories.map((directory) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
   if (!executablePath)
     throw new Error('Chromium is not on the PATH. Set CHROMIUM_PATH to its executable.');
