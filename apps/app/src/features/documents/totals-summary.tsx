@@ -2,6 +2,7 @@ import { isZero, negateAmount, sumAmounts } from '@craftsman/domain/money/decima
 import type { Totals } from '@craftsman/domain/money/totals';
 import type { DocumentContent } from '@craftsman/domain/records/document';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import type { ReactNode } from 'react';
 import { Column, Divider } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
@@ -30,7 +31,7 @@ export function TotalsSummary({
       {content.deductions.map(({ invoiceId, number, amounts }) => (
         <ValueRow
           key={invoiceId}
-          label={joinNonEmpty([t('documents.kinds.onAccount'), number], ' ')}
+          label={joinNonEmpty([t('documents.kinds.onAccount'), isolateLeftToRight(number)], ' ')}
           value={formatAmount(negateAmount(sumAmounts(amounts.map((amount) => amount.net))))}
         />
       ))}

@@ -4,6 +4,7 @@ import { getSignedEntryAmount } from '@craftsman/domain/ledger/signed-entry-amou
 import { isPositive } from '@craftsman/domain/money/decimal';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
+import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import { useGlobalSearchParams, usePathname } from 'expo-router';
 import isDeepEqual from 'fast-deep-equal';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -31,7 +32,9 @@ function LedgerRow({ entry, selected }: { entry: LedgerEntry; selected: boolean 
     entry.source === 'manual'
       ? t(`ledger.categories.${getCategory(entry)}`)
       : t(`ledger.types.${getEntryType(entry)}`);
-  const [title = label, ...details] = [entry.supplier, label, entry.note].filter(Boolean);
+  // An automatic entry's note is its invoice number.
+  const note = entry.source === 'manual' ? entry.note : isolateLeftToRight(entry.note);
+  const [title = label, ...details] = [entry.supplier, label, note].filter(Boolean);
   return (
     <ListRow
       title={title}
