@@ -2,6 +2,7 @@ import { type } from '@craftsman/domain/arktype';
 import { createCompanyDefaults } from '@craftsman/domain/company/company-defaults';
 import { createLetterhead } from '@craftsman/domain/company/create-letterhead';
 import { compactIban, isQrIban } from '@craftsman/domain/company/iban';
+import { createCustomerDefaults } from '@craftsman/domain/customers/customer-form';
 import { createLine } from '@craftsman/domain/documents/create-line';
 import { createDraftFields } from '@craftsman/domain/documents/draft-fields';
 import { companyFields, type CompanyFields } from '@craftsman/domain/records/company';
@@ -20,18 +21,6 @@ const renderInput = type({
   document: documentFields.partial().merge({ id: recordId, lines: 'object[]' }),
 });
 
-const BLANK_CUSTOMER = {
-  name: '',
-  company: '',
-  street: '',
-  houseNo: '',
-  postcode: '',
-  town: '',
-  email: '',
-  phone: '',
-  notes: '',
-};
-
 /** `iban` may hold either kind of account. */
 function completeCompany(input: Partial<CompanyFields>): CompanyFields {
   const iban = compactIban(input.iban ?? '');
@@ -43,9 +32,8 @@ function completeCompany(input: Partial<CompanyFields>): CompanyFields {
 export function parseRenderInput(json: unknown): { data: DocumentPdfData; letterhead: Letterhead } {
   const input = renderInput.assert(json);
   const company = completeCompany(input.company);
-  const { country, language, defaultVat } = company;
   const customer = input.customer
-    ? { ...BLANK_CUSTOMER, country, language, ...input.customer }
+    ? { ...createCustomerDefaults(company), ...input.customer }
     : undefined;
   const { id, kind = 'invoice', number, date = getLocalDate(Date.now()) } = input.document;
   const fields = documentFields.assert({
@@ -53,7 +41,7 @@ export function parseRenderInput(json: unknown): { data: DocumentPdfData; letter
     status: number ? 'sent' : 'draft',
     ...input.document,
     lines: input.document.lines.map((line, index) => ({
-      ...createLine(deriveId(id, index), defaultVat),
+      ...createLine(deriveId(id, index), company.defaultVat),
       ...line,
     })),
   });
