@@ -16,10 +16,17 @@ import type { DocumentLine } from '../records/document';
 /** A lump sum that stands for a share of a document at one VAT rate. */
 export type ShareLine = Pick<DocumentLine, 'vatRate' | 'unitPrice'>;
 
+/** Net plus VAT, before the rounding of the total. Each of `lines` has its own rate. */
+export function calculateShareGross(lines: ShareLine[]): string {
+  return sumAmounts(
+    lines.flatMap(({ unitPrice, vatRate }) => [unitPrice, calculatePercentage(unitPrice, vatRate)]),
+  );
+}
+
 /** VAT rounds, so no net amount may yield `gross` exactly. The result then stays below it. */
 function calculateNetAmount(gross: string, vatRate: string): string {
   const net = sumAmounts(splitGrossAmount(gross, vatRate).vatSplit.map((part) => part.net));
-  const resultingGross = sumAmounts([net, calculatePercentage(net, vatRate)]);
+  const resultingGross = calculateShareGross([{ unitPrice: net, vatRate }]);
   return compareDecimals(resultingGross, gross) > 0 ? subtractAmount(net, '0.01') : net;
 }
 

@@ -233,6 +233,32 @@ describe('invoices on account', () => {
     await expect(issueOnAccount('percent', '41')).rejects.toThrow('onAccountTooHigh');
   });
 
+  test('the share that completes the quote is the final invoice', async () => {
+    const lines = [buildLine({ unitPrice: '100.01', vatRate: '19' })];
+    quote = await issueInvoice(store, { kind: 'quote', currency: 'EUR', lines });
+    expect([
+      quote,
+      await issueOnAccount('percent', '50'),
+      await issueOnAccount('percent', '50'),
+    ]).toMatchObject([
+      { total: '119.01' },
+      { total: '59.51', invoiceType: 'onAccount' },
+      { total: '59.50', invoiceType: 'final' },
+    ]);
+  });
+
+  test('two five-centime roundings do not add up', async () => {
+    quote = await issueInvoice(store, { kind: 'quote', lines: [buildLine({ unitPrice: '123' })] });
+    expect([quote, await issueOnAccount('percent', '50'), await issueFinalInvoice()]).toMatchObject(
+      [{ total: '132.95' }, { total: '66.50', subtotal: '61.51' }, { total: '66.45' }],
+    );
+  });
+
+  test('nothing can follow the whole quote on account', async () => {
+    await issueOnAccount('percent', '100');
+    await expect(issueOnAccount('amount', '0.05')).rejects.toThrow('onAccountTooHigh');
+  });
+
   test('a deducted invoice cannot be cancelled', async () => {
     const onAccountInvoice = await issueOnAccount('percent', '40');
     await issueFinalInvoice();

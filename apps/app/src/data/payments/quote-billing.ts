@@ -8,6 +8,7 @@ import type { Document } from '@craftsman/domain/records/document';
 import { unwrapResult } from '@craftsman/domain/result';
 import { listDerivedDocuments } from '../documents/billing';
 import { createDraft, getDocument } from '../documents/drafts';
+import { convertQuoteToInvoice } from '../documents/quotes';
 import type { Store, StoreReader } from '../store/store';
 import { createShareContent } from './share-content';
 
@@ -23,7 +24,7 @@ export async function listBillingDocuments(
   return groups.flat();
 }
 
-/** Returns the invoice as a draft. */
+/** Returns the invoice as a draft. The last of several shares is the quote's final invoice. */
 export async function createOnAccountInvoice(
   store: Store,
   quoteId: string,
@@ -31,7 +32,10 @@ export async function createOnAccountInvoice(
 ): Promise<Document> {
   const quote = await getDocument(store, quoteId);
   const billing: QuoteBilling = { quote, documents: await listBillingDocuments(store, quoteId) };
-  const { lines, percent } = unwrapResult(planOnAccountInvoice(billing, request));
+  const plan = unwrapResult(planOnAccountInvoice(billing, request));
+  if (plan.invoiceType === 'final') return convertQuoteToInvoice(store, quoteId);
+
+  const { lines, percent } = plan;
   const number = quote.number ?? '';
   const share = await createShareContent(store, quote, lines, (t) =>
     percent === null

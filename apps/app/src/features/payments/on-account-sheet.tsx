@@ -47,6 +47,7 @@ export function OnAccountSheet({
   const { control } = form;
   const [mode, share] = useWatch({ control, name: ['mode', 'share'] });
   const plan = planOnAccountInvoice(billing, { mode, share });
+  const isFinal = plan.ok && plan.value.invoiceType === 'final';
   const labels = { percent: t('payments.percent'), amount: t('fields.amount') };
 
   return (
@@ -72,7 +73,7 @@ export function OnAccountSheet({
       <FormTextField control={control} name="share" label={labels[mode]} numeric autoFocus />
       <ValueRow
         bold
-        label={t('fields.total')}
+        label={t(isFinal ? 'documents.kinds.final' : 'fields.total')}
         value={formats.formatMoney(plan.ok ? plan.value.total : '0', quote.currency)}
       />
     </FormSheet>
