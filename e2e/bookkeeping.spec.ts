@@ -2,6 +2,7 @@ import { unzipFiles } from '@craftsman/paperwork/imports/unzip';
 import { buildPayment, buildStatement } from '@craftsman/paperwork/test/build-statement';
 import { extractPdfText } from '@craftsman/paperwork/test/read-pdf';
 import { createSolidImage } from '@craftsman/paperwork/test/render-pdf';
+import { issueInvoice } from '../apps/app/test/bookkeeping-helpers';
 import {
   captureDownload,
   chooseFiles,
@@ -76,4 +77,20 @@ test('the archive for the accountant has the tables and the invoice PDF @desktop
   const files = unzipFiles(archive.bytes, () => true).value;
   expect(Buffer.from(files['Summary.csv'])).toEqual(summary.bytes);
   expect(await extractPdfText(files[`Invoices/${number} Regula Müller.pdf`])).toContain(number);
+});
+
+test('a change of the VAT method leaves last year as it was', async ({ page }) => {
+  const lastYearDate = `${new Date().getFullYear() - 1}-06-15`;
+  await seedDevice(page, async (store) => {
+    await insertMinimalFirm(store);
+    await issueInvoice(store, { date: lastYearDate });
+  });
+  await page.goto('/settings/vat');
+  await getField(page, 'VAT method').selectOption('On payment');
+  await expect(getField(page, 'Applies from')).toBeVisible();
+  await pressControl(page, 'Save');
+  await expect(page.getByText(/^Until .*On invoicing/)).toBeVisible();
+
+  await page.goto(`/summary?mode=year&startDate=${lastYearDate}`);
+  await expectAmount(page, 'VAT owed', '81.00');
 });

@@ -32,6 +32,7 @@ export function createCompanyDefaults(country: string, language: string): Compan
     vatMethod: 'onInvoicing',
     vatNo: '',
     netTaxRate: '0',
+    earlierVatMethods: [],
     language,
     formatLocale: null,
     quotePrefix: 'O-{year}-',

@@ -25,6 +25,10 @@ export function isVatRegistered(company: Pick<CompanyFields, 'vatMethod'>): bool
   return company.vatMethod !== 'notRegistered';
 }
 
+export function deductsInputVat({ vatMethod }: Pick<CompanyFields, 'vatMethod'>): boolean {
+  return vatMethod === 'onInvoicing' || vatMethod === 'onPayment';
+}
+
 function hasValidCheckDigit(digits: string): boolean {
   const sum = CHECK_DIGIT_WEIGHTS.reduce(
     (total, weight, index) => total + weight * Number(digits[index]),

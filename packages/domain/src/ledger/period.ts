@@ -1,4 +1,4 @@
-import { parsePlainDate } from '../time/plain-date';
+import { addDays, MIN_DATE, parsePlainDate } from '../time/plain-date';
 
 export const PERIOD_UNITS = ['month', 'quarter', 'year'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
@@ -17,6 +17,10 @@ export function getCalendarPeriod(unit: PeriodUnit, date: string, offset = 0): P
     .startOf(unit)
     .plus({ [unit]: offset });
   return { startDate: start.toISODate(), endDate: start.endOf(unit).toISODate() };
+}
+
+export function getPeriodBefore(date: string): Period {
+  return { startDate: MIN_DATE, endDate: addDays(date, -1) };
 }
 
 export function isInPeriod(date: string, { startDate, endDate }: Period): boolean {

@@ -1,15 +1,16 @@
+import type { VatHistory } from '../company/vat-history';
 import { canBeInvoiced, isEffective } from '../documents/document-status';
-import { negateAmount, sumAmounts, sumDecimals } from '../money/decimal';
-import type { CompanyFields } from '../records/company';
+import { negateAmount, subtractAmount, sumAmounts, sumDecimals } from '../money/decimal';
 import type { Document } from '../records/document';
 import type { Currency } from '../records/field-types';
 import type { LedgerEntryFields } from '../records/ledger-entry';
 import type { WorkReport } from '../records/work-report';
 import { calculateReportTotals } from '../reports/report-totals';
-import { calculateCashTotals, deductsInputVat } from './summary';
+import { calculateCashTotals } from './summary';
+import { sumVat } from './vat-split';
 
 interface ProjectRecords {
-  company: Pick<CompanyFields, 'vatMethod'>;
+  company: VatHistory;
   documents: Document[];
   reports: WorkReport[];
   entries: LedgerEntryFields[];
@@ -46,7 +47,7 @@ function calculatePaidAmount(entries: LedgerEntryFields[]): string {
   const otherIncome = income.filter((entry) => entry.documentId === null);
   return sumAmounts([
     ...payments.flatMap((entry) => entry.vatSplit).map((part) => part.net),
-    calculateCashTotals(otherIncome, true).income,
+    ...otherIncome.map((entry) => subtractAmount(entry.amount, sumVat(entry.vatSplit))),
   ]);
 }
 
@@ -68,7 +69,7 @@ export function calculateProjectFigures(records: ProjectRecords): ProjectFigures
       hours: sumDecimals(reportTotals.map((totals) => totals.hours)),
       quoted: sumAmounts(documents.filter(canBeInvoiced).map((quote) => quote.subtotal)),
       worked: sumAmounts(reportTotals.map((totals) => totals.total)),
-      spent: calculateCashTotals(entries, deductsInputVat(records.company)).expenses,
+      spent: calculateCashTotals(entries, records.company).expenses,
       invoiced: calculateInvoicedAmount(documents, entries),
       paid: calculatePaidAmount(entries),
     };

@@ -7,6 +7,7 @@ import {
   languageTag,
   longText,
   optionalRecordId,
+  plainDate,
   shortText,
 } from './field-types';
 import type { RecordDefinition, StoredRecord } from './record-definition';
@@ -17,6 +18,9 @@ export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
 export const MAX_VAT_RATE_COUNT = 20;
 export const MAX_PREFIX_LENGTH = 20;
 const numberPrefix = type.string.atMostLength(MAX_PREFIX_LENGTH);
+
+const vatMethod = type("'onInvoicing' | 'onPayment' | 'netTaxRate' | 'notRegistered'");
+const earlierVatMethod = type({ vatMethod, netTaxRate: decimal, endDate: plainDate });
 
 export const companyFields = addressFields.merge({
   name: shortText,
@@ -30,10 +34,12 @@ export const companyFields = addressFields.merge({
   qrIban: shortText,
   bic: shortText,
   currency,
-  vatMethod: "'onInvoicing' | 'onPayment' | 'netTaxRate' | 'notRegistered'",
+  vatMethod,
   vatNo: shortText,
   /** The rate granted by the tax office, used by the `netTaxRate` method only. */
   netTaxRate: decimal,
+  /** The methods before the current one, oldest first. Each applies up to and including `endDate`. */
+  earlierVatMethods: earlierVatMethod.array(),
   vatRates: decimal.array().atMostLength(MAX_VAT_RATE_COUNT),
   defaultVat: decimal,
   /** The default document language. The interface language belongs to the device. */
@@ -55,6 +61,7 @@ export const companyFields = addressFields.merge({
   addressWindow: "'left' | 'right'",
 });
 
+export type EarlierVatMethod = typeof earlierVatMethod.infer;
 export type CompanyFields = typeof companyFields.infer;
 export type Company = StoredRecord<CompanyFields>;
 
@@ -63,6 +70,7 @@ export const companyDefinition: RecordDefinition<CompanyFields> = {
   groups: {
     address: ADDRESS_FIELDS,
     bankAccount: ['iban', 'qrIban', 'bic'],
-    vat: ['vatMethod', 'vatNo', 'netTaxRate', 'vatRates', 'defaultVat'],
+    vatMethod: ['vatMethod', 'netTaxRate', 'earlierVatMethods'],
+    vatRates: ['vatRates', 'defaultVat'],
   },
 };

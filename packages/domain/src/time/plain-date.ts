@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 
+export const MIN_DATE = '0000-01-01';
 export const MAX_DATE = '9999-12-31';
 
 /** Plain dates are calculated in UTC, where every day has 24 hours. */

@@ -1,7 +1,13 @@
 import { createLetterhead } from '@craftsman/domain/company/create-letterhead';
+import {
+  changeVatSetting,
+  isSameVatSetting,
+  listStartDateProblems,
+} from '@craftsman/domain/company/vat-history';
 import { COMPANY_ID, type Company, type CompanyFields } from '@craftsman/domain/records/company';
 import type { Letterhead } from '@craftsman/domain/records/letterhead';
-import { findRecord } from '../store/record-commands';
+import { assertNoProblems } from '@craftsman/domain/result';
+import { findRecord, getToday } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
 
 /** Returns `null` before onboarding. */
@@ -22,6 +28,20 @@ export function createCompany(store: Store, fields: CompanyFields): Promise<Comp
 
 export function updateCompany(store: Store, changes: Partial<CompanyFields>): Promise<Company> {
   return store.update('company', COMPANY_ID, changes);
+}
+
+/** A new method or net tax rate in `changes` applies from `startDate`. `null` corrects the current one. */
+export function updateVatSettings(
+  store: Store,
+  changes: Partial<CompanyFields>,
+  startDate: string | null,
+): Promise<Company> {
+  return store.update('company', COMPANY_ID, (company) => {
+    const setting = { ...company, ...changes };
+    if (isSameVatSetting(company, setting)) return changes;
+    assertNoProblems(listStartDateProblems(startDate, getToday(store)));
+    return { ...changes, ...changeVatSetting(company, setting, startDate) };
+  });
 }
 
 /** Builds the letterhead from the current records. `customerId` defaults to the project's customer. */

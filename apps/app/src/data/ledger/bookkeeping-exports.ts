@@ -1,10 +1,10 @@
 import { isVatRegistered } from '@craftsman/domain/company/vat';
+import { getVatSettingOn, splitByVatSetting } from '@craftsman/domain/company/vat-history';
 import type { Period } from '@craftsman/domain/ledger/period';
 import { calculateSummaries } from '@craftsman/domain/ledger/summary';
 import { getRecipientName } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
 import { FILE_EXTENSIONS } from '@craftsman/domain/records/file-asset';
-import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Translate } from '@craftsman/i18n/translator';
 import {
@@ -15,6 +15,7 @@ import {
   createJournalCsv,
   type JournalItem,
 } from '@craftsman/paperwork/exports/bookkeeping/journal-csv';
+import type { CsvOptions } from '@craftsman/paperwork/exports/bookkeeping/split-cells';
 import { createSummaryCsv } from '@craftsman/paperwork/exports/bookkeeping/summary-csv';
 import { streamZip, type ZipEntry } from '@craftsman/paperwork/exports/zip';
 import { sanitizeFileName } from '../../platform/outgoing-file';
@@ -40,7 +41,18 @@ function createFileNamer(): (parts: (string | null)[], extension: string) => str
   };
 }
 
-async function loadJournalItems(store: Store, entries: LedgerEntry[]): Promise<JournalItem[]> {
+function createCsvOptions(
+  { company, period, receivables }: PeriodRecords,
+  t: Translate,
+): CsvOptions {
+  const wasRegistered = splitByVatSetting(company, period).some(isVatRegistered);
+  return { t, showsVat: wasRegistered || receivables.length > 0 };
+}
+
+async function loadJournalItems(
+  store: Store,
+  { company, entries }: PeriodRecords,
+): Promise<JournalItem[]> {
   const projects = await store.getMany(
     'projects',
     entries.map((entry) => entry.projectId),
@@ -53,8 +65,9 @@ async function loadJournalItems(store: Store, entries: LedgerEntry[]): Promise<J
   return entries.map((entry) => {
     const { date, amount, supplier, receiptFileId } = entry;
     const extension = FILE_EXTENSIONS[receipts.get(receiptFileId)?.mime ?? 'image/jpeg'];
+    const showsVat = isVatRegistered(getVatSettingOn(company, date));
     return {
-      entry,
+      entry: showsVat ? entry : { ...entry, vatSplit: [] },
       projectTitle: projects.get(entry.projectId)?.title ?? '',
       receiptName:
         receiptFileId === null ? '' : createFileName([date, amount, supplier], extension),
@@ -68,10 +81,7 @@ export async function exportSummary(
   t: Translate,
 ): Promise<Uint8Array> {
   const records = await loadPeriodRecords(store, period);
-  return createSummaryCsv(calculateSummaries(records), period, {
-    t,
-    showsVat: isVatRegistered(records.company),
-  });
+  return createSummaryCsv(calculateSummaries(records), period, createCsvOptions(records, t));
 }
 
 export async function exportJournal(
@@ -79,11 +89,8 @@ export async function exportJournal(
   period: Period,
   t: Translate,
 ): Promise<Uint8Array> {
-  const { company, entries } = await loadPeriodRecords(store, period);
-  return createJournalCsv(await loadJournalItems(store, entries), {
-    t,
-    showsVat: isVatRegistered(company),
-  });
+  const records = await loadPeriodRecords(store, period);
+  return createJournalCsv(await loadJournalItems(store, records), createCsvOptions(records, t));
 }
 
 async function createTables(
@@ -92,8 +99,8 @@ async function createTables(
   items: JournalItem[],
   t: Translate,
 ): Promise<ZipEntry[]> {
-  const { company, period, turnovers } = records;
-  const options = { t, showsVat: isVatRegistered(company) };
+  const { period, turnovers } = records;
+  const options = createCsvOptions(records, t);
   const tables = [
     ['summary.summary', createSummaryCsv(calculateSummaries(records), period, options)],
     ['summary.journal', createJournalCsv(items, options)],
@@ -113,7 +120,7 @@ async function* generateArchiveEntries(
   { t, renderDocument, onProgress }: ArchiveOptions,
 ): AsyncGenerator<ZipEntry> {
   const records = await loadPeriodRecords(store, period);
-  const items = await loadJournalItems(store, records.entries);
+  const items = await loadJournalItems(store, records);
 
   yield* await createTables(store, records, items, t);
 

@@ -37,10 +37,16 @@ describe('summary', () => {
   test.each([
     [
       'onInvoicing',
-      { profit: '400.00', vat: { collected: '81.00', input: '8.10', owed: '72.90' } },
+      { profit: '400.00', vat: { parts: [{ collected: '81.00', input: '8.10', owed: '72.90' }] } },
     ],
-    ['onPayment', { profit: '400.00', vat: { collected: '40.50', input: '8.10', owed: '32.40' } }],
-    ['netTaxRate', { profit: '432.40', vat: { collected: '81.00', input: '0.00', owed: '57.29' } }],
+    [
+      'onPayment',
+      { profit: '400.00', vat: { parts: [{ collected: '40.50', input: '8.10', owed: '32.40' }] } },
+    ],
+    [
+      'netTaxRate',
+      { profit: '432.40', vat: { parts: [{ collected: '81.00', input: '0.00', owed: '57.29' }] } },
+    ],
     ['notRegistered', { profit: '432.40', vat: null }],
   ])('a half-paid invoice and an expense under %s', async (vatMethod, expected) => {
     await recordPayment(store, (await issueInvoice(store)).id, {

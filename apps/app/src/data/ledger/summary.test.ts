@@ -13,7 +13,7 @@ import {
   loadSummary,
 } from '../../../test/bookkeeping-helpers';
 import { openSeededStore } from '../../../test/open-test-store';
-import { updateCompany } from '../company/company';
+import { updateVatSettings } from '../company/company';
 import { cancelDocument } from '../payments/cancellation';
 import { markInvoicePaid, writeOffOpenAmount } from '../payments/payments';
 import { deleteRecord, getToday } from '../store/record-commands';
@@ -35,7 +35,8 @@ const STEPS = {
   writeOff: (store, { invoice }) => writeOffOpenAmount(store, invoice.id),
   credit: (store, { invoice }) => issueCreditNote(store, invoice.id, '1.00'),
   cancel: (store, { invoice }) => cancelDocument(store, invoice.id),
-  changeVatMethod: (store, _, { vatMethod }) => updateCompany(store, { vatMethod }),
+  changeVatMethod: (store, _, { vatMethod }) =>
+    updateVatSettings(store, { vatMethod }, getToday(store)),
 };
 
 const stepArbitrary = fc.record({
@@ -45,7 +46,7 @@ const stepArbitrary = fc.record({
   currency: fc.constantFrom('CHF', 'CHF', 'EUR'),
   vatRate: fc.constantFrom('8.1', '2.6'),
   type: fc.constantFrom({}, { category: 'tools' }, { kind: 'income', category: 'sales' }),
-  vatMethod: fc.constantFrom('onInvoicing', 'onPayment', 'netTaxRate'),
+  vatMethod: fc.constantFrom('onInvoicing', 'onPayment', 'netTaxRate', 'notRegistered'),
   unit: fc.constantFrom(...PERIOD_UNITS),
 });
 

@@ -1,15 +1,24 @@
-import { splitIntoMonths, type Period } from '@craftsman/domain/ledger/period';
-import { subtotalEntries, subtotalTurnovers } from '@craftsman/domain/ledger/subtotals';
+import { splitByVatSetting, type VatHistory } from '@craftsman/domain/company/vat-history';
+import { getPeriodBefore, splitIntoMonths, type Period } from '@craftsman/domain/ledger/period';
+import {
+  subtotalEntries,
+  subtotalReceivables,
+  subtotalTurnovers,
+} from '@craftsman/domain/ledger/subtotals';
 import {
   calculateSummaries,
   listTurnoverEvents,
   type Summary,
-  type SummaryEntry,
-  type SummaryInput,
-  type Turnover,
   type TurnoverEvent,
 } from '@craftsman/domain/ledger/summary';
+import type {
+  CurrencySplit,
+  SummaryEntry,
+  SummaryInput,
+  Turnover,
+} from '@craftsman/domain/ledger/summary-input';
 import { negateSplit } from '@craftsman/domain/ledger/vat-split';
+import { listBasisChangeDates } from '@craftsman/domain/ledger/vat-summary';
 import { isPosted } from '@craftsman/domain/payments/invoice-account';
 import type { Document } from '@craftsman/domain/records/document';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
@@ -25,14 +34,14 @@ const ENTRY_SUBTOTALS: Aggregate<'ledgerEntries', SummaryEntry[]> = {
   reduce: (entries) => subtotalEntries(entries.reverse()),
 };
 
-const ISSUED_TURNOVERS: Aggregate<'documents', Turnover[]> = {
+const ISSUED_TURNOVERS: Aggregate<'documents', CurrencySplit[]> = {
   name: 'issuedTurnovers/1',
   collection: 'documents',
   index: 'bySection',
   reduce: subtotalTurnovers,
 };
 
-const CANCELLED_TURNOVERS: Aggregate<'documents', Turnover[]> = {
+const CANCELLED_TURNOVERS: Aggregate<'documents', CurrencySplit[]> = {
   name: 'cancelledTurnovers/1',
   collection: 'documents',
   index: 'byPaymentState',
@@ -55,6 +64,37 @@ function getCancelledRange({ startDate, endDate }: Period): KeyRange {
   return { prefix: ['cancelled'], from: startDate, to: endDate };
 }
 
+/** Loads the cached subtotals of each of `periods`. A turnover is dated on its period's first day. */
+async function loadSubtotals(
+  store: StoreReader,
+  periods: Period[],
+): Promise<Pick<SummaryInput, 'entries' | 'turnovers'>> {
+  const [entries, issued, cancelled] = await Promise.all([
+    store.aggregate(ENTRY_SUBTOTALS, periods.map(getNewestFirstRange)),
+    store.aggregate(ISSUED_TURNOVERS, periods.map(getIssuedRange)),
+    store.aggregate(CANCELLED_TURNOVERS, periods.map(getCancelledRange)),
+  ]);
+  const turnovers = periods.flatMap(({ startDate }, index) => {
+    const subtotals = [...(issued[index] ?? []), ...(cancelled[index] ?? [])];
+    return subtotals.map((subtotal) => ({ ...subtotal, date: startDate }));
+  });
+  return { entries: entries.flat(), turnovers };
+}
+
+async function loadReceivables(
+  store: StoreReader,
+  company: VatHistory,
+  period: Period,
+): Promise<Turnover[]> {
+  const receivables = await Promise.all(
+    listBasisChangeDates(company, period).map(async (date) => {
+      const { turnovers, entries } = await loadSubtotals(store, [getPeriodBefore(date)]);
+      return subtotalReceivables(turnovers, entries).map((subtotal) => ({ ...subtotal, date }));
+    }),
+  );
+  return receivables.flat();
+}
+
 /** Loads the entries of `period`, and the documents issued or cancelled in it, oldest first. */
 export async function loadPeriodRecords(
   store: StoreReader,
@@ -69,23 +109,20 @@ export async function loadPeriodRecords(
   const issuedEarlier = cancelled.filter((document) => document.date < period.startDate);
   const documents = [...issuedEarlier, ...issued.reverse()].filter(isPosted);
   const turnovers = listTurnoverEvents(documents, period);
-  return { company, period, entries: entries.reverse(), documents, turnovers };
-}
-
-async function loadMonthlySubtotals(store: StoreReader, months: Period[]): Promise<SummaryInput> {
-  const [company, entries, issued, cancelled] = await Promise.all([
-    getCompany(store),
-    store.aggregate(ENTRY_SUBTOTALS, months.map(getNewestFirstRange)),
-    store.aggregate(ISSUED_TURNOVERS, months.map(getIssuedRange)),
-    store.aggregate(CANCELLED_TURNOVERS, months.map(getCancelledRange)),
-  ]);
-  return { company, entries: entries.flat(), turnovers: [...issued, ...cancelled].flat() };
+  const receivables = await loadReceivables(store, company, period);
+  return { company, period, entries: entries.reverse(), documents, turnovers, receivables };
 }
 
 /** A month, quarter or year is added up from cached subtotals. Any other period reads its records. */
 export async function loadSummaries(store: StoreReader, period: Period): Promise<Summary[]> {
   const months = splitIntoMonths(period);
-  return calculateSummaries(
-    await (months ? loadMonthlySubtotals(store, months) : loadPeriodRecords(store, period)),
-  );
+  if (!months) return calculateSummaries(await loadPeriodRecords(store, period));
+
+  const company = await getCompany(store);
+  const subtotalPeriods = months.flatMap((month) => splitByVatSetting(company, month));
+  const [subtotals, receivables] = await Promise.all([
+    loadSubtotals(store, subtotalPeriods),
+    loadReceivables(store, company, period),
+  ]);
+  return calculateSummaries({ company, period, ...subtotals, receivables });
 }

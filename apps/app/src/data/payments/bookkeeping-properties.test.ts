@@ -1,4 +1,5 @@
 import { calculateSummaries } from '@craftsman/domain/ledger/summary';
+import { sumSplits } from '@craftsman/domain/ledger/vat-split';
 import {
   isPositive,
   negateAmount,
@@ -19,8 +20,9 @@ import {
   issueInvoice,
 } from '../../../test/bookkeeping-helpers';
 import { openSeededStore } from '../../../test/open-test-store';
+import { updateVatSettings } from '../company/company';
 import { issueDocument } from '../documents/issue-document';
-import { loadPeriodRecords } from '../ledger/summary';
+import { loadPeriodRecords, loadSummaries } from '../ledger/summary';
 import { getToday } from '../store/record-commands';
 import { cancelAndCopyInvoice, cancelDocument } from './cancellation';
 import { loadInvoiceAccount } from './load-invoice-account';
@@ -79,9 +81,19 @@ async function runSteps(store, steps) {
   }
 }
 
+function listTaxedTurnovers(summaries) {
+  return summaries.map(({ currency, vat }) => ({
+    currency,
+    turnover: sumSplits(vat.parts.map((part) => part.turnover)),
+    owed: vat.owed,
+  }));
+}
+
 async function summarizeUnder(store, vatMethod) {
   const records = await loadPeriodRecords(store, ALL_TIME);
-  return calculateSummaries({ ...records, company: { ...records.company, vatMethod } });
+  return listTaxedTurnovers(
+    calculateSummaries({ ...records, company: { ...records.company, vatMethod } }),
+  );
 }
 
 /** Runs `check` on the books that random histories leave behind. */
@@ -107,14 +119,14 @@ test('the invoiced turnover less the ledger income equals the open items', () =>
   checkRandomBooks(1, async (store) => {
     const openInvoices = await listOpenInvoices(store);
     const entries = await store.list('ledgerEntries', 'byDate');
-    for (const { currency, vat } of await summarizeUnder(store, 'onInvoicing')) {
+    for (const { currency, turnover } of await summarizeUnder(store, 'onInvoicing')) {
       const incomeAmounts = entries
         .filter((entry) => entry.kind === 'income' && entry.currency === currency)
         .map((entry) => entry.amount);
       const openAmounts = openInvoices
         .filter((invoice) => invoice.currency === currency)
         .map(getOpenAmount);
-      expect(subtractAmount(vat.turnover.amount, sumAmounts(incomeAmounts))).toBe(
+      expect(subtractAmount(turnover.amount, sumAmounts(incomeAmounts))).toBe(
         sumAmounts(openAmounts),
       );
     }
@@ -131,4 +143,13 @@ test('both VAT bases agree per rate once everything is settled', () =>
     expect(await summarizeUnder(store, 'onPayment')).toEqual(
       await summarizeUnder(store, 'onInvoicing'),
     );
+  }));
+
+test('some days on the payment basis change neither the turnover nor the VAT in all', () =>
+  checkRandomBooks(3, async (store) => {
+    const expected = await summarizeUnder(store, 'onInvoicing');
+    const laterStore = shiftClock(store, 30);
+    await updateVatSettings(laterStore, { vatMethod: 'onPayment' }, '2027-01-10');
+    await updateVatSettings(laterStore, { vatMethod: 'onInvoicing' }, '2027-01-15');
+    expect(listTaxedTurnovers(await loadSummaries(store, ALL_TIME))).toEqual(expected);
   }));

@@ -88,7 +88,7 @@ describe('payments', () => {
   test('a cash discount lowers the VAT', async () => {
     await payAmount('1059.38');
     await writeOffOpenAmount(store, invoice.id);
-    expect((await loadSummary(store)).vat.collected).toBe('79.38');
+    expect((await loadSummary(store)).vat.owed).toBe('79.38');
   });
 
   test('a late payment of a written-off rest reverses the write-off', async () => {
@@ -270,6 +270,6 @@ describe('invoices on account', () => {
     await issueOnAccount('percent', '40');
     const finalInvoice = await issueFinalInvoice();
     await issueCreditNote(store, finalInvoice.id, finalInvoice.total);
-    expect((await loadSummary(store)).vat.collected).toBe('324.00');
+    expect((await loadSummary(store)).vat.owed).toBe('324.00');
   });
 });

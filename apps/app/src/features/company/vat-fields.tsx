@@ -12,8 +12,11 @@ const REGISTERED_METHODS = ['onInvoicing', 'onPayment', 'netTaxRate'] as const;
 
 export function VatFields({
   form: { control, setValue, resetField },
+  startFields,
 }: {
   form: FormFor<typeof vatForm>;
+  /** Follows the fields of the method. */
+  startFields?: ReactNode;
 }): ReactNode {
   const { t, formats } = useLocalization();
   const [vatMethod, vatRates, defaultVat] = useWatch({
@@ -68,6 +71,11 @@ export function VatFields({
               numeric
             />
           )}
+        </>
+      )}
+      {startFields}
+      {vatMethod !== 'notRegistered' && (
+        <>
           <FormField control={control} name="defaultVat">
             {(field) => (
               <SelectField

@@ -1,4 +1,5 @@
 import { isVatRegistered } from '@craftsman/domain/company/vat';
+import { getVatSettingOn } from '@craftsman/domain/company/vat-history';
 import { getEntryType } from '@craftsman/domain/ledger/entry-type';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ import { VatRateRows } from './vat-rate-rows';
 
 export function AutomaticEntryScreen({ entry }: { entry: LedgerEntry }): ReactNode {
   const { t, formats } = useLocalization();
-  const company = useCompany();
+  const showsVat = isVatRegistered(getVatSettingOn(useCompany(), entry.date));
   const backHref = useListBackHref('/ledger');
   const invoice = useRecord('documents', entry.documentId);
   return (
@@ -32,7 +33,7 @@ export function AutomaticEntryScreen({ entry }: { entry: LedgerEntry }): ReactNo
           label={t('fields.amount')}
           value={formats.formatMoney(entry.amount, entry.currency)}
         />
-        {isVatRegistered(company) && <VatRateRows amounts={entry.vatSplit} />}
+        {showsVat && <VatRateRows amounts={entry.vatSplit} />}
       </Card>
       <ListCard>{invoice && <DocumentRow document={invoice} />}</ListCard>
       <Banner tone="neutral" message={t('ledger.automaticHint')} />

@@ -1,4 +1,5 @@
 import { isVatRegistered } from '@craftsman/domain/company/vat';
+import { getVatSettingOn } from '@craftsman/domain/company/vat-history';
 import {
   CATEGORIES,
   getUsualVatRate,
@@ -25,8 +26,8 @@ export function EntryFormFields({ form }: { form: FormFor<typeof manualEntryForm
   const { t } = useLocalization();
   const company = useCompany();
   const { control } = form;
-  const kind = useWatch({ control, name: 'kind' });
-  const showsVat = isVatRegistered(company);
+  const [kind, date] = useWatch({ control, name: ['kind', 'date'] });
+  const showsVat = isVatRegistered(getVatSettingOn(company, date));
 
   /** The rate follows the category, unless the user has chosen another one. */
   function changeCategory(category: string): void {

@@ -1,15 +1,9 @@
-import {
-  bankAccountForm,
-  checkVatForm,
-  companyDetailsForm,
-  vatForm,
-} from '@craftsman/domain/company/company-forms';
+import { bankAccountForm, companyDetailsForm } from '@craftsman/domain/company/company-forms';
 import { formatIban } from '@craftsman/domain/company/iban';
 import type { ReactNode } from 'react';
 import { useCompany } from '../../data/company/use-company';
 import { BankAccountFields } from '../company/bank-account-fields';
 import { CompanyDetailsFields } from '../company/company-details-fields';
-import { VatFields } from '../company/vat-fields';
 import { useDraftForm } from '../forms/use-draft-form';
 import { SettingsFormScreen } from './settings-form-screen';
 import { useSaveCompany } from './use-save-company';
@@ -47,23 +41,6 @@ export function BankSettingsScreen(): ReactNode {
   return (
     <SettingsFormScreen section="bank" form={form}>
       <BankAccountFields form={form} />
-    </SettingsFormScreen>
-  );
-}
-
-export function VatSettingsScreen(): ReactNode {
-  const company = useCompany();
-  const saveCompany = useSaveCompany();
-  const form = useDraftForm({
-    draftKey: 'settings/vat',
-    definition: vatForm,
-    checkFields: checkVatForm,
-    initialValues: company,
-    onSubmit: saveCompany,
-  });
-  return (
-    <SettingsFormScreen section="vat" form={form}>
-      <VatFields form={form} />
     </SettingsFormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { findLanguage } from '@craftsman/i18n/languages';
 import type { Localization } from '@craftsman/i18n/localization';
 import type { MessageKey } from '@craftsman/i18n/message-key';
 import isDeepEqual from 'fast-deep-equal';
+import { describeEarlierVatMethod } from '../company/describe-earlier-vat-method';
 import { FIELD_LABELS, VALUE_KEY_PREFIXES } from './field-labels';
 
 const EMPTY_VALUE = '–';
@@ -54,7 +55,6 @@ function describeEntry(entry: EntryTexts, { t, formats }: Localization): string 
 function describeText(field: string, value: string, context: DescriptionContext): string {
   const { t, formats } = context.localization;
   const keyPrefix = field === 'status' ? `${context.collection}.status` : VALUE_KEY_PREFIXES[field];
-  if (field === 'vatMethod' && value === 'notRegistered') return '';
   if (keyPrefix) return t(`${keyPrefix}.${value}` as MessageKey);
   if (/Ids?$/.test(field)) return context.namesById[value] ?? '';
   if (/^date$|Date$|^fixedAt$/.test(field)) return formats.formatDate(value);
@@ -81,6 +81,8 @@ function describeValue(
       .map((entry) => entry.join(' '))
       .join('\n');
   if (field === 'photoIds') return String(value.length);
+  if (field === 'earlierVatMethods')
+    return value.map((method) => describeEarlierVatMethod(method, context.localization)).join('\n');
   if (!ENTRY_LISTS.includes(field))
     return joinNonEmpty(value.map((item) => describeText(field, String(item), context)));
 

@@ -29,6 +29,7 @@ export const FIELD_LABELS: Record<string, MessageKey> = {
   vatMethod: 'company.vatMethod',
   vatNo: 'company.vatNo',
   netTaxRate: 'company.netTaxRate',
+  earlierVatMethods: 'company.earlierVatMethods',
   vatRates: 'company.vatRates',
   defaultVat: 'company.defaultVat',
   quotePrefix: 'settings.prefix',

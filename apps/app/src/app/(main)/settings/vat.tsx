@@ -1,1 +1,1 @@
-export { VatSettingsScreen as default } from '../../../features/settings/company-settings-screens';
+export { VatSettingsScreen as default } from '../../../features/settings/vat-settings-screen';

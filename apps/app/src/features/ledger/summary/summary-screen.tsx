@@ -1,4 +1,7 @@
-import { deductsInputVat, type Summary } from '@craftsman/domain/ledger/summary';
+import { deductsInputVat } from '@craftsman/domain/company/vat';
+import { splitByVatSetting } from '@craftsman/domain/company/vat-history';
+import type { Period } from '@craftsman/domain/ledger/period';
+import type { Summary } from '@craftsman/domain/ledger/summary';
 import type { Currency } from '@craftsman/domain/records/field-types';
 import { useState, type ReactNode } from 'react';
 import { useCompany } from '../../../data/company/use-company';
@@ -20,12 +23,14 @@ import { VatSection } from './vat-section';
 
 const COLUMN_STYLE = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
 
-function ProfitSection({ summary }: { summary: Summary }): ReactNode {
+function ProfitSection({ summary, period }: { summary: Summary; period: Period }): ReactNode {
   const { t, formats } = useLocalization();
-  const company = useCompany();
-  const vatNote = summary.vat && (
+  const vatPeriods = splitByVatSetting(useCompany(), period);
+  const excludesVat = vatPeriods.every(deductsInputVat);
+  const includesVat = !vatPeriods.some(deductsInputVat);
+  const vatNote = summary.vat && (excludesVat || includesVat) && (
     <Text variant="caption" color="secondaryText">
-      {t(deductsInputVat(company) ? 'summary.excludesVat' : 'summary.includesVat')}
+      {t(excludesVat ? 'summary.excludesVat' : 'summary.includesVat')}
     </Text>
   );
   return (
@@ -86,8 +91,10 @@ export function SummaryScreen(): ReactNode {
                 }))}
               />
             )}
-            <ProfitSection summary={summary} />
-            {summary.vat && <VatSection vat={summary.vat} currency={summary.currency} />}
+            <ProfitSection summary={summary} period={selection.period} />
+            {summary.vat && (
+              <VatSection vat={summary.vat} period={selection.period} currency={summary.currency} />
+            )}
           </Column>
           <Column gap="xl" style={COLUMN_STYLE}>
             <MonthChart months={summary.months} />

@@ -1,7 +1,8 @@
-import { deductsInputVat, type VatSummary } from '@craftsman/domain/ledger/summary';
+import { deductsInputVat } from '@craftsman/domain/company/vat';
+import type { Period } from '@craftsman/domain/ledger/period';
+import type { VatPart, VatSummary } from '@craftsman/domain/ledger/vat-summary';
 import type { Currency } from '@craftsman/domain/records/field-types';
 import type { ReactNode } from 'react';
-import { useCompany } from '../../../data/company/use-company';
 import { Card, Section } from '../../../ui/card';
 import { Column, Divider } from '../../../ui/layout';
 import { useLocalization } from '../../../ui/localization';
@@ -9,49 +10,98 @@ import { Text } from '../../../ui/text';
 import { ValueRow } from '../../../ui/value-row';
 import { VatRateRows } from '../vat-rate-rows';
 
-export function VatSection({ vat, currency }: { vat: VatSummary; currency: Currency }): ReactNode {
-  const { t, formats } = useLocalization();
-  const company = useCompany();
-  if (company.vatMethod === 'notRegistered') return null;
+interface VatSectionProps {
+  vat: VatSummary;
+  period: Period;
+  currency: Currency;
+}
 
+function VatPartSection({
+  part,
+  period,
+  currency,
+}: { part: VatPart } & Omit<VatSectionProps, 'vat'>): ReactNode {
+  const { t, formats } = useLocalization();
+  const { startDate, endDate, turnover, isTransition } = part;
+  const coversPeriod = startDate === period.startDate && endDate === period.endDate;
   const methodLabel = (
     <Text variant="caption" color="secondaryText">
-      {t(`company.vatMethods.${company.vatMethod}`)}
+      {t(`company.vatMethods.${part.vatMethod}`)}
     </Text>
   );
   return (
-    <Section title={t('fields.vatRate')} action={methodLabel}>
+    <Section
+      title={t(isTransition ? 'summary.openAtChange' : 'fields.vatRate')}
+      action={!isTransition && methodLabel}
+    >
       <Card>
         <Column gap="sm">
-          <ValueRow
-            label={t('summary.turnover')}
-            value={formats.formatAmount(vat.turnover.amount)}
-          />
-          <VatRateRows amounts={vat.turnover.vatSplit} />
+          {!coversPeriod && (
+            <Text variant="caption" color="secondaryText">
+              {formats.formatDateRange(startDate, endDate)}
+            </Text>
+          )}
+          <ValueRow label={t('summary.turnover')} value={formats.formatAmount(turnover.amount)} />
+          <VatRateRows amounts={turnover.vatSplit} />
           <ValueRow
             bold
             label={t('summary.vatCollected')}
-            value={formats.formatAmount(vat.collected)}
+            value={formats.formatAmount(part.collected)}
           />
         </Column>
-        <Divider />
-        {deductsInputVat(company) ? (
-          <Column gap="sm">
-            <VatRateRows amounts={vat.purchases} />
-            <ValueRow bold label={t('summary.inputVat')} value={formats.formatAmount(vat.input)} />
-          </Column>
-        ) : (
-          <VatRateRows
-            amounts={[{ vatRate: company.netTaxRate, net: vat.turnover.amount, vat: vat.owed }]}
-          />
+        {deductsInputVat(part) && !isTransition && (
+          <>
+            <Divider />
+            <Column gap="sm">
+              <VatRateRows amounts={part.purchases} />
+              <ValueRow
+                bold
+                label={t('summary.inputVat')}
+                value={formats.formatAmount(part.input)}
+              />
+            </Column>
+          </>
+        )}
+        {part.vatMethod === 'netTaxRate' && (
+          <>
+            <Divider />
+            <VatRateRows
+              amounts={[{ vatRate: part.netTaxRate, net: turnover.amount, vat: part.owed }]}
+            />
+          </>
         )}
         <Divider />
         <ValueRow
           bold
           label={t('summary.vatOwed')}
-          value={formats.formatMoney(vat.owed, currency)}
+          value={formats.formatMoney(part.owed, currency)}
         />
       </Card>
     </Section>
+  );
+}
+
+export function VatSection({ vat, period, currency }: VatSectionProps): ReactNode {
+  const { t, formats } = useLocalization();
+  return (
+    <>
+      {vat.parts.map((part) => (
+        <VatPartSection
+          key={`${part.startDate}/${part.isTransition}`}
+          part={part}
+          period={period}
+          currency={currency}
+        />
+      ))}
+      {vat.parts.length > 1 && (
+        <Card>
+          <ValueRow
+            bold
+            label={t('summary.totalVatOwed')}
+            value={formats.formatMoney(vat.owed, currency)}
+          />
+        </Card>
+      )}
+    </>
   );
 }
