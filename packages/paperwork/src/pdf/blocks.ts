@@ -1,7 +1,8 @@
 import type { Signature } from '@craftsman/domain/records/field-types';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Localization } from '@craftsman/i18n/localization';
-import type { Block, TableBlock, TableRow } from './layout';
+import { CONTENT_WIDTH_MM } from './engine/geometry';
+import type { Block, FrameBlock, Graphic, TableBlock, TableRow } from './layout';
 import type { RowStyle } from './row-styles';
 
 const SUMMARY_INDENT_MM = 70;
@@ -40,8 +41,9 @@ export function createSummary(rows: SummaryRow[]): Block {
   });
 }
 
-function createSignatureLine(captionRows: TableRow[]): TableBlock {
+function createSignatureLine(side: Graphic['side'], captionRows: TableRow[]): TableBlock {
   return createTable({
+    indentMm: side === 'start' ? 0 : CONTENT_WIDTH_MM - SIGNATURE_BOX.widthMm,
     widthMm: SIGNATURE_BOX.widthMm,
     columns: [{ width: 'fill' }],
     rows: [{ cells: [''], style: 'signatureSpace' }, ...captionRows],
@@ -49,24 +51,28 @@ function createSignatureLine(captionRows: TableRow[]): TableBlock {
 }
 
 /** A line for the date and a signature on paper. */
-export function createBlankSignatureBlock({ t }: Localization): Block {
+export function createBlankSignatureBlock({ t }: Localization): FrameBlock {
   const caption = joinNonEmpty([t('fields.date'), t('signing.signature')]);
-  return { type: 'frame', tables: [createSignatureLine([{ cells: [caption], style: 'muted' }])] };
+  return {
+    type: 'frame',
+    tables: [createSignatureLine('end', [{ cells: [caption], style: 'muted' }])],
+  };
 }
 
 /** The signature with the signer's name and the time, or `null` for an unsigned record. */
 export function createSignatureBlock(
   { signatureFileId, signerName, signedAt }: Signature,
   { t, formats }: Localization,
-): Block | null {
+  side: Graphic['side'] = 'start',
+): FrameBlock | null {
   if (signatureFileId === null || signedAt === null) return null;
-  const caption = createSignatureLine([
+  const caption = createSignatureLine(side, [
     { cells: [signerName] },
     { cells: [t('pdf.signedAt', { time: formats.formatDateTime(signedAt) })], style: 'caption' },
   ]);
   return {
     type: 'frame',
     tables: [caption],
-    graphics: [{ content: { imageFileId: signatureFileId }, side: 'start', ...SIGNATURE_BOX }],
+    graphics: [{ content: { imageFileId: signatureFileId }, side, ...SIGNATURE_BOX }],
   };
 }

@@ -77,6 +77,8 @@ export interface PdfLayout {
   /** Printed across every page, such as "Draft". */
   watermark: string;
   blocks: Block[];
+  /** Follows `blocks`, unless it would need a further page. */
+  signOff?: Block;
   slip: QrBill | null;
 }
 

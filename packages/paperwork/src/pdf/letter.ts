@@ -31,6 +31,7 @@ export interface Letter {
   watermark?: string;
   /** `false` and `null` entries are skipped, which allows `condition && block`. */
   blocks: (Block | false | null)[];
+  signOff?: Block;
   slip?: QrBill | null;
 }
 
@@ -131,6 +132,7 @@ export function createLetter(
       createTable({ columns: [{ width: 'fill' }], rows: titleRows }),
       ...letter.blocks.filter((block) => block !== false && block !== null),
     ],
+    signOff: letter.signOff,
     slip: letter.slip ?? null,
   };
 }

@@ -5,6 +5,7 @@ import { COLORS } from '../row-styles';
 import { drawSlip } from '../slip/draw-slip';
 import type { PageElement, TextElement } from './elements';
 import {
+  CONTENT_HEIGHT,
   CONTENT_HEIGHT_ABOVE_SLIP,
   CONTENT_LEFT,
   CONTENT_TOP,
@@ -16,7 +17,7 @@ import {
 } from './geometry';
 import { measureBlocks } from './measure-blocks';
 import { resolveSide } from './measure-table';
-import { drawStack, getStackHeight } from './page-item';
+import { drawStack, getStackHeight, type PageItem } from './page-item';
 import { paginateItems } from './paginate';
 import { wrapText, type TextLine, type MeasureText } from './wrap-text';
 
@@ -49,6 +50,20 @@ function createRunningTitle(
   return { text: firstLine?.text ?? '', direction };
 }
 
+/** The sign-off takes only spare room, so it moves neither itself nor the slip to a further page. */
+function paginateLayout(
+  { blocks, signOff, slip, direction }: PdfLayout,
+  measureText: MeasureText,
+): PageItem[][] {
+  const context = { measureText, direction };
+  const pages = paginateItems(measureBlocks(blocks, context));
+  const lastPage = pages.at(-1) ?? [];
+  const signedPage = [...lastPage, ...measureBlocks(signOff ? [signOff] : [], context)];
+  const holdsSlip = slip !== null && getStackHeight(lastPage) <= CONTENT_HEIGHT_ABOVE_SLIP;
+  const maxHeight = holdsSlip ? CONTENT_HEIGHT_ABOVE_SLIP : CONTENT_HEIGHT;
+  return getStackHeight(signedPage) <= maxHeight ? [...pages.slice(0, -1), signedPage] : pages;
+}
+
 /** Returns the positioned elements of each A4 page of `layout`. */
 export function composePages(
   layout: PdfLayout,
@@ -56,7 +71,7 @@ export function composePages(
   { hasSeparateSlipPage = false } = {},
 ): PageElement[][] {
   const { direction } = layout;
-  const pages = paginateItems(measureBlocks(layout.blocks, { measureText, direction }));
+  const pages = paginateLayout(layout, measureText);
   const runningTitle = createRunningTitle(layout, measureText);
   const slip = layout.slip && drawSlip(layout.slip, layout.language, measureText);
   const hasRoomForSlip = getStackHeight(pages.at(-1) ?? []) <= CONTENT_HEIGHT_ABOVE_SLIP;

@@ -195,3 +195,20 @@ test('a final invoice states the remaining VAT below its total', async () => {
 test('an unsigned quote has a line for a signature on paper', async () => {
   expect(await renderText({ kind: 'quote' })).toContain('Datum · Unterschrift');
 });
+
+test.each(['quote', 'invoice'])('the greeting follows the closing text of a %s', async (kind) => {
+  expect(await renderText({ kind, closingText: 'Besten Dank.' })).toMatch(
+    /Besten Dank\.\s+Freundliche Grüsse\s+Malerei Aebi GmbH/,
+  );
+});
+
+test('a closing text with its own greeting gets no second one', async () => {
+  const closingText = 'Beste Grüsse\nMalerei Aebi GmbH';
+  expect(await renderText({ closingText })).not.toContain('Freundliche Grüsse');
+});
+
+test('the greeting does not move the slip of six lines to a second page', async () => {
+  const lines = Array.from({ length: 6 }, () => buildLine({ unitPrice: '123' }));
+  const texts = { title: 'Wohnung', openingText: 'Guten Tag.', closingText: 'Besten Dank.' };
+  expect(await readPdfPages(await renderDocument({ ...texts, lines }))).toHaveLength(1);
+});

@@ -11,6 +11,7 @@ import { isolateText } from '../isolate-text';
 import type { PdfLayout } from '../layout';
 import { createLetter } from '../letter';
 import { createPaymentSection } from '../payment';
+import { createSignOff } from '../sign-off';
 import { createLinesTable } from './document-lines';
 import { createTotalsSummary } from './document-summary';
 
@@ -91,6 +92,10 @@ export function createDocumentLayout(
     ? createPaymentSection(paymentRequest, letterhead, localization)
     : null;
   const hasOptionalLines = document.lines.some((line) => line.optional);
+  const signOff = createSignOff(letterhead, localization, document.closingText);
+  const signature =
+    createSignatureBlock(document, localization, 'end') ??
+    (document.kind === 'quote' && createBlankSignatureBlock(localization));
 
   return createLetter(
     {
@@ -106,9 +111,9 @@ export function createDocumentLayout(
         payment && payment.bankDetails,
         // A signature must not stand alone on a page.
         createParagraph(document.closingText, 'compact', { keepWithNext: true }),
-        createSignatureBlock(document, localization) ??
-          (document.kind === 'quote' && createBlankSignatureBlock(localization)),
+        signature && { ...signature, tables: [signOff, ...signature.tables] },
       ],
+      signOff: signature ? undefined : signOff,
       slip: payment?.slip,
     },
     letterhead,

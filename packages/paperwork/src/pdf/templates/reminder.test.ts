@@ -48,3 +48,9 @@ test.each([
 ])('level %i in the language %s is titled %s', async (level, language, title) => {
   expect(await extractPdfText(await renderReminder(level, language))).toContain(title);
 });
+
+test('a reminder ends with the greeting and the name of the company', async () => {
+  expect(await extractPdfText(await renderReminder(3))).toMatch(
+    /gegenstandslos\.\s+Freundliche Grüsse\s+Malerei Aebi GmbH/,
+  );
+});

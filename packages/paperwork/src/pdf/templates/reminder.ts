@@ -8,6 +8,7 @@ import { isolateText } from '../isolate-text';
 import type { Block, PdfLayout } from '../layout';
 import { createLetter } from '../letter';
 import { createPaymentSection } from '../payment';
+import { createSignOff } from '../sign-off';
 import { createPaymentRequest, formatDocumentTitle } from './document';
 
 export interface ReminderPdfData {
@@ -75,6 +76,7 @@ export function createReminderLayout(
         payment.bankDetails,
         createParagraph(t('reminders.closing')),
       ],
+      signOff: createSignOff(letterhead, localization),
       slip: payment.slip,
     },
     letterhead,
