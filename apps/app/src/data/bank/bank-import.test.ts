@@ -18,6 +18,7 @@ import { getDocument } from '../documents/drafts';
 import { issueDocument } from '../documents/issue-document';
 import { cancelAndCopyInvoice, cancelDocument } from '../payments/cancellation';
 import { markInvoicePaid, recordPayment, undoEntry } from '../payments/payments';
+import { reconcileQueuedInvoices } from '../payments/reconcile-invoice';
 import { bookImport } from './book-import';
 
 const OTHER_IBAN = 'CH9300762011623852957';
@@ -184,6 +185,47 @@ describe('booking once', () => {
     expect(await describeLedger(store)).toEqual(['bank 1081.00', 'undo -1081.00', 'bank 1081.00']);
   });
 });
+
+test('a statement of several batches is booked in full', async () => {
+  const credits = Array.from({ length: 101 }, (_, index) =>
+    buildCredit({ id: `T${index}`, amount: '1.00' }),
+  );
+  await importEntries(store, ...credits);
+  expect((await getDocument(store, invoice.id)).settledAmount).toBe('101.00');
+});
+
+test.each(['ledgerEntries', 'bankTransactions', 'documents'])(
+  'an import that crashed before writing %s is completed by repeating it',
+  async (crashCollection) => {
+    const injectCrash =
+      (write) =>
+      (collection, ...args) =>
+        collection === crashCollection
+          ? Promise.reject(new Error('crash'))
+          : write(collection, ...args);
+    const crashingStore = {
+      ...store,
+      modifyMany: injectCrash(store.modifyMany),
+      update: injectCrash(store.update),
+    };
+    await recordPayment(store, invoice.id, { date: '2027-01-10', amount: '400.00' });
+    const credits = [
+      buildCredit({ id: 'T1', amount: '400.00', date: '2027-02-10' }),
+      buildCredit({ id: 'T2', amount: '281.00', date: '2027-03-10' }),
+    ];
+
+    await expect(importEntries(crashingStore, ...credits)).rejects.toThrow('crash');
+    await reconcileQueuedInvoices(store);
+    await importEntries(store, ...credits);
+
+    expect(await describeLedger(store)).toEqual(['payment 400.00', 'bank 400.00', 'bank 281.00']);
+    expect(await store.list('bankTransactions', 'byDate')).toMatchObject([
+      { confirmedEntryId: null },
+      { confirmedEntryId: null },
+    ]);
+    expect((await getDocument(store, invoice.id)).status).toBe('paid');
+  },
+);
 
 describe('foreign statements', () => {
   test.each([

@@ -9,7 +9,7 @@ import { listDerivedDocuments } from '../documents/billing';
 import { createDraft, getDocument } from '../documents/drafts';
 import { getToday } from '../store/record-commands';
 import type { Store } from '../store/store';
-import { changeInvoiceAccount, writeCancellation } from './reconcile-invoice';
+import { changeInvoiceAccounts, writeCancellation } from './reconcile-invoice';
 
 /** Cancels an invoice or a credit note. An invoice's payments and credit notes are reversed too. */
 export async function cancelDocument(store: Store, documentId: string): Promise<void> {
@@ -17,7 +17,7 @@ export async function cancelDocument(store: Store, documentId: string): Promise<
   const invoiceId = document.creditedInvoiceId ?? document.id;
   const quoteId = (await store.get('documents', invoiceId))?.sourceQuoteId;
 
-  await changeInvoiceAccount(store, invoiceId, async () => {
+  await changeInvoiceAccounts(store, [invoiceId], async () => {
     const quoteInvoices = quoteId ? await listDerivedDocuments(store, quoteId) : [];
     assertNoProblems(listCancellationProblems(document, quoteInvoices));
     await writeCancellation(store, documentId, getToday(store));

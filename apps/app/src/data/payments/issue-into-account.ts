@@ -5,7 +5,7 @@ import { getDocument } from '../documents/drafts';
 import type { Store } from '../store/store';
 import { listAffectedInvoiceIds } from './list-affected-invoice-ids';
 import { getEffectiveAccount } from './load-invoice-account';
-import { changeInvoiceAccount } from './reconcile-invoice';
+import { changeInvoiceAccounts } from './reconcile-invoice';
 
 /**
  * Runs `write`, which stores the issued `document`, and updates the account of its invoice.
@@ -19,7 +19,7 @@ export async function issueIntoAccount(
   const [invoiceId] = listAffectedInvoiceIds([document]);
   if (invoiceId === undefined) return write();
 
-  await changeInvoiceAccount(store, invoiceId, async () => {
+  await changeInvoiceAccounts(store, [invoiceId], async () => {
     const { kind, status } = await getDocument(store, document.id);
     if (kind === 'creditNote' && status === 'draft') {
       assertNoProblems(

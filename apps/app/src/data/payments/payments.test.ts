@@ -166,7 +166,7 @@ describe('a crash between two writes', () => {
 
   test('the reversal follows the cancellation at the next start', async () => {
     await markInvoicePaid(store, invoice.id);
-    await expect(cancelDocument({ ...store, insert: failWrite }, invoice.id)).rejects.toThrow(
+    await expect(cancelDocument({ ...store, modifyMany: failWrite }, invoice.id)).rejects.toThrow(
       'crash',
     );
     await reconcileQueuedInvoices(store);

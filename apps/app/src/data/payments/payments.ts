@@ -13,14 +13,14 @@ import { unwrapResult } from '@craftsman/domain/result';
 import { getToday } from '../store/record-commands';
 import type { Store } from '../store/store';
 import { getEffectiveAccount } from './load-invoice-account';
-import { changeInvoiceAccount, insertEntries } from './reconcile-invoice';
+import { changeInvoiceAccounts, insertEntries } from './reconcile-invoice';
 
 function bookEntries(
   store: Store,
   invoiceId: string,
   planEntries: (account: InvoiceAccount) => EntryPlan,
 ): Promise<void> {
-  return changeInvoiceAccount(store, invoiceId, async () => {
+  return changeInvoiceAccounts(store, [invoiceId], async () => {
     const account = await getEffectiveAccount(store, invoiceId);
     await insertEntries(store, unwrapResult(planEntries(account)));
   });

@@ -9,6 +9,8 @@ import {
   getLatestDate,
   planCorrections,
 } from '@craftsman/domain/payments/reconciliation';
+import { createRecord } from '@craftsman/domain/records/write-record';
+import { unwrapResult } from '@craftsman/domain/result';
 import { reconcileBilledReports } from '../reports/unbilled-reports';
 import type { Store } from '../store/store';
 import { findReplacement, loadInvoiceAccount } from './load-invoice-account';
@@ -21,8 +23,14 @@ interface QueueItem {
   invoiceIds: string[];
 }
 
-export async function insertEntries(store: Store, entries: AccountEntry[]): Promise<void> {
-  for (const { id, ...fields } of entries) await store.insert('ledgerEntries', fields, id);
+/** Writes in one transaction. An entry whose id exists stays unchanged. */
+export function insertEntries(store: Store, entries: AccountEntry[]): Promise<void> {
+  const fieldsById = new Map(entries.map(({ id, ...fields }) => [id, fields]));
+  return store.modifyMany('ledgerEntries', [...fieldsById.keys()], (current, id) => {
+    const fields = fieldsById.get(id);
+    if (current || !fields) return current;
+    return unwrapResult(createRecord('ledgerEntries', id, fields, store.getTime()));
+  });
 }
 
 /** A cancellation is never dated before the document. Cancelling again changes nothing. */
@@ -81,19 +89,18 @@ export async function reconcileQueuedInvoices(store: Store): Promise<void> {
 }
 
 /**
- * Runs `write`, then reconciles the invoice. No transaction spans two collections, so the invoice
- * stays queued in between, and the next start-up finishes what a crash interrupted.
+ * Runs `write`, then reconciles the invoices. No transaction spans two collections, so the invoices
+ * stay queued in between, and the next start-up finishes what a crash interrupted.
  */
-export function changeInvoiceAccount<Value>(
+export function changeInvoiceAccounts(
   store: Store,
-  invoiceId: string,
-  write: () => Promise<Value>,
-): Promise<Value> {
+  invoiceIds: string[],
+  write: () => Promise<void>,
+): Promise<void> {
   return store.runExclusive(LOCK_NAME, async () => {
-    const queueKey = await queueReconciliation(store, [invoiceId]);
-    const value = await write();
-    await reconcileAccount(store, invoiceId);
+    const queueKey = await queueReconciliation(store, invoiceIds);
+    await write();
+    for (const invoiceId of new Set(invoiceIds)) await reconcileAccount(store, invoiceId);
     await store.removeLocal(queueKey);
-    return value;
   });
 }
