@@ -178,6 +178,14 @@ describe('booking once', () => {
     expect(proposals.map(({ action }) => action.type)).toEqual(['payInvoice', 'skip']);
   });
 
+  test('a line stays imported while its excess over an undone "mark paid" is booked', async () => {
+    await markInvoicePaid(store, invoice.id);
+    const [markedPaid] = await store.list('ledgerEntries', 'byDate');
+    await importEntries(store, buildCredit({ amount: '1100.00' }));
+    await undoEntry(store, invoice.id, markedPaid.id);
+    expect((await previewEntry(buildCredit({ amount: '1100.00' }))).blocker).toBe('imported');
+  });
+
   test('an undone line can be booked again', async () => {
     await importEntries(store, buildCredit());
     await undoEntry(store, invoice.id, (await store.list('ledgerEntries', 'byDate'))[0].id);

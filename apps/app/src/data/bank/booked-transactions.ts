@@ -31,7 +31,7 @@ export async function findUndoneEntryIds(
   );
 }
 
-/** Lists the booked transactions around `lines`. One whose entry was undone can be booked again. */
+/** Lists the booked transactions around `lines`. One whose entries are all undone can be booked again. */
 export async function listBookedTransactions(
   store: StoreReader,
   lines: StatementLine[],
@@ -44,10 +44,22 @@ export async function listBookedTransactions(
   const nearby = await store.list('bankTransactions', 'byDate', { from: startDate, to: endDate });
   for (const transaction of nearby) transactions.set(transaction.id, transaction);
 
-  const getEntryId = (transaction: BankTransaction): string =>
-    transaction.confirmedEntryId ?? transaction.ledgerEntryId;
-  const undoneIds = await findUndoneEntryIds(store, Array.from(transactions.values(), getEntryId));
-  return [...transactions.values()].filter(
-    (transaction) => !undoneIds.has(getEntryId(transaction)),
+  const candidates = [...transactions.values()];
+  const ownEntries = await store.getMany(
+    'ledgerEntries',
+    candidates
+      .filter(({ confirmedEntryId }) => confirmedEntryId !== null)
+      .map(({ ledgerEntryId }) => ledgerEntryId),
+  );
+
+  /** A line that confirms an entry can have its own too: for an excess, or from another device. */
+  function listEntryIds({ ledgerEntryId, confirmedEntryId }: BankTransaction): string[] {
+    if (confirmedEntryId === null) return [ledgerEntryId];
+    return ownEntries.has(ledgerEntryId) ? [confirmedEntryId, ledgerEntryId] : [confirmedEntryId];
+  }
+
+  const undoneIds = await findUndoneEntryIds(store, candidates.flatMap(listEntryIds));
+  return candidates.filter((transaction) =>
+    listEntryIds(transaction).some((id) => !undoneIds.has(id)),
   );
 }
