@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { isEffective } from '@craftsman/domain/documents/document-status';
-import { compareDecimals, sumAmounts } from '@craftsman/domain/money/decimal';
+import { compareDecimals, isZero, sumAmounts } from '@craftsman/domain/money/decimal';
 import { splitIntoGroups } from '@craftsman/domain/records/field-groups';
 import { getFrozenContent, listTypedTexts, listVisibleTexts } from './journal';
 
@@ -85,14 +85,50 @@ function checkInvoiceLedger(invoice, { documents, ledgerEntries }) {
 
   const getBalance = ({ id }) =>
     sumEntries(entries.filter((entry) => [entry.id, entry.originalEntryId].includes(id)));
-  for (const payment of entries.filter(({ source }) => source === 'payment')) {
+  for (const payment of entries.filter(({ source }) => ['payment', 'refund'].includes(source))) {
     const isUndone = entries.some(
       ({ source, originalEntryId }) => source === 'undo' && originalEntryId === payment.id,
     );
     assert.equal(
       getBalance(payment),
       isUndone ? '0.00' : payment.amount,
-      `The payment ${payment.id} is booked wrongly`,
+      `The ${payment.source} ${payment.id} is booked wrongly`,
+    );
+  }
+
+  const writtenOffAmount = sumEntries(entries.filter(({ kind }) => kind === 'writeOff'));
+  assert.ok(
+    isZero(writtenOffAmount) ||
+      compareDecimals(settledAmount, invoice.total) !== compareDecimals(writtenOffAmount, '0'),
+    `More than was open is written off on ${invoice.id}`,
+  );
+}
+
+/** Identifies a transaction by its reference and date, independently of the ids that the app derives. */
+function checkBankTransactions({ documents, ledgerEntries, bankTransactions }) {
+  function getOriginalReference(invoiceId) {
+    const { reference, replacedInvoiceId } = documents.find(({ id }) => id === invoiceId);
+    return replacedInvoiceId === null ? reference : getOriginalReference(replacedInvoiceId);
+  }
+  const getKey = ({ documentId, date }) => `${getOriginalReference(documentId)}/${date}`;
+
+  for (const transaction of bankTransactions) {
+    const key = getKey(transaction);
+    const bookings = ledgerEntries.filter(
+      (entry) =>
+        entry.id === transaction.confirmedEntryId ||
+        (entry.source === 'bank' && getKey(entry) === key),
+    );
+    assert.ok(bookings.length > 0, `The bank transaction ${key} is not booked`);
+
+    // "Mark paid" may stand for several transactions.
+    const bookingIds = bookings.filter(({ source }) => source !== 'markedPaid').map(({ id }) => id);
+    const bookedAmount = sumEntries(
+      ledgerEntries.filter((entry) => bookingIds.includes(entry.originalEntryId ?? entry.id)),
+    );
+    assert.ok(
+      compareDecimals(bookedAmount, transaction.amount) <= 0,
+      `The bank transaction ${key} of ${transaction.amount} is booked as ${bookedAmount}`,
     );
   }
 }
@@ -116,4 +152,5 @@ export function checkInvariants(records, devices) {
   checkNumbers(records);
   checkCustomers(records);
   checkLedger(records, devices);
+  checkBankTransactions(records);
 }

@@ -1,6 +1,10 @@
+import { isPositive, negateAmount } from '@craftsman/domain/money/decimal';
+import { isPosted } from '@craftsman/domain/payments/invoice-account';
+import { getOpenAmount, isOpenItem } from '@craftsman/domain/payments/open-items';
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import { buildCustomerFields, buildLine } from '@craftsman/domain/test/record-builders';
 import { buildTimeEntry } from '@craftsman/domain/test/site-builders';
+import { buildPayment } from '@craftsman/paperwork/test/build-statement';
 import { updateCompany } from '../../src/data/company/company';
 import { deleteCustomer } from '../../src/data/customers/customers';
 import { createDraft, updateDraft } from '../../src/data/documents/drafts';
@@ -13,11 +17,18 @@ import {
 } from '../../src/data/notices/conflict-copies';
 import { cancelAndCopyInvoice, cancelDocument } from '../../src/data/payments/cancellation';
 import { createCreditNote } from '../../src/data/payments/credit-notes';
-import { markInvoicePaid, recordPayment, undoEntry } from '../../src/data/payments/payments';
+import {
+  markInvoicePaid,
+  recordPayment,
+  recordRefund,
+  undoEntry,
+  writeOffOpenAmount,
+} from '../../src/data/payments/payments';
 import { prepareSigning, signReport } from '../../src/data/reports/sign-report';
 import { createReport, deleteReport, updateReport } from '../../src/data/reports/work-reports';
 import { deleteRecord, getToday } from '../../src/data/store/record-commands';
 import type { Store } from '../../src/data/store/store';
+import { importEntries } from '../bookkeeping-helpers';
 import { buildSignatureInput } from '../signature-builders';
 import type { Random } from './create-random';
 
@@ -37,6 +48,9 @@ export interface UserAction {
   run: (user: User, record) => Promise<unknown>;
 }
 
+/** Both paid through the bank and booked by hand, so that a statement can confirm an entry. */
+const INSTALMENT_AMOUNT = '40.00';
+
 const signature = buildSignatureInput();
 
 const isDraft = (document) => document.status === 'draft';
@@ -44,6 +58,7 @@ const isUnfrozen = (record) => record.snapshot === null;
 const isIssuedQuote = ({ kind, status }) => kind === 'quote' && status !== 'draft';
 const isIssuedInvoice = ({ kind, status }) =>
   kind === 'invoice' && ['sent', 'paid'].includes(status);
+const getOverpayment = (invoice) => negateAmount(getOpenAmount(invoice));
 
 function createLine({ store, typeText, drawInteger }: User) {
   return buildLine({
@@ -71,6 +86,15 @@ function addHours({ store, typeText }: User, report) {
 
 export async function addReport(user: User, project) {
   return addHours(user, await createReport(user.store, project.id, getToday(user.store)));
+}
+
+/** Every device sees the same two bank transactions for a reference. Their dates tell them apart. */
+function importStatement({ store, drawInteger }: User, { reference }) {
+  const credits = [
+    { date: '2027-01-08', amount: INSTALMENT_AMOUNT },
+    { date: '2027-01-09', amount: '324.30' },
+  ].map((credit) => buildPayment({ ...credit, id: `${reference}/${credit.date}`, reference }));
+  return importEntries(store, ...credits.slice(0, 1 + drawInteger(credits.length)));
 }
 
 async function settleCopy({ store, pickItem }: User, copy) {
@@ -152,8 +176,29 @@ export const USER_ACTIONS: UserAction[] = [
     recordPayment: {
       weight: 2,
       isApplicable: isIssuedInvoice,
-      run: ({ store, drawInteger }, { id }) =>
-        recordPayment(store, id, { date: getToday(store), amount: String(1 + drawInteger(90)) }),
+      run: ({ store, drawInteger, pickItem }, { id }) =>
+        recordPayment(store, id, {
+          date: getToday(store),
+          amount: pickItem([INSTALMENT_AMOUNT, String(1 + drawInteger(90))]),
+        }),
+    },
+    importStatement: {
+      weight: 6,
+      // The reference of a cancelled invoice finds its replacement.
+      isApplicable: (document) =>
+        document.kind === 'invoice' && isPosted(document) && document.replacedInvoiceId === null,
+      run: importStatement,
+    },
+    recordRefund: {
+      weight: 3,
+      isApplicable: (document) => isOpenItem(document) && isPositive(getOverpayment(document)),
+      run: ({ store }, invoice) =>
+        recordRefund(store, invoice.id, { date: getToday(store), amount: getOverpayment(invoice) }),
+    },
+    writeOff: {
+      weight: 2,
+      isApplicable: isOpenItem,
+      run: ({ store }, { id }) => writeOffOpenAmount(store, id),
     },
     issueCreditNote: {
       weight: 1,
@@ -171,7 +216,7 @@ export const USER_ACTIONS: UserAction[] = [
   }),
   ...defineActions('ledgerEntries', {
     undoPayment: {
-      weight: 1,
+      weight: 2,
       run: ({ store }, { id, documentId }) => undoEntry(store, documentId, id),
     },
   }),
