@@ -48,12 +48,8 @@ export async function listLedgerEntries(
   return store.list('ledgerEntries', index, { ...range, prefix: [type], limit });
 }
 
-export function createManualEntry(
-  store: Store,
-  entry: ManualEntry,
-  id?: string,
-): Promise<LedgerEntry> {
-  return store.insert('ledgerEntries', createManualEntryFields(entry), id);
+export function createManualEntry(store: Store, entry: ManualEntry): Promise<LedgerEntry> {
+  return store.insert('ledgerEntries', createManualEntryFields(entry));
 }
 
 export function updateManualEntry(
