@@ -1,4 +1,5 @@
 import { configure } from 'arktype/config';
 
-// The content security policy forbids `new Function`, and Hermes loads arktype faster without it.
-configure({ jitless: true });
+// Only Node compiles the validators, which makes them several times faster. In the app, the content
+// security policy forbids `new Function`, and Hermes loads arktype faster without it.
+configure({ jitless: globalThis.process?.versions?.node === undefined });

@@ -4,15 +4,24 @@ import { RequestError } from './request-error';
 
 const MAX_JSON_DEPTH = 32;
 
+/** Returns the index of the quote that ends the string at `startIndex`, or the length of `json`. */
+function findStringEnd(json: string, startIndex: number): number {
+  let quoteIndex = json.indexOf('"', startIndex + 1);
+  while (quoteIndex !== -1) {
+    let backslashCount = 0;
+    while (json[quoteIndex - backslashCount - 1] === '\\') backslashCount++;
+    if (backslashCount % 2 === 0) return quoteIndex;
+    quoteIndex = json.indexOf('"', quoteIndex + 1);
+  }
+  return json.length;
+}
+
 /** Scans the text, because parsing it would already allocate every level. */
 function exceedsMaxDepth(json: string): boolean {
   let depth = 0;
-  let isInString = false;
   for (let index = 0; index < json.length && depth <= MAX_JSON_DEPTH; index++) {
     const character = json[index];
-    if (character === '"') isInString = !isInString;
-    else if (character === '\\') index++;
-    else if (isInString) continue;
+    if (character === '"') index = findStringEnd(json, index);
     else if (character === '{' || character === '[') depth++;
     else if (character === '}' || character === ']') depth--;
   }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { COLLECTION_NAMES, type CollectionName } from '@craftsman/domain/records/collections';
 import type {
   CommitMark,
@@ -6,6 +7,7 @@ import type {
 } from '@craftsman/domain/services/sync-transport';
 import type pg from 'pg';
 import {
+  generateResponseChunks,
   getAccountRow,
   getHeadParameters,
   HEAD_QUERY,
@@ -16,6 +18,8 @@ import {
 
 /** A page ends with the record that takes it past this size. */
 const MAX_PAGE_BYTES = 4_000_000;
+/** Joining and encoding a whole page at once takes longer than PostgreSQL needs to read it. */
+const RECORDS_PER_CHUNK = 32;
 
 interface PageHead extends ResponseHead {
   revision: number;
@@ -28,13 +32,25 @@ interface PageRow {
   recordJson: string | null;
 }
 
-/** Returns the JSON text of a `SyncResponse<PullPage>`. */
+function* generatePageChunks(
+  { revision, hasMore }: PageHead,
+  recordTexts: string[],
+): Generator<string> {
+  yield `{"revision":${revision},"hasMore":${hasMore},"records":[`;
+  for (let offset = 0; offset < recordTexts.length; offset += RECORDS_PER_CHUNK) {
+    const separator = offset === 0 ? '' : ',';
+    yield separator + recordTexts.slice(offset, offset + RECORDS_PER_CHUNK).join();
+  }
+  yield ']}';
+}
+
+/** Returns the JSON text of a `SyncResponse<PullPage>`. A slow reader holds no database connection. */
 export async function pullRecords(
   pool: pg.Pool,
   accountId: string,
   collection: CollectionName,
   { mark, afterRevision, limit }: PullRequest,
-): Promise<string> {
+): Promise<Readable> {
   // One statement has one snapshot, so the mark and the conflicts cover every commit in the page.
   // With a row per record, the driver decodes the first while PostgreSQL still reads the others.
   const { rows } = await pool.query<PageRow>({
@@ -65,12 +81,9 @@ export async function pullRecords(
       MAX_PAGE_BYTES,
     ],
   });
-  const { revision, hasMore, ...head } = getAccountRow(rows.flatMap((row) => row.head ?? []));
-  const recordsJson = rows.flatMap((row) => row.recordJson ?? []).join();
-  return serializeResponse(
-    head,
-    `{"records":[${recordsJson}],"revision":${revision},"hasMore":${hasMore}}`,
-  );
+  const head = getAccountRow(rows.flatMap((row) => row.head ?? []));
+  const recordTexts = rows.map((row) => row.recordJson).filter((text) => text !== null);
+  return Readable.from(generateResponseChunks(head, generatePageChunks(head, recordTexts)));
 }
 
 /** Returns the JSON text of a `SyncResponse<NumberByCollection>`. */

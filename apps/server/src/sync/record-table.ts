@@ -9,6 +9,7 @@ import type { Document } from '@craftsman/domain/records/document';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type pg from 'pg';
 import { RequestError } from '../http/request-error';
+import { serializeAsciiJson } from './serialize-ascii-json';
 
 /** One account's records of one collection, inside a transaction. */
 interface RecordTable<Name extends CollectionName> extends MergeTarget<Name> {
@@ -83,14 +84,16 @@ export function openRecordTable<Name extends CollectionName>(
       const records: RecordMetadata[] = versions.map(({ record }) => record);
       // `rows from` pads the shorter arrays with nulls.
       const documents = collection === 'documents' ? (records as Document[]) : [];
+      // JSON is sent as lines, because PostgreSQL would parse the elements of an array twice.
       const { rows } = await client.query<RecordSize>({
         name: 'write-versions',
         text: `
           insert into records (account_id, collection, revision, id, data, origins,
             number_hash, number_prefix_hash, number_sequence, size_bytes)
-          select $1, $2, $3 + position, id, data, origins,
-            number_hash, prefix_hash, sequence, octet_length(data::text)
-          from rows from (unnest($4::uuid[]), json_array_elements($5), json_array_elements($6),
+          select $1, $2, $3 + position, id, data::json, origins::json,
+            number_hash, prefix_hash, sequence, octet_length(data)
+          from rows from (unnest($4::uuid[]),
+            unnest(string_to_array($5, e'\\n')), unnest(string_to_array($6, e'\\n')),
             unnest($7::text[]), unnest($8::text[]), unnest($9::float8[]))
             with ordinality as versions (id, data, origins, number_hash, prefix_hash, sequence, position)
           on conflict (account_id, collection, id) do update set
@@ -103,8 +106,8 @@ export function openRecordTable<Name extends CollectionName>(
           collection,
           lastRevision,
           records.map(({ id }) => id),
-          JSON.stringify(records),
-          JSON.stringify(versions.map(({ origins }) => origins)),
+          records.map(serializeAsciiJson).join('\n'),
+          versions.map(({ origins }) => JSON.stringify(origins)).join('\n'),
           documents.map((document) => hashText(getClaimedNumber(document))),
           documents.map(({ numberPrefix }) => hashText(numberPrefix)),
           documents.map(({ numberSequence }) => numberSequence),

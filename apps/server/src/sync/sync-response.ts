@@ -45,7 +45,15 @@ export async function loadResponseHead(
 }
 
 /** Splices stored JSON texts into a `SyncResponse`, which is faster than parsing and serialising them. */
+export function* generateResponseChunks(
+  head: ResponseHead,
+  payloadChunks: Iterable<string>,
+): Generator<string> {
+  yield `{"mark":"${head.mark}","conflicts":[${head.conflictsJson}],"payload":`;
+  yield* head.isMarkKnown ? payloadChunks : ['null'];
+  yield '}';
+}
+
 export function serializeResponse(head: ResponseHead, payloadJson: string): string {
-  const payload = head.isMarkKnown ? payloadJson : 'null';
-  return `{"mark":"${head.mark}","conflicts":[${head.conflictsJson}],"payload":${payload}}`;
+  return [...generateResponseChunks(head, [payloadJson])].join('');
 }
