@@ -127,3 +127,16 @@ test('a row far down a long table becomes editable when it scrolls into view @de
   await fillFields(row, { Quantity: '2' });
   await expect(getValueRow(page, 'Subtotal')).toContainText('6’100.00');
 });
+
+test('a new line is kept if its sheet is closed without a pause after typing @phone', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openDraft(page, { lines: [] });
+  await pressControl(page, 'New line');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await fillFields(page, { Description: 'Türe' });
+  await pressControl(page, 'Done');
+  await page.clock.resume();
+  await expect(getControl(page, /^Türe/)).toBeVisible();
+});

@@ -44,7 +44,7 @@ function applyDiscount(value: Big.BigSource, discountPct: string): string {
   return calculatePercentage(value, Big(100).minus(discountPct));
 }
 
-function calculateLineTotal(line: DocumentLine): string {
+export function calculateLineTotal(line: DocumentLine): string {
   if (!isPricedLine(line)) return '0.00';
   const quantity = line.type === 'lumpSum' ? 1 : line.qty;
   return applyDiscount(Big(quantity).times(line.unitPrice), line.discountPct);

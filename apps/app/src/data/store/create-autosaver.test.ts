@@ -1,5 +1,5 @@
 import { buildReportFields, buildTimeEntry } from '@craftsman/domain/test/site-builders';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { openSeededStore } from '../../../test/open-test-store';
 import { createAutosaver } from './create-autosaver';
 
@@ -69,4 +69,18 @@ it('a draft that was left by a crash keeps the entries that have synced since', 
     { hours: '8' },
     { worker: 'Ana' },
   ]);
+});
+
+it('saves continuous typing once, at the pause', async () => {
+  const { customer } = await openSeededStore();
+  const saveEdit = vi.fn(async (edit) => ({ ...customer, ...edit(customer) }));
+  const autosaver = createAutosaver(customer, { saveEdit, readDraft: () => ({}), writeDraft() {} });
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  for (const notes of ['A', 'AB', 'ABC']) {
+    autosaver.editRecord({ notes });
+    await vi.advanceTimersByTimeAsync(300);
+  }
+  await vi.advanceTimersByTimeAsync(100);
+  expect(saveEdit.mock.settledResults).toMatchObject([{ value: { notes: 'ABC' } }]);
 });

@@ -5,6 +5,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { createLockManager } from '../../platform/create-lock-manager';
 import { listProblems } from './list-problems';
 
+/** A save waits for this pause in typing. Until then the edits are kept by `writeDraft`. */
 const SAVE_DELAY_MS = 400;
 
 /** Must be pure: it runs again on each newer version of the record until it is saved. */
@@ -21,9 +22,12 @@ interface AutosaverDependencies<Value> {
   writeDraft: (changes: Partial<Value>) => void;
 }
 
-interface Autosaver<Value> {
+export interface RecordSource<Value> {
   getState: () => AutosaverState<Value>;
   subscribe: (listener: () => void) => () => void;
+}
+
+interface Autosaver<Value> extends RecordSource<Value> {
   editRecord: (edit: Partial<Value> | Edit<Value>) => void;
   flushEdits: () => Promise<boolean>;
   setStoredRecord: (record: Value) => void;
@@ -86,7 +90,6 @@ export function createAutosaver<Value extends RecordMetadata>(
 
   function flushEdits(): Promise<boolean> {
     clearTimeout(timeoutId);
-    timeoutId = undefined;
     return runExclusive('save', savePendingEdits);
   }
 
@@ -99,7 +102,8 @@ export function createAutosaver<Value extends RecordMetadata>(
     },
     editRecord(edit) {
       pendingEdits = [...pendingEdits, typeof edit === 'function' ? edit : () => edit];
-      timeoutId ??= setTimeout(() => void flushEdits(), SAVE_DELAY_MS);
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => void flushEdits(), SAVE_DELAY_MS);
       publishState();
     },
     setStoredRecord(record) {

@@ -1,6 +1,6 @@
 import { isEditable } from '@craftsman/domain/documents/document-status';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../../ui/theme';
 import { RouteRecord } from '../common/route-record';
@@ -13,6 +13,7 @@ export function DocumentScreen(): ReactNode {
   const { hasPreviewPane } = useTheme();
   const styles = useStyles();
   const { mode } = useLocalSearchParams<{ mode?: 'edit' }>();
+  const [isTyping, setIsTyping] = useState(false);
   return (
     <RouteRecord collection="documents">
       {(document) => {
@@ -21,13 +22,13 @@ export function DocumentScreen(): ReactNode {
         return (
           <View style={styles.panes}>
             {showsEditor ? (
-              <DocumentEditor storedDraft={document} />
+              <DocumentEditor storedDraft={document} onTypingChange={setIsTyping} />
             ) : (
               <DocumentView document={document} />
             )}
             {hasPreviewPane && (
               <View style={[styles.previewPane, showsEditor && styles.besideEditor]}>
-                <DocumentPreview documentId={document.id} />
+                <DocumentPreview documentId={document.id} isPaused={showsEditor && isTyping} />
               </View>
             )}
           </View>

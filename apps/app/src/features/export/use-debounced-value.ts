@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
-/** Returns the first `value` at once, and a later one when it has not changed for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+/** Returns the first `value` at once, and a later one after `delayMs` without a change or `isPaused`. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number, isPaused: boolean): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (isPaused) return;
     const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value, delayMs, isPaused]);
   return debouncedValue;
 }

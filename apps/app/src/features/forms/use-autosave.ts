@@ -4,7 +4,7 @@ import type { Problem } from '@craftsman/domain/result';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { reportDraftConflict } from '../../data/notices/report-draft-conflict';
-import { createAutosaver, type Edit } from '../../data/store/create-autosaver';
+import { createAutosaver, type Edit, type RecordSource } from '../../data/store/create-autosaver';
 import type { Store } from '../../data/store/store';
 import { useStore } from '../../data/store/store-context';
 import { useCommand } from '../common/use-command';
@@ -13,6 +13,8 @@ import { useDraftStorage } from './use-draft-storage';
 export interface Autosave<Value> {
   /** The stored record with the unsaved edits applied. */
   record: Value;
+  /** Lets a descendant subscribe to `record`. */
+  source: RecordSource<Value>;
   /** Has a stable identity. Pass a function if the change depends on the record, as for a list. */
   editRecord: (edit: Partial<Value> | Edit<Value>) => void;
   /** Saves at once, and resolves to whether all edits are stored. Call it before a command. */
@@ -55,5 +57,10 @@ export function useAutosave<Value extends RecordMetadata>(
     return () => subscription.remove();
   }, [autosaver]);
 
-  return { ...state, editRecord: autosaver.editRecord, flushEdits: autosaver.flushEdits };
+  return {
+    ...state,
+    source: autosaver,
+    editRecord: autosaver.editRecord,
+    flushEdits: autosaver.flushEdits,
+  };
 }

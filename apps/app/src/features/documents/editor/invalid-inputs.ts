@@ -3,7 +3,7 @@ import type { InvalidInputs } from '../../forms/use-invalid-inputs';
 
 type InvalidTexts = InvalidInputs['invalidTexts'];
 
-export type LineNumberField = 'qty' | 'unitPrice' | 'discountPct';
+type LineNumberField = 'qty' | 'unitPrice' | 'discountPct';
 export type InvalidLineTexts = Record<LineNumberField, string | undefined>;
 
 export function getInvalidLineTexts(invalidTexts: InvalidTexts, lineId: string): InvalidLineTexts {

@@ -1,9 +1,8 @@
-import { isBlankLine } from '@craftsman/domain/documents/lines';
 import type { DocumentLine } from '@craftsman/domain/records/document';
 import isDeepEqual from 'fast-deep-equal';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
 import { Column, Divider, Row } from '../../../ui/layout';
@@ -66,7 +65,7 @@ function EditableRow({
   );
 }
 
-/** Includes the divider, which `ListCard` would render again for every row on each keystroke. */
+/** Includes the divider, which `ListCard` would render again for every row on each change. */
 function DividedRow({
   hasDivider,
   ...props
@@ -87,9 +86,6 @@ export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode 
   const [selection, setSelection] = useState<Selection>({});
   const [isReordering, setIsReordering] = useState(false);
   const selectedRow = rows.find((row) => row.line.id === selection.lineId);
-  // Behind an open sheet, the list is updated after the keystroke has been painted.
-  const deferredRows = useDeferredValue(rows);
-  const listedRows = selectedRow ? deferredRows : rows;
 
   function addLine(content: Partial<DocumentLine>): void {
     setIsReordering(false);
@@ -97,8 +93,8 @@ export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode 
   }
 
   function closeSheet(row: LineEditorProps): void {
-    if (isBlankLine(row.line) && !containsInvalidText(row.invalidTexts))
-      actions.deleteLine(row.line);
+    if (actions.isLineBlank(row.line.id) && !containsInvalidText(row.invalidTexts))
+      actions.deleteLine(row.line.id);
     setSelection({});
   }
 
@@ -119,7 +115,7 @@ export function LineList({ rows, actions, error }: LinesEditorProps): ReactNode 
       <ListCard>
         {rows.length > 0 && (
           <Column>
-            {listedRows.map((row, index) => (
+            {rows.map((row, index) => (
               <MemoizedRow
                 key={row.line.id}
                 {...row}

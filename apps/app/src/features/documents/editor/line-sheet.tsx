@@ -6,8 +6,6 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button, IconButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
-import { Checkbox } from '../../../ui/fields/checkbox';
-import { SelectField } from '../../../ui/fields/select-field';
 import { TextField, type TextFieldProps } from '../../../ui/fields/text-field';
 import { useRowFieldStyle } from '../../../ui/fields/use-row-field-style';
 import { Column, Row } from '../../../ui/layout';
@@ -15,11 +13,10 @@ import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { formatUnitPrice } from '../../catalog/format-unit-price';
-import { UnitField, VatRateField } from '../../forms/option-fields';
 import { LineTotal } from '../line-row';
 import type { LineEditorProps } from './editor-props';
-import { LineNumberInput } from './line-number-input';
-import { LINE_TYPES } from './line-types';
+import { LineField } from './line-field';
+import { useLiveLine } from './live-draft';
 import { useCatalogSuggestions } from './use-catalog-suggestions';
 
 /** More would be hidden by the keyboard. */
@@ -36,47 +33,31 @@ interface PricingFieldsProps extends LineEditorProps {
 }
 
 function PricingFields({ quantityProps, ...editor }: PricingFieldsProps): ReactNode {
-  const { t } = useLocalization();
-  const { line, options, actions } = editor;
+  const { line, options } = editor;
   const fieldStyle = useRowFieldStyle(100);
   return (
     <>
       <Row wrap gap="md" align="flex-start">
         {line.type === 'item' && (
           <>
-            <LineNumberInput field="qty" editor={editor} {...quantityProps} style={fieldStyle} />
-            <UnitField
-              value={line.unit}
-              onChange={(unit) => actions.changeLine(line.id, { unit })}
-              style={fieldStyle}
-            />
+            <LineField field="qty" editor={editor} {...quantityProps} style={fieldStyle} />
+            <LineField field="unit" editor={editor} style={fieldStyle} />
           </>
         )}
-        <LineNumberInput field="unitPrice" editor={editor} style={fieldStyle} />
-        <LineNumberInput field="discountPct" editor={editor} style={fieldStyle} />
-        {options.chargesVat && (
-          <VatRateField
-            value={line.vatRate}
-            onChange={(vatRate) => actions.changeLine(line.id, { vatRate })}
-            style={fieldStyle}
-          />
-        )}
+        <LineField field="unitPrice" editor={editor} style={fieldStyle} />
+        <LineField field="discountPct" editor={editor} style={fieldStyle} />
+        {options.chargesVat && <LineField field="vatRate" editor={editor} style={fieldStyle} />}
       </Row>
-      {options.allowsOptional && (
-        <Checkbox
-          label={t('documents.lines.makeOptional')}
-          value={line.optional}
-          onChange={(optional) => actions.changeLine(line.id, { optional })}
-        />
-      )}
+      {options.allowsOptional && <LineField field="optional" editor={editor} />}
     </>
   );
 }
 
-export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactNode {
+function LineForm({ isNew, ...settledEditor }: Omit<LineSheetProps, 'onClose'>): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const { line, total, actions } = editor;
+  const editor = useLiveLine(settledEditor);
+  const { line, actions } = editor;
   const { suggestions, changeDescription, applySuggestion } = useCatalogSuggestions(line, actions);
   const hasDescription = line.description !== '';
   const quantityRef = useRef<TextInput>(null);
@@ -87,32 +68,7 @@ export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactN
   }
 
   return (
-    <Sheet
-      title={t(`documents.lineTypes.${line.type}`)}
-      onClose={onClose}
-      footer={
-        <Row gap="lg">
-          <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('common.delete')}
-            onPress={() => {
-              actions.deleteLine(line);
-              onClose();
-            }}
-          />
-          <Column flex={1}>
-            <LineTotal line={line} total={total} />
-          </Column>
-          <Button
-            variant="primary"
-            label={t('common.done')}
-            onPress={onClose}
-            style={styles.doneButton}
-          />
-        </Row>
-      }
-    >
+    <>
       <TextField
         multiline
         autoFocus={isNew && !hasDescription}
@@ -137,15 +93,48 @@ export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactN
           quantityProps={{ autoFocus: isNew && hasDescription, ref: quantityRef }}
         />
       )}
-      <SelectField
-        label={t('documents.lines.type')}
-        options={LINE_TYPES.map(({ type }) => ({
-          value: type,
-          label: t(`documents.lineTypes.${type}`),
-        }))}
-        value={line.type}
-        onChange={(type) => actions.changeLineType(line, type)}
-      />
+      <LineField field="type" editor={editor} />
+    </>
+  );
+}
+
+function LiveTotal(editor: LineEditorProps): ReactNode {
+  return <LineTotal {...useLiveLine(editor)} />;
+}
+
+export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactNode {
+  const { t } = useLocalization();
+
+  function deleteLine(): void {
+    editor.actions.deleteLine(editor.line.id);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(`documents.lineTypes.${editor.line.type}`)}
+      onClose={onClose}
+      footer={
+        <Row gap="lg">
+          <IconButton
+            variant="danger"
+            icon={Trash}
+            label={t('common.delete')}
+            onPress={deleteLine}
+          />
+          <Column flex={1}>
+            <LiveTotal {...editor} />
+          </Column>
+          <Button
+            variant="primary"
+            label={t('common.done')}
+            onPress={onClose}
+            style={styles.doneButton}
+          />
+        </Row>
+      }
+    >
+      <LineForm {...editor} isNew={isNew} />
     </Sheet>
   );
 }

@@ -15,10 +15,12 @@ export interface LineActions extends Pick<InvalidInputs, 'setInvalidText'> {
   /** Appends unless `previousLineId` is given. Returns the last new id, or nothing at the limit. */
   addLines: (contents: Partial<DocumentLine>[], previousLineId?: string) => string | undefined;
   changeLine: (lineId: string, changes: Partial<DocumentLine>) => void;
-  changeLineType: (line: DocumentLine, type: DocumentLine['type']) => void;
+  changeLineType: (lineId: string, type: DocumentLine['type']) => void;
   shiftLine: (lineId: string, offset: number) => void;
   /** Offers undo unless the line is blank. */
-  deleteLine: (line: DocumentLine) => void;
+  deleteLine: (lineId: string) => void;
+  /** Reads the live line, which may be newer than the one that was rendered. */
+  isLineBlank: (lineId: string) => boolean;
 }
 
 /** The result keeps its identity while `lines` changes. */
@@ -62,16 +64,24 @@ export function useLineActions(
       changeLine(lineId, changes) {
         editLines((current) => updateById(current, lineId, changes));
       },
-      changeLineType(line, type) {
-        setInvalidText(line.id, undefined);
-        editLines((current) => updateById(current, line.id, getLineTypeChanges(line, type)));
+      changeLineType(lineId, type) {
+        setInvalidText(lineId, undefined);
+        editLines((current) =>
+          current.map((line) =>
+            line.id === lineId ? { ...line, ...getLineTypeChanges(line, type) } : line,
+          ),
+        );
       },
       shiftLine(lineId, offset) {
         const targetIndex = findLineIndex(lineId) + offset;
         editLines((current) => moveLine(current, lineId, targetIndex));
       },
-      deleteLine(line) {
-        const index = findLineIndex(line.id);
+      isLineBlank: (lineId) =>
+        linesRef.current.some((line) => line.id === lineId && isBlankLine(line)),
+      deleteLine(lineId) {
+        const index = findLineIndex(lineId);
+        const line = linesRef.current[index];
+        if (!line) return;
         const restoreLine = (): void =>
           editLines((current) => moveLine([...current, line], line.id, index));
         setInvalidText(line.id, undefined);

@@ -4,13 +4,14 @@ import { SPACING, useTheme } from '../../../../ui/theme';
 import type { LineEditorProps } from '../editor-props';
 import { LineTableRow } from './line-table-row.web';
 
-interface DeferredRowProps extends LineEditorProps {
+export interface DeferredRowProps {
+  editor: LineEditorProps;
   /** Mounts the controls at once, because the focus can reach them next. */
   isRequired: boolean;
 }
 
 /** Shows the description alone until it scrolls into view, so that a long table opens quickly. */
-export function DeferredRow({ isRequired, ...editor }: DeferredRowProps): ReactNode {
+export function DeferredRow({ isRequired, editor }: DeferredRowProps): ReactNode {
   const { controlHeight } = useTheme();
   const placeholderRef = useRef<HTMLDivElement>(null);
   const [hasControls, setHasControls] = useState(isRequired);

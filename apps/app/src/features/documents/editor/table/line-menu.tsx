@@ -42,13 +42,13 @@ export function LineMenu({ line, options, actions }: LineEditorProps): ReactNode
         ...LINE_TYPES.filter(({ type }) => type !== line.type).map(({ type, icon }) => ({
           label: t('documents.lines.changeType', { type: t(`documents.lineTypes.${type}`) }),
           icon,
-          onPress: () => actions.changeLineType(line, type),
+          onPress: () => actions.changeLineType(line.id, type),
         })),
         {
           label: t('common.delete'),
           icon: Trash,
           destructive: true,
-          onPress: () => actions.deleteLine(line),
+          onPress: () => actions.deleteLine(line.id),
         },
       ]}
     />

@@ -1,22 +1,23 @@
 import { isPricedLine } from '@craftsman/domain/money/totals';
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocalization } from '../../../../ui/localization';
 import { Text } from '../../../../ui/text';
 import { createStyles } from '../../../../ui/theme';
-import { UnitField, VatRateField } from '../../../forms/option-fields';
 import { LineTotal } from '../../line-row';
 import type { LineEditorProps } from '../editor-props';
-import { LineNumberInput } from '../line-number-input';
+import { LineField } from '../line-field';
+import { useLiveLine } from '../live-draft';
 import { getCellId } from './cell-focus.web';
 import { DescriptionCell } from './description-cell.web';
 import { LineMenu } from './line-menu';
 import { TableRowLayout } from './table-layout.web';
 
-export function LineTableRow(editor: LineEditorProps): ReactNode {
+function RowControls(editor: LineEditorProps): ReactNode {
   const { t } = useLocalization();
   const styles = useStyles();
-  const { line, total, options, actions } = editor;
+  const { line, total, options } = editor;
   const isItem = line.type === 'item';
   const isPriced = isPricedLine(line);
 
@@ -27,25 +28,11 @@ export function LineTableRow(editor: LineEditorProps): ReactNode {
       isShaded={line.type === 'heading'}
       cells={{
         description: <DescriptionCell {...editor} />,
-        qty: isItem && (
-          <LineNumberInput {...inputProps} field="qty" id={getCellId(line.id, 'qty')} />
-        ),
-        unit: isItem && (
-          <UnitField
-            labelHidden
-            value={line.unit}
-            onChange={(unit) => actions.changeLine(line.id, { unit })}
-          />
-        ),
-        unitPrice: isPriced && <LineNumberInput {...inputProps} field="unitPrice" />,
-        discountPct: isPriced && <LineNumberInput {...inputProps} field="discountPct" />,
-        vatRate: isPriced && options.chargesVat && (
-          <VatRateField
-            labelHidden
-            value={line.vatRate}
-            onChange={(vatRate) => actions.changeLine(line.id, { vatRate })}
-          />
-        ),
+        qty: isItem && <LineField {...inputProps} field="qty" id={getCellId(line.id, 'qty')} />,
+        unit: isItem && <LineField {...inputProps} field="unit" />,
+        unitPrice: isPriced && <LineField {...inputProps} field="unitPrice" />,
+        discountPct: isPriced && <LineField {...inputProps} field="discountPct" />,
+        vatRate: isPriced && options.chargesVat && <LineField {...inputProps} field="vatRate" />,
         total: (
           <View style={styles.total}>
             <LineTotal line={line} total={total} />
@@ -60,6 +47,12 @@ export function LineTableRow(editor: LineEditorProps): ReactNode {
       }}
     />
   );
+}
+
+const MemoizedControls = memo(RowControls, isDeepEqual);
+
+export function LineTableRow(editor: LineEditorProps): ReactNode {
+  return <MemoizedControls {...useLiveLine(editor)} />;
 }
 
 const useStyles = createStyles(({ controlHeight, textAlign }) => ({

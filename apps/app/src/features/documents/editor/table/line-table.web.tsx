@@ -1,4 +1,3 @@
-import { isBlankLine } from '@craftsman/domain/documents/lines';
 import type { DocumentLine } from '@craftsman/domain/records/document';
 import { getUnitLabels } from '@craftsman/paperwork/exports/field-labels';
 import { readPastedLines } from '@craftsman/paperwork/imports/pasted-lines';
@@ -17,10 +16,11 @@ import { useLocalization } from '../../../../ui/localization';
 import { useToast } from '../../../../ui/overlays/toast';
 import { Text } from '../../../../ui/text';
 import { createStyles, RADIUS, SPACING } from '../../../../ui/theme';
+import { useLatestCallback } from '../../../../ui/use-latest-callback';
 import type { LinesEditorProps } from '../editor-props';
 import { LinesSection } from '../lines-section';
 import { focusCell } from './cell-focus.web';
-import { DeferredRow } from './deferred-row.web';
+import { DeferredRow, type DeferredRowProps } from './deferred-row.web';
 import { COLUMNS, TableRowLayout } from './table-layout.web';
 
 const INITIAL_ROW_COUNT = 15;
@@ -29,7 +29,28 @@ const ROW_STYLE: CSSProperties = { contentVisibility: 'auto', containIntrinsicHe
 /** The focused row is neither clipped nor covered, since its suggestions overlap the next rows. */
 const FOCUSED_ROW_STYLE: CSSProperties = { position: 'relative', zIndex: 1 };
 
-const MemoizedRow = memo(DeferredRow, isDeepEqual);
+interface BodyRowProps extends DeferredRowProps {
+  isFocused: boolean;
+  onKeyDown: (event: KeyboardEvent, lineId: string) => void;
+  onPaste: (event: ClipboardEvent, lineId: string) => void;
+  onFocus: (lineId: string) => void;
+}
+
+function BodyRow({ isFocused, onKeyDown, onPaste, onFocus, ...props }: BodyRowProps): ReactNode {
+  const lineId = props.editor.line.id;
+  return (
+    <div
+      style={isFocused ? FOCUSED_ROW_STYLE : ROW_STYLE}
+      onKeyDownCapture={(event) => onKeyDown(event, lineId)}
+      onPaste={(event) => onPaste(event, lineId)}
+      onFocus={() => onFocus(lineId)}
+    >
+      <DeferredRow {...props} />
+    </div>
+  );
+}
+
+const MemoizedRow = memo(BodyRow, isDeepEqual);
 
 function HeaderRow({ chargesVat }: { chargesVat: boolean }): ReactNode {
   const { t } = useLocalization();
@@ -61,12 +82,13 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
     return lineId !== undefined;
   }
 
-  function deleteBlankLine(line: DocumentLine, index: number): void {
+  function deleteBlankLine(lineId: string): void {
+    const index = rows.findIndex((row) => row.line.id === lineId);
     focusCell((rows[index - 1] ?? rows[index + 1])?.line.id, 'description');
-    actions.deleteLine(line);
+    actions.deleteLine(lineId);
   }
 
-  function handleKeyDown(event: KeyboardEvent, line: DocumentLine, index: number): void {
+  const handleKeyDown = useLatestCallback((event: KeyboardEvent, lineId: string): void => {
     const target = event.target as HTMLElement;
     const isChoosingSuggestion = target.hasAttribute('aria-activedescendant');
     if (
@@ -76,17 +98,17 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
     )
       return;
     const isRemovable =
-      rows.length > 1 && target.matches('textarea') && isBlankLine(line) && !event.repeat;
+      rows.length > 1 && target.matches('textarea') && actions.isLineBlank(lineId) && !event.repeat;
 
-    if (event.key === 'Enter' && !event.shiftKey) addAndFocusLines([{}], line.id);
-    else if (event.key === 'ArrowUp' && event.altKey) actions.shiftLine(line.id, -1);
-    else if (event.key === 'ArrowDown' && event.altKey) actions.shiftLine(line.id, 1);
-    else if (event.key === 'Backspace' && isRemovable) deleteBlankLine(line, index);
+    if (event.key === 'Enter' && !event.shiftKey) addAndFocusLines([{}], lineId);
+    else if (event.key === 'ArrowUp' && event.altKey) actions.shiftLine(lineId, -1);
+    else if (event.key === 'ArrowDown' && event.altKey) actions.shiftLine(lineId, 1);
+    else if (event.key === 'Backspace' && isRemovable) deleteBlankLine(lineId);
     else return;
     event.preventDefault();
-  }
+  });
 
-  function handlePaste(event: ClipboardEvent, line: DocumentLine): void {
+  const handlePaste = useLatestCallback((event: ClipboardEvent, lineId: string): void => {
     const pastedLines = readPastedLines(
       event.clipboardData.getData('text/plain'),
       getUnitLabels(t),
@@ -95,10 +117,10 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
     event.preventDefault();
     if (!pastedLines.ok) {
       showToast({ message: pastedLines.problems.map(translateProblem).join('\n'), isError: true });
-    } else if (addAndFocusLines(pastedLines.value, line.id) && isBlankLine(line)) {
-      actions.deleteLine(line);
+    } else if (addAndFocusLines(pastedLines.value, lineId) && actions.isLineBlank(lineId)) {
+      actions.deleteLine(lineId);
     }
-  }
+  });
 
   return (
     <View style={styles.raised}>
@@ -108,18 +130,15 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
             <div role="table" aria-label={t('documents.lines.title')}>
               <HeaderRow chargesVat={firstRow.options.chargesVat} />
               {rows.map((row, index) => (
-                <div
+                <MemoizedRow
                   key={row.line.id}
-                  style={index === focusedIndex ? FOCUSED_ROW_STYLE : ROW_STYLE}
-                  onKeyDownCapture={(event) => handleKeyDown(event, row.line, index)}
-                  onPaste={(event) => handlePaste(event, row.line)}
-                  onFocus={() => setFocusedLineId(row.line.id)}
-                >
-                  <MemoizedRow
-                    {...row}
-                    isRequired={index < INITIAL_ROW_COUNT || Math.abs(index - focusedIndex) <= 1}
-                  />
-                </div>
+                  editor={row}
+                  isRequired={index < INITIAL_ROW_COUNT || Math.abs(index - focusedIndex) <= 1}
+                  isFocused={index === focusedIndex}
+                  onKeyDown={handleKeyDown}
+                  onPaste={handlePaste}
+                  onFocus={setFocusedLineId}
+                />
               ))}
             </div>
             <Text variant="caption" color="secondaryText" style={styles.hint}>

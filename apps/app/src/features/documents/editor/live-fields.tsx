@@ -3,6 +3,8 @@ import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { useFieldErrors } from '../../common/use-field-errors';
 import type { DraftFieldsProps } from './editor-props';
+import { useLiveDraft } from './live-draft';
+import { useRefreshedDraft } from './use-refreshed-draft';
 
 /** What editing or saving a line changes in a draft. */
 const LINE_FIELDS = ['lines', 'subtotal', 'vatTotal', 'total', 'stamps', 'updatedAt'];
@@ -21,7 +23,12 @@ function omitLineFields({ draft, ...props }: MemoizedFieldsProps): object {
   return { ...props, draft: Object.entries(draft).filter(([name]) => !LINE_FIELDS.includes(name)) };
 }
 
-/** Renders `Fields`, but not again for a keystroke in a line. */
-export const MemoizedFields = memo(FieldsWithErrors, (previous, next) =>
+const MemoizedFields = memo(FieldsWithErrors, (previous, next) =>
   isDeepEqual(omitLineFields(previous), omitLineFields(next)),
 );
+
+/** Renders `Fields` with the live draft, but not again for a keystroke in a line. */
+export function LiveFields(props: Omit<MemoizedFieldsProps, 'draft'>): ReactNode {
+  const draft = useRefreshedDraft(useLiveDraft((record) => record));
+  return <MemoizedFields {...props} draft={draft} />;
+}
