@@ -95,3 +95,27 @@ describe('ordering by column', () => {
     expect((await listSorted(store, 'projects', 'customer.name'))[0].id).toBe(project.id);
   });
 });
+
+it('finds the same records while a query is typed as for the query alone', async () => {
+  const { store } = await openSeededStore();
+  const invoice = await store.insert('documents', {
+    ...buildDocumentFields(),
+    reference: '210000000003139471430009017',
+  });
+  // A short number must start a number, so it finds less than the longer one that contains it.
+  expect(await findIds(store, '3947')).toEqual([]);
+  expect(await findIds(store, '39471')).toEqual([invoice.id]);
+});
+
+it('finds more again after a character is deleted', async () => {
+  const { store, customer, project } = await openSeededStore();
+  await findIds(store, 'mullerx');
+  expect(await findIds(store, 'muller')).toEqual([customer.id, project.id]);
+});
+
+it('follows a change of the customer in a search that has found no project', async () => {
+  const { store, customer, project } = await openSeededStore();
+  await findIds(store, 'zbind');
+  await store.update('customers', customer.id, { name: 'Regula Zbinden' });
+  expect(await findIds(store, 'zbinden')).toEqual([customer.id, project.id]);
+});

@@ -1,6 +1,6 @@
 import { getCustomerName } from '@craftsman/domain/customers/customer-text';
 import type { RecordOf } from '@craftsman/domain/records/collections';
-import type { StoreReader } from '../store/store';
+import type { Store, StoreReader } from '../store/store';
 
 const PRELOADED_COLLECTIONS = ['customers', 'projects', 'documents', 'catalogItems'] as const;
 /** Their indexes would nearly double the memory of the search, so they load only on request. */
@@ -62,4 +62,13 @@ export async function searchEverything(
 /** Loads the search indexes, so that the first keystroke does not wait for them. */
 export async function preloadSearchIndexes(store: StoreReader): Promise<void> {
   for (const collection of PRELOADED_COLLECTIONS) await store.search(collection, '', { limit: 0 });
+}
+
+export async function prepareSearchIndexes(store: Store): Promise<void> {
+  for (const collection of [
+    ...PRELOADED_COLLECTIONS,
+    'ledgerEntries',
+    ...DEFERRED_COLLECTIONS,
+  ] as const)
+    await store.prepareSearch(collection);
 }

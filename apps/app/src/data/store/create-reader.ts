@@ -4,7 +4,7 @@ import type { Database, Table } from './database';
 import { getRowsBatched } from './get-rows-batched';
 import { encodeKeyRange, type KeyRange } from './index-keys';
 import { getIndexField, getTableName, parseRows } from './rows';
-import { createSearchIndex } from './search-index';
+import type { SearchIndex } from './search-index';
 import type { StoreReader } from './store';
 import { countRows, queryRows, type RowRange } from './table-access';
 
@@ -16,9 +16,8 @@ function createLocalRange(keyPrefix: string): RowRange {
   return { field: 'id', bounds: { $gte: keyPrefix, $lte: `${keyPrefix}\ud7ff` } };
 }
 
-export function createReader(database: Database): StoreReader {
+export function createReader(database: Database, searchIndex: SearchIndex): StoreReader {
   const getTable = (collection: CollectionName): Table => database[getTableName(collection)];
-  const searchIndex = createSearchIndex(database);
 
   const reader: StoreReader = {
     async get(collection, id) {

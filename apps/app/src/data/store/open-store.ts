@@ -2,6 +2,7 @@ import { createReader } from './create-reader';
 import { createWriter } from './create-writer';
 import { openDatabase, type DatabaseOptions } from './database';
 import { getTableName, parseRows, type Row } from './rows';
+import { createSearchIndex } from './search-index';
 import type { Store, StoreEnvironment } from './store';
 import { queryRows } from './table-access';
 
@@ -10,12 +11,14 @@ export async function openStore(
   environment: StoreEnvironment,
 ): Promise<Store> {
   const database = await openDatabase(options);
+  const searchIndex = createSearchIndex(database);
   return {
     ...environment,
-    ...createReader(database),
+    ...createReader(database, searchIndex),
     ...createWriter(database, environment),
     database,
     name: options.name,
+    prepareSearch: searchIndex.prepare,
     async *scan(collection, pageSize) {
       const table = database[getTableName(collection)];
       let lastId: string | undefined = '';

@@ -7,12 +7,17 @@ import type { Database } from './database';
 import type { SearchEntry } from './index-definition';
 import { encodeKey } from './index-keys';
 import { getTableName, parseRows, type Row } from './rows';
-import { readSnapshot, writeSnapshot } from './search-snapshot';
+import {
+  readSnapshot,
+  readSnapshotHeader,
+  writeSnapshot,
+  type Checkpoint,
+} from './search-snapshot';
+import { countRowsWrittenAfter } from './table-access';
 
 const BATCH_SIZE = 250;
-/** The snapshot is replaced once both are reached. Fewer changes are indexed again after a start. */
+/** Fewer changes are indexed again each time the snapshot is loaded. */
 const MIN_CHANGE_COUNT_FOR_SNAPSHOT = 200;
-const MIN_CHANGED_FRACTION_FOR_SNAPSHOT = 0.03;
 
 export interface IndexedEntry extends Pick<SearchEntry, 'sortValues'> {
   id: string;
@@ -24,7 +29,7 @@ export interface IndexedEntry extends Pick<SearchEntry, 'sortValues'> {
 
 /** The search entries of one collection, up to date as of the storage's `checkpoint`. */
 export interface SearchEntries {
-  checkpoint: unknown;
+  checkpoint: Checkpoint;
   entriesById: Map<string | null, IndexedEntry>;
 }
 
@@ -75,7 +80,7 @@ export async function updateSearchEntries(
   const changedIds = new Set<string>();
   let isBatchFull = true;
   while (isBatchFull) {
-    const batch = await getChangedDocumentsSince<Row, unknown>(
+    const batch = await getChangedDocumentsSince<Row, Checkpoint>(
       storageInstance,
       BATCH_SIZE,
       entries.checkpoint,
@@ -90,11 +95,7 @@ export async function updateSearchEntries(
     isBatchFull = batch.documents.length === BATCH_SIZE;
   }
 
-  const changedFraction = changedIds.size / entries.entriesById.size;
-  if (
-    changedIds.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT &&
-    changedFraction >= MIN_CHANGED_FRACTION_FOR_SNAPSHOT
-  ) {
+  if (changedIds.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT) {
     await writeSnapshot(database, collection, {
       checkpoint: entries.checkpoint,
       // Sorted entries make the sort after the next start quick.
@@ -102,4 +103,16 @@ export async function updateSearchEntries(
     });
   }
   return changedIds;
+}
+
+/** Replaces a snapshot that lacks many changes. It reads no entry unless it has to. */
+export async function refreshSnapshot(
+  database: Database,
+  collection: CollectionName,
+): Promise<void> {
+  const header = await readSnapshotHeader(database, collection);
+  const table = database[getTableName(collection)];
+  const changeCount = await countRowsWrittenAfter(table, header?.checkpoint?.lwt ?? 0);
+  if (changeCount < MIN_CHANGE_COUNT_FOR_SNAPSHOT) return;
+  await updateSearchEntries(database, collection, await loadSearchEntries(database, collection));
 }

@@ -4,18 +4,20 @@ import type { Database } from './database';
 import { getTableName } from './rows';
 import {
   loadSearchEntries,
+  refreshSnapshot,
   updateSearchEntries,
   type IndexedEntry,
   type SearchEntries,
 } from './search-entries';
 import { createSortedViews, type SortedViews } from './search-order';
-import { createQueryMatcher } from './search-query';
+import { createQueryMatcher, narrowsQuery } from './search-query';
 import type { SearchOptions } from './store';
 
 const PARENT_COLLECTIONS = ['customers', 'projects'] as const;
 
-interface SearchIndex {
+export interface SearchIndex {
   findIds: (collection: CollectionName, query: string, options: SearchOptions) => Promise<string[]>;
+  prepare: (collection: CollectionName) => Promise<void>;
 }
 
 interface CollectionIndex {
@@ -23,10 +25,17 @@ interface CollectionIndex {
   views: SortedViews;
 }
 
+/** A scan that reached the end of a view. A query that narrows `query` need only check `candidates`. */
+interface CompleteScan {
+  query: string;
+  candidates: IndexedEntry[];
+}
+
 /** Substring search cannot use a storage index, so it scans folded texts that are kept in memory. */
 export function createSearchIndex(database: Database): SearchIndex {
   const indexes = new Map<CollectionName, CollectionIndex>();
   const currentCollections = new Set<CollectionName>();
+  const scansByView = new Map<IndexedEntry[], CompleteScan>();
   const runExclusive = createLockManager();
 
   // The subscription ends when the database closes. It also reports the writes of other tabs.
@@ -60,12 +69,14 @@ export function createSearchIndex(database: Database): SearchIndex {
         indexes.delete(collection);
         throw error;
       }
+      scansByView.clear();
       if (collection === 'customers') indexes.forEach(({ views }) => views.applyCustomerChanges());
       return index;
     });
   }
 
   return {
+    prepare: (collection) => runExclusive(collection, () => refreshSnapshot(database, collection)),
     async findIds(collection, query, { tags = [], order, limit }) {
       if (order) await getCurrentIndex('customers');
       const entries = (await getCurrentIndex(collection)).views.listEntries(order);
@@ -75,13 +86,17 @@ export function createSearchIndex(database: Database): SearchIndex {
         : [];
       const parents = parentIndexes.flatMap(({ views }) => views.listEntries(undefined));
 
-      const matchesQuery = createQueryMatcher(query, parents);
+      const { matches, isCandidate } = createQueryMatcher(query, parents);
+      const scan = scansByView.get(entries);
+      const candidates: IndexedEntry[] = [];
       const ids: string[] = [];
-      for (const entry of entries) {
-        if (ids.length >= limit) break;
-        const hasTags = tags.every((tag) => entry.tags.includes(tag));
-        if (hasTags && matchesQuery(entry)) ids.push(entry.id);
+      for (const entry of scan && narrowsQuery(query, scan.query) ? scan.candidates : entries) {
+        if (ids.length >= limit) return ids;
+        if (!isCandidate(entry)) continue;
+        candidates.push(entry);
+        if (tags.every((tag) => entry.tags.includes(tag)) && matches(entry)) ids.push(entry.id);
       }
+      scansByView.set(entries, { query, candidates });
       return ids;
     },
   };

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { createQueryMatcher } from './search-query';
 
 function matchesQuery(query, foldedText) {
-  return createQueryMatcher(query, [])({ id: '1', foldedText, parentIds: [] });
+  return createQueryMatcher(query, []).matches({ id: '1', foldedText, parentIds: [] });
 }
 
 it.each([

@@ -3,6 +3,7 @@ import { foldText } from '@craftsman/domain/text/fold-text';
 import type { IndexedEntry } from './search-entries';
 
 type SearchedEntry = Pick<IndexedEntry, 'id' | 'foldedText' | 'parentIds'>;
+type TextMatcher = (foldedText: string) => boolean;
 type EntryMatcher = (entry: SearchedEntry) => boolean;
 
 /** An amount, or a number that is shorter than one group of a payment reference. */
@@ -17,9 +18,13 @@ function normalizeNumbers(foldedQuery: string): string {
     .replace(/(\d),/g, '$1.');
 }
 
+function createSubstringMatcher(word: string): TextMatcher {
+  return (text) => text.includes(word);
+}
+
 /** A short number must start a number in the text, or it would match inside most references. */
-function createWordMatcher(word: string): (foldedText: string) => boolean {
-  if (!SHORT_NUMBER.test(word)) return (text) => text.includes(word);
+function createWordMatcher(word: string): TextMatcher {
+  if (!SHORT_NUMBER.test(word)) return createSubstringMatcher(word);
   const pattern = new RegExp(`(^|\\D)0*${word.replace('.', '\\.')}`);
   return (text) => text.includes(word) && pattern.test(text);
 }
@@ -34,18 +39,50 @@ function listSpellings(query: string): string[] {
   return [...spellings];
 }
 
-/** Returns a predicate that holds if each word of `query` occurs in the entry or in one of its `parents`. */
-export function createQueryMatcher(query: string, parents: SearchedEntry[]): EntryMatcher {
+interface QueryMatcher {
+  /** Holds if each word of the query occurs in the entry or in one of its parents. */
+  matches: EntryMatcher;
+  /** Holds for each entry that matches this query or one that narrows it. */
+  isCandidate: EntryMatcher;
+}
+
+/** Whether each word of `previousQuery` is a part of a word of `query`, as after most keystrokes. */
+export function narrowsQuery(query: string, previousQuery: string): boolean {
+  const previousSpellings = listSpellings(previousQuery);
+  return listSpellings(query).every((spelling) =>
+    previousSpellings.some((previous) =>
+      previous.split(' ').every((word) => spelling.includes(word)),
+    ),
+  );
+}
+
+function createSpellingsMatcher(
+  spellings: string[],
+  parents: SearchedEntry[],
+  createTextMatcher: (word: string) => TextMatcher,
+): EntryMatcher {
   function createEntryMatcher(word: string): EntryMatcher {
-    const containsWord = createWordMatcher(word);
-    const matchingParents = parents.filter((parent) => containsWord(parent.foldedText));
-    const parentIds = new Set<string | null>(matchingParents.map((parent) => parent.id));
-    return (entry) =>
-      containsWord(entry.foldedText) || entry.parentIds.some((id) => parentIds.has(id));
+    const containsWord = createTextMatcher(word);
+    let matchingParentIds: Set<string | null> | undefined;
+
+    /** Most words never need the parents, because an earlier word has excluded the entry. */
+    function isMatchingParent(parentId: string | null): boolean {
+      matchingParentIds ??= new Set(
+        parents.filter((parent) => containsWord(parent.foldedText)).map((parent) => parent.id),
+      );
+      return matchingParentIds.size > 0 && matchingParentIds.has(parentId);
+    }
+    return (entry) => containsWord(entry.foldedText) || entry.parentIds.some(isMatchingParent);
   }
 
-  const alternatives = listSpellings(query).map((spelling) =>
-    spelling.split(' ').map(createEntryMatcher),
-  );
+  const alternatives = spellings.map((spelling) => spelling.split(' ').map(createEntryMatcher));
   return (entry) => alternatives.some((matchers) => matchers.every((matches) => matches(entry)));
+}
+
+export function createQueryMatcher(query: string, parents: SearchedEntry[]): QueryMatcher {
+  const spellings = listSpellings(query);
+  return {
+    matches: createSpellingsMatcher(spellings, parents, createWordMatcher),
+    isCandidate: createSpellingsMatcher(spellings, parents, createSubstringMatcher),
+  };
 }

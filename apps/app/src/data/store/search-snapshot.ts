@@ -1,6 +1,7 @@
 /** Search entries are stored in pages, so that neither reading nor writing them blocks the screen. */
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import isDeepEqual from 'fast-deep-equal';
+import type { RxStorageDefaultCheckpoint } from 'rxdb/plugins/core';
 import { writeCacheValues } from './cache-values';
 import type { Database } from './database';
 import { getRows } from './table-access';
@@ -9,17 +10,35 @@ const PAGE_SIZE = 500;
 /** A snapshot of another version is discarded and built again. */
 const SNAPSHOT_VERSION = 1;
 
+export type Checkpoint = RxStorageDefaultCheckpoint | undefined;
+
+/** A page has the same shape. */
 interface Snapshot<Entry> {
-  checkpoint: unknown;
+  checkpoint: Checkpoint;
   entries: Entry[];
 }
 
-interface SnapshotPage<Entry> extends Snapshot<Entry> {
+interface SnapshotHeader {
   version: number;
+  checkpoint: Checkpoint;
+  pageCount: number;
 }
 
-function getPageKey(collection: CollectionName, offset: number): string {
-  return `searchIndex/${collection}/${offset}`;
+function getKey(collection: CollectionName, part: 'header' | number): string {
+  return `searchIndex/${collection}/${part}`;
+}
+
+async function readValue<Value>(database: Database, key: string): Promise<Value | undefined> {
+  const [row] = await getRows(database.local, [key]);
+  return row && (JSON.parse(row.json) as Value);
+}
+
+export async function readSnapshotHeader(
+  database: Database,
+  collection: CollectionName,
+): Promise<SnapshotHeader | null> {
+  const header = await readValue<SnapshotHeader>(database, getKey(collection, 'header'));
+  return header?.version === SNAPSHOT_VERSION ? header : null;
 }
 
 /** Returns `null` unless all pages are of one snapshot: a write may be incomplete or interrupted. */
@@ -27,33 +46,32 @@ export async function readSnapshot<Entry>(
   database: Database,
   collection: CollectionName,
 ): Promise<Snapshot<Entry> | null> {
-  const entries: Entry[] = [];
-  let checkpoint: unknown;
-  let isPageFull = true;
-  while (isPageFull) {
-    const [row] = await getRows(database.local, [getPageKey(collection, entries.length)]);
-    const page = row && (JSON.parse(row.json) as SnapshotPage<Entry>);
-    checkpoint ??= page?.checkpoint;
-    if (page?.version !== SNAPSHOT_VERSION || !isDeepEqual(page.checkpoint, checkpoint))
-      return null;
-    entries.push(...page.entries);
-    isPageFull = page.entries.length === PAGE_SIZE;
-  }
-  return { checkpoint, entries };
+  const header = await readSnapshotHeader(database, collection);
+  if (!header) return null;
+  const { checkpoint, pageCount } = header;
+  const pages = await Promise.all(
+    Array.from({ length: pageCount }, (_, pageIndex) =>
+      readValue<Snapshot<Entry>>(database, getKey(collection, pageIndex)),
+    ),
+  );
+  if (!pages.every((page) => page && isDeepEqual(page.checkpoint, checkpoint))) return null;
+  return { checkpoint, entries: pages.flatMap((page) => page?.entries ?? []) };
 }
 
-/** The last page is never full, and may be empty. */
 export async function writeSnapshot<Entry>(
   database: Database,
   collection: CollectionName,
   { checkpoint, entries }: Snapshot<Entry>,
 ): Promise<void> {
-  for (let offset = 0; offset <= entries.length; offset += PAGE_SIZE) {
-    const page: SnapshotPage<Entry> = {
-      version: SNAPSHOT_VERSION,
+  const pageCount = Math.ceil(entries.length / PAGE_SIZE);
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const offset = pageIndex * PAGE_SIZE;
+    const page: Snapshot<Entry> = {
       checkpoint,
       entries: entries.slice(offset, offset + PAGE_SIZE),
     };
-    await writeCacheValues(database, new Map([[getPageKey(collection, offset), page]]));
+    await writeCacheValues(database, new Map([[getKey(collection, pageIndex), page]]));
   }
+  const header: SnapshotHeader = { version: SNAPSHOT_VERSION, checkpoint, pageCount };
+  await writeCacheValues(database, new Map([[getKey(collection, 'header'), header]]));
 }

@@ -116,6 +116,8 @@ export interface Store extends StoreReader, StoreWriter, StoreEnvironment {
   /** For replication only. */
   database: Database;
   name: string;
+  /** Updates the stored search index, so that a later search loads it quickly. It keeps nothing in memory. */
+  prepareSearch(collection: CollectionName): Promise<void>;
   /** Pages through a collection in id order, including deleted records. */
   scan<Name extends CollectionName>(
     collection: Name,

@@ -1,5 +1,6 @@
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import type { SearchHit } from '../../data/search/search-everything';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
@@ -23,7 +24,13 @@ export function getHitHref(hit: SearchHit): string {
   return `${ROUTES[hit.collection]}/${hit.record.id}`;
 }
 
-export function SearchHitRow({ hit, onPress }: { hit: SearchHit; onPress: () => void }): ReactNode {
+interface HitRowProps {
+  hit: SearchHit;
+  onOpen: (hit: SearchHit) => void;
+}
+
+function HitRow({ hit, onOpen }: HitRowProps): ReactNode {
+  const onPress = (): void => onOpen(hit);
   const localization = useLocalization();
   const target = { href: getHitHref(hit), onPress };
   switch (hit.collection) {
@@ -70,3 +77,6 @@ export function SearchHitRow({ hit, onPress }: { hit: SearchHit; onPress: () => 
       );
   }
 }
+
+/** Most keystrokes leave most hits as they are. */
+export const SearchHitRow = memo(HitRow, isDeepEqual);

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View, type TextInputKeyPressEvent } from 'react
 import {
   preloadSearchIndexes,
   searchEverything,
+  type SearchGroup,
+  type SearchHit,
   type SearchLimits,
 } from '../../data/search/search-everything';
 import { EmptyState } from '../../ui/empty-state';
@@ -11,10 +13,11 @@ import { SearchField } from '../../ui/fields/search-field';
 import { useLocalization } from '../../ui/localization';
 import { Spinner } from '../../ui/progress';
 import { SPACING, useTheme } from '../../ui/theme';
+import { useLatestCallback } from '../../ui/use-latest-callback';
 import { NoSearchResults } from '../common/no-search-results';
 import { useCommand } from '../common/use-command';
 import { getHitHref } from './search-hit-row';
-import { listResultRows, SearchResultList, type ResultRow } from './search-result-list';
+import { listResultRows, SearchResultList } from './search-result-list';
 import { useSearchResults } from './use-search-results';
 
 const ARROW_KEY_STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
@@ -49,14 +52,10 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
     );
   }, [highlightedIndex]);
 
-  const activateRow = useCallback(
-    ({ group, hit }: ResultRow) => {
-      if (hit) return onOpen(getHitHref(hit), results.query);
-      const limit = group.hits.length + MORE_HIT_COUNT;
-      setLimits((previous) => ({ ...previous, [group.collection]: limit }));
-    },
-    [onOpen, results.query],
-  );
+  const openHit = useLatestCallback((hit: SearchHit) => onOpen(getHitHref(hit), query));
+  const showMoreHits = useCallback(({ collection, hits }: SearchGroup) => {
+    setLimits((previous) => ({ ...previous, [collection]: hits.length + MORE_HIT_COUNT }));
+  }, []);
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -75,7 +74,9 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
   async function activateHighlightedRow(): Promise<void> {
     const groups = await runCommand(searchEverything, query, limits);
     const row = groups.ok && listResultRows(groups.value)[highlightedIndex];
-    if (row) activateRow(row);
+    if (!row) return;
+    if (row.hit) openHit(row.hit);
+    else showMoreHits(row.group);
   }
 
   function renderResults(): ReactNode {
@@ -90,7 +91,8 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
           groups={results.groups}
           highlightedIndex={hasSidebar ? highlightedIndex : -1}
           highlightRef={highlightRef}
-          onActivate={activateRow}
+          onOpenHit={openHit}
+          onShowMore={showMoreHits}
         />
       </>
     );

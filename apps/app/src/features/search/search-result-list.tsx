@@ -19,7 +19,7 @@ const GROUP_TITLE_KEYS = {
 } as const;
 
 /** A hit, or else the row that loads further hits of `group`. */
-export interface ResultRow {
+interface ResultRow {
   group: SearchGroup;
   hit?: SearchHit;
 }
@@ -29,7 +29,8 @@ interface SearchResultListProps {
   /** An index into `listResultRows(groups)`, or -1 for no highlight. */
   highlightedIndex: number;
   highlightRef: Ref<View>;
-  onActivate: (row: ResultRow) => void;
+  onOpenHit: (hit: SearchHit) => void;
+  onShowMore: (group: SearchGroup) => void;
 }
 
 export function listResultRows(groups: SearchGroup[]): ResultRow[] {
@@ -44,7 +45,8 @@ export const SearchResultList = memo(function SearchResultList({
   groups,
   highlightedIndex,
   highlightRef,
-  onActivate,
+  onOpenHit,
+  onShowMore,
 }: SearchResultListProps): ReactNode {
   const { t } = useLocalization();
   const { colors } = useTheme();
@@ -61,12 +63,12 @@ export const SearchResultList = memo(function SearchResultList({
         style={isHighlighted && { backgroundColor: colors.selected }}
       >
         {row.hit ? (
-          <SearchHitRow hit={row.hit} onPress={() => onActivate(row)} />
+          <SearchHitRow hit={row.hit} onOpen={onOpenHit} />
         ) : (
           <ListRow
             icon={isSearched ? ChevronDown : Search}
             title={t(isSearched ? 'common.showMore' : 'common.search')}
-            onPress={() => onActivate(row)}
+            onPress={() => onShowMore(row.group)}
           />
         )}
       </View>

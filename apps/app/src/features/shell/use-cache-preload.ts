@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { listCatalogItems } from '../../data/catalog/catalog-items';
 import { listCustomers } from '../../data/customers/customers';
 import { loadSummaries } from '../../data/ledger/summary';
-import { preloadSearchIndexes } from '../../data/search/search-everything';
+import { prepareSearchIndexes } from '../../data/search/search-everything';
 import { getToday } from '../../data/store/record-commands';
 import type { SearchOrder, Store, StoreReader } from '../../data/store/store';
 import { useStore } from '../../data/store/store-context';
@@ -21,7 +21,7 @@ async function hasSyncedOnce(store: StoreReader): Promise<boolean> {
 async function preloadCaches(store: Store, nameOrder: SearchOrder | undefined): Promise<void> {
   await listCustomers(store, { search: '', order: nameOrder }, 1);
   await listCatalogItems(store, { search: '', order: nameOrder }, 1);
-  await preloadSearchIndexes(store);
+  await prepareSearchIndexes(store);
   await loadSummaries(store, getCalendarPeriod('year', getToday(store)));
   await loadSummaries(store, getCalendarPeriod('year', getToday(store), -1));
 }
