@@ -6,7 +6,8 @@ const PART_TERMINATOR = ' ';
 const MIN_CHARACTER = '!';
 /** IndexedDB compares UTF-16 and SQLite compares UTF-8. The orders agree below the surrogates. */
 const MAX_CHARACTER = '\ud7fd';
-const INVERTED_TERMINATOR = '\ud7fe';
+const MAX_INVERTED_CHARACTER = '}';
+const INVERTED_TERMINATOR = '~';
 const UPPER_BOUND = '\ud7ff';
 
 export const MAX_KEY_LENGTH = 2 + MAX_PART_COUNT * (MAX_PART_LENGTH + 1);
@@ -43,9 +44,12 @@ export function encodeKeyRange({ prefix = [], from = '', to = '' }: KeyRange): {
   return { $gte: prefixKey + sanitizePart(from), $lte: prefixKey + sanitizePart(to) + UPPER_BOUND };
 }
 
-/** Reverses the sort order of a key part. The Dexie storage scans indexes in ascending order only. */
+/**
+ * Reverses the sort order of an ASCII key part, such as a date or a number. The Dexie storage scans
+ * indexes in ascending order only.
+ */
 export function invertKeyPart(part: string): string {
-  const codeSum = MIN_CHARACTER.charCodeAt(0) + MAX_CHARACTER.charCodeAt(0);
+  const codeSum = MIN_CHARACTER.charCodeAt(0) + MAX_INVERTED_CHARACTER.charCodeAt(0);
   const invertCharacter = (character: string): string =>
     String.fromCharCode(codeSum - character.charCodeAt(0));
   return Array.from(sanitizePart(part), invertCharacter).join('') + INVERTED_TERMINATOR;
