@@ -13,6 +13,8 @@ import { collectViolations, expect, offlineTest, test } from './support/fixtures
 import { completeOnboarding } from './support/onboarding';
 import { insertMinimalFirm, seedDevice } from './support/seed-device';
 
+const BAR_MARGIN = 2;
+
 function getDayCell(page, dateText) {
   return page.getByRole('radio', { name: new RegExp(`\\b${dateText}`) });
 }
@@ -21,8 +23,8 @@ async function expectBarToSpan(page, firstDateText, lastDateText) {
   const bar = await page.getByTestId('appointment-bar').boundingBox();
   const firstCell = await getDayCell(page, firstDateText).boundingBox();
   const lastCell = await getDayCell(page, lastDateText).boundingBox();
-  expect(bar.x).toBeCloseTo(firstCell.x, 0);
-  expect(bar.x + bar.width).toBeCloseTo(lastCell.x + lastCell.width, 0);
+  expect(bar.x).toBeCloseTo(firstCell.x + BAR_MARGIN, 0);
+  expect(bar.x + bar.width).toBeCloseTo(lastCell.x + lastCell.width - BAR_MARGIN, 0);
   expect(bar.y).toBeGreaterThan(firstCell.y);
   expect(bar.y).toBeLessThan(firstCell.y + firstCell.height);
 }

@@ -53,6 +53,14 @@ export function useQuery<Args extends unknown[], Value>(
   return isCurrent ? value : undefined;
 }
 
+/** Like `useQuery`, but keeps the previous result while that of changed arguments loads. */
+export function useLatestQuery<Args extends unknown[], Value>(
+  query: Query<Args, Value>,
+  ...args: Args
+): Value | undefined {
+  return useLatestResult(query, args).value;
+}
+
 export interface PagedResult<Item> {
   /** Keeps the previous items while those of a changed filter load. */
   items: Item[] | undefined;
@@ -68,7 +76,7 @@ export function usePagedQuery<Filter, Item>(
   const filterKey = JSON.stringify(filter);
   const [page, setPage] = useState({ filterKey, limit: FIRST_PAGE_SIZE });
   const limit = page.filterKey === filterKey ? page.limit : FIRST_PAGE_SIZE;
-  const { value: items } = useLatestResult(query, [filter, limit]);
+  const items = useLatestQuery(query, filter, limit);
   const hasMore = items?.length === limit;
 
   function loadMore(): void {

@@ -1,6 +1,7 @@
 import { isTimeSlot } from '@craftsman/domain/agenda/appointment-time';
 import type { Bar } from '@craftsman/domain/agenda/layout-bars';
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { useLocalization } from '../../ui/localization';
@@ -23,7 +24,7 @@ interface AppointmentBarProps {
 }
 
 /** Positions itself absolutely in its row. */
-export function AppointmentBar({
+export const AppointmentBar = memo(function AppointmentBar({
   bar,
   columnCount,
   laneHeight,
@@ -34,30 +35,26 @@ export function AppointmentBar({
   const { tone, icon } = APPOINTMENT_APPEARANCES[appointment.type];
   const toneColors = useTheme().tones[tone];
   const frameStyle: ViewStyle = {
-    position: 'absolute',
     top: bar.laneIndex * laneHeight,
     height: laneHeight - LANE_GAP,
     start: `${(100 * bar.dayIndex) / columnCount}%`,
-    width: `${(100 * bar.dayCount) / columnCount}%`,
+    end: `${100 - (100 * (bar.dayIndex + bar.dayCount)) / columnCount}%`,
+    backgroundColor: toneColors.background,
   };
   const barStyle = [
     styles.bar,
     !bar.continuesBefore && styles.roundedStart,
     !bar.continuesAfter && styles.roundedEnd,
-    { backgroundColor: toneColors.background },
+    frameStyle,
   ];
 
   if (compact) {
     return (
-      <View aria-hidden testID="appointment-bar" style={[frameStyle, styles.compactFrame]}>
-        <View style={[barStyle, styles.compactBar]}>
-          {appointment.type === 'deadline' && (
-            <Icon glyph={icon} color={toneColors.text} size={9} />
-          )}
-          <Text tone={tone} bold style={styles.compactTitle}>
-            {appointment.title}
-          </Text>
-        </View>
+      <View aria-hidden testID="appointment-bar" style={[barStyle, styles.compactBar]}>
+        {appointment.type === 'deadline' && <Icon glyph={icon} color={toneColors.text} size={9} />}
+        <Text tone={tone} bold style={styles.compactTitle}>
+          {appointment.title}
+        </Text>
       </View>
     );
   }
@@ -65,30 +62,29 @@ export function AppointmentBar({
   const showsTime = isTimeSlot(appointment) && appointment.type !== 'deadline';
   const time = showsTime && localization.formats.formatTime(appointment.start);
   return (
-    <View testID="appointment-bar" style={frameStyle}>
-      <Touchable
-        href={`/appointments/${appointment.id}`}
-        aria-label={formatAppointmentLabel(appointment, [time, appointment.title], localization)}
-        style={barStyle}
-      >
-        {showsTime ? (
-          <Text variant="caption" tone={tone} numeric>
-            {time}
-          </Text>
-        ) : (
-          <Icon glyph={icon} color={toneColors.text} size={13} />
-        )}
-        <Text variant="caption" tone={tone} bold numberOfLines={1}>
-          {appointment.title}
+    <Touchable
+      testID="appointment-bar"
+      href={`/appointments/${appointment.id}`}
+      aria-label={formatAppointmentLabel(appointment, [time, appointment.title], localization)}
+      style={barStyle}
+    >
+      {showsTime ? (
+        <Text variant="caption" tone={tone} numeric>
+          {time}
         </Text>
-      </Touchable>
-    </View>
+      ) : (
+        <Icon glyph={icon} color={toneColors.text} size={13} />
+      )}
+      <Text variant="caption" tone={tone} bold numberOfLines={1}>
+        {appointment.title}
+      </Text>
+    </Touchable>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   bar: {
-    flex: 1,
+    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -106,8 +102,7 @@ const styles = StyleSheet.create({
     borderTopEndRadius: BAR_RADIUS,
     borderBottomEndRadius: BAR_RADIUS,
   },
-  compactFrame: { pointerEvents: 'none' },
-  compactBar: { gap: 2, paddingHorizontal: 3 },
+  compactBar: { gap: 2, paddingHorizontal: 3, pointerEvents: 'none' },
   // The bar clips the title after its first line. An ellipsis would take a third of a day's width.
   compactTitle: { alignSelf: 'flex-start', minWidth: 0, fontSize: 11, lineHeight: 15 },
 });

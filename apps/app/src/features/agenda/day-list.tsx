@@ -1,7 +1,7 @@
 import { listDoubleBookedWorkerIds } from '@craftsman/domain/agenda/double-bookings';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   listAppointmentDetails,
@@ -62,11 +62,14 @@ function AppointmentCard({ agenda, appointment, isDoubleBooked }: AppointmentCar
 export function DayList({ agenda }: AgendaProps): ReactNode {
   const { t, formats } = useLocalization();
   const { date, workerId } = agenda;
-  const appointments = useQuery(
+  const loadedAppointments = useQuery(
     listAppointmentDetails,
     { firstDay: date, lastDay: date },
     workerId,
   );
+  // The cards render in the background, so that they do not delay the grid beside them.
+  const deferredAppointments = useDeferredValue(loadedAppointments);
+  const appointments = loadedAppointments && deferredAppointments;
   return (
     <Section title={formats.formatLongDate(date)}>
       {appointments?.map((appointment) => (

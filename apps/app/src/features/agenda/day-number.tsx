@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../ui/text';
 import { createStyles, RADIUS } from '../../ui/theme';
 
-interface DayNumberProps {
+export interface DayNumberProps {
   date: string;
   isToday: boolean;
   isSelected?: boolean;

@@ -1,38 +1,37 @@
-import {
-  getMonthRange,
-  getWeekNumber,
-  isInRange,
-  type DateRange,
-} from '@craftsman/domain/agenda/calendar-days';
+import { getWeekNumber, isInRange, type DateRange } from '@craftsman/domain/agenda/calendar-days';
 import { layoutBars } from '@craftsman/domain/agenda/layout-bars';
 import type { Appointment } from '@craftsman/domain/records/appointment';
-import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
-import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
-import { createStyles, SPACING, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { createStyles, useTheme } from '../../ui/theme';
 import { AppointmentBar } from './appointment-bar';
-import { DayNumber } from './day-number';
-import type { AgendaProps } from './use-agenda-state';
+import { MonthDayCell } from './month-day-cell';
 
 export const WEEK_NUMBER_WIDTH = 22;
 const COMPACT_SIZES = { headerHeight: 27, laneHeight: 17 };
 const REGULAR_SIZES = { headerHeight: 32, laneHeight: 26 };
 const MIN_LANE_COUNT = 2;
 
-interface MonthWeekRowProps extends AgendaProps {
+interface MonthWeekRowProps {
+  selectedDate: string | undefined;
+  today: string;
+  month: DateRange;
   week: DateRange;
   appointments: Appointment[];
 }
 
 /** Shows as many lanes of bars as fit in the height that the grid gives it. */
-export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps): ReactNode {
-  const { t, formats } = useLocalization();
+export const MonthWeekRow = memo(function MonthWeekRow({
+  selectedDate,
+  today,
+  month,
+  week,
+  appointments,
+}: MonthWeekRowProps): ReactNode {
+  const { t } = useLocalization();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isCompact = !useTheme().hasSplitView;
@@ -43,7 +42,6 @@ export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps):
   const laneHeight = sizes.laneHeight * fontScale;
   const laneCount = Math.max(MIN_LANE_COUNT, Math.floor(lanesHeight / laneHeight));
   const { bars, days } = layoutBars(appointments, week, laneCount);
-  const month = getMonthRange(agenda.date);
   const weekNumber = getWeekNumber(week);
 
   return (
@@ -55,52 +53,28 @@ export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps):
         color="secondaryText"
         align="center"
         maxFontSizeMultiplier={1.4}
-        style={[styles.smallText, styles.weekNumber]}
+        style={styles.weekNumber}
       >
         {weekNumber}
       </Text>
       <View style={[styles.days, { minHeight: headerHeight + MIN_LANE_COUNT * laneHeight + 1 }]}>
-        {days.map(({ date, appointmentCount, hiddenCount }) => (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-checked={date === agenda.date}
-            aria-current={date === agenda.today ? 'date' : undefined}
-            aria-label={joinNonEmpty([
-              formats.formatLongDate(date),
-              appointmentCount > 0 && t('agenda.appointmentCount', { number: appointmentCount }),
-            ])}
-            onPress={() => router.setParams({ date })}
-            style={[styles.day, date === agenda.date && styles.selectedDay]}
-          >
-            <Row justify="space-between" style={styles.dayHeader}>
-              <DayNumber
-                date={date}
-                isToday={date === agenda.today}
-                isSelected={date === agenda.date}
-                isOutsideMonth={!isInRange(date, month)}
-              />
-              {hiddenCount > 0 && (
-                <Text
-                  color="primary"
-                  bold
-                  numeric
-                  maxFontSizeMultiplier={1.4}
-                  style={styles.smallText}
-                >
-                  {isolateLeftToRight(`+${hiddenCount}`)}
-                </Text>
-              )}
-            </Row>
-          </Touchable>
+        {days.map((day, dayIndex) => (
+          <MonthDayCell
+            key={dayIndex}
+            {...day}
+            isToday={day.date === today}
+            isSelected={day.date === selectedDate}
+            isOutsideMonth={!isInRange(day.date, month)}
+          />
         ))}
         <View
           onLayout={(event) => setLanesHeight(event.nativeEvent.layout.height)}
           style={[styles.lanes, { top: headerHeight }]}
         >
-          {bars.map((bar) => (
+          {bars.map((bar, barIndex) => (
+            // The index as key lets the next month reuse the mounted bars.
             <AppointmentBar
-              key={bar.appointment.id}
+              key={barIndex}
               bar={bar}
               columnCount={days.length}
               laneHeight={laneHeight}
@@ -111,15 +85,16 @@ export function MonthWeekRow({ agenda, week, appointments }: MonthWeekRowProps):
       </View>
     </View>
   );
-}
+}, isDeepEqual);
 
 const useStyles = createStyles(({ colors, hasSplitView }) => ({
   row: { flexGrow: 1, flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider },
-  smallText: { fontSize: hasSplitView ? 12 : 11, lineHeight: 16 },
-  weekNumber: { width: WEEK_NUMBER_WIDTH, paddingTop: hasSplitView ? 8 : 6 },
+  weekNumber: {
+    width: WEEK_NUMBER_WIDTH,
+    paddingTop: hasSplitView ? 8 : 6,
+    fontSize: hasSplitView ? 12 : 11,
+    lineHeight: 16,
+  },
   days: { flex: 1, flexDirection: 'row' },
-  day: { flex: 1, borderStartWidth: 1, borderColor: colors.divider, outlineOffset: -3 },
-  selectedDay: { backgroundColor: colors.hover },
-  dayHeader: { gap: 0, padding: hasSplitView ? 4 : 2, paddingEnd: hasSplitView ? SPACING.sm : 4 },
   lanes: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
 }));
