@@ -1,5 +1,3 @@
-import type { FileMime } from '@craftsman/domain/records/file-asset';
-
 interface UriHandle {
   uri: string;
   release: () => void;
@@ -9,7 +7,8 @@ interface UriHandle {
 export interface BlobStore {
   write(fileId: string, bytes: Uint8Array): Promise<void>;
   read(fileId: string): Promise<Uint8Array | undefined>;
-  openUri(fileId: string, mime: FileMime): Promise<UriHandle | undefined>;
+  /** Returns a URI for displaying an image. */
+  openUri(fileId: string): Promise<UriHandle | undefined>;
   remove(fileId: string): Promise<void>;
   clear(): Promise<void>;
 }

@@ -16,12 +16,16 @@ function Row<Item>({ renderItem, ...info }: RowProps<Item>): ReactNode {
 /** FlatList on the web would otherwise render all of its rows again for each batch. */
 const MemoizedRow = memo(Row) as typeof Row;
 
-export function VirtualList<Item>({ renderItem, ...props }: FlatListProps<Item>): ReactNode {
+export function VirtualList<Item>({
+  renderItem,
+  initialRowCount = 15,
+  ...props
+}: FlatListProps<Item> & { initialRowCount?: number }): ReactNode {
   return (
     <FlatList
       windowSize={WINDOW_SIZE}
       maxToRenderPerBatch={BATCH_SIZE}
-      initialNumToRender={15}
+      initialNumToRender={initialRowCount}
       {...props}
       renderItem={(info) => <MemoizedRow {...info} renderItem={renderItem} />}
     />

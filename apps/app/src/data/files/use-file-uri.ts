@@ -1,23 +1,23 @@
 import { useEffect, useState } from 'react';
 import { useStore } from '../store/store-context';
 import { useQuery } from '../store/use-query';
-import { findAvailableFile, requestFileContent } from './file-content';
+import { hasFileContent, requestFileContent } from './file-content';
 
-/** Returns a URI for displaying the file, or `undefined` until its content has been downloaded. */
-export function useFileUri(fileId: string | null): string | undefined {
+/** Returns a URI for displaying the file, `null` until its content is downloaded, or `undefined` while it loads. */
+export function useFileUri(fileId: string | null): string | null | undefined {
   const store = useStore();
-  const file = useQuery(findAvailableFile, fileId);
-  const mime = file?.mime;
+  // The content is opened while this loads, since it is usually there.
+  const isMissing = useQuery(hasFileContent, fileId ?? '') === false;
   const [opened, setOpened] = useState<{ fileId: string; uri: string }>();
 
   useEffect(() => {
-    if (fileId !== null && file === null) requestFileContent(store, [fileId]).catch(console.warn);
-  }, [store, fileId, file]);
+    if (fileId !== null && isMissing) requestFileContent(store, [fileId]).catch(console.warn);
+  }, [store, fileId, isMissing]);
 
   useEffect(() => {
-    if (fileId === null || mime === undefined) return;
+    if (fileId === null || isMissing) return;
     let isActive = true;
-    const handlePromise = store.blobs.openUri(fileId, mime);
+    const handlePromise = store.blobs.openUri(fileId);
     void handlePromise.then((handle) => {
       if (isActive && handle) setOpened({ fileId, uri: handle.uri });
     });
@@ -26,7 +26,8 @@ export function useFileUri(fileId: string | null): string | undefined {
       setOpened(undefined);
       void handlePromise.then((handle) => handle?.release());
     };
-  }, [store, fileId, mime]);
+  }, [store, fileId, isMissing]);
 
+  if (isMissing) return null;
   return opened?.fileId === fileId ? opened.uri : undefined;
 }

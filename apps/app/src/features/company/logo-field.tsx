@@ -39,7 +39,7 @@ export function LogoField({ value, onChange }: LogoFieldProps): ReactNode {
     <Field label={t('company.logo')} error={error}>
       {() => (
         <Row wrap>
-          {uri !== undefined && (
+          {!!uri && (
             <View style={styles.frame}>
               <Image
                 aria-label={t('company.logo')}

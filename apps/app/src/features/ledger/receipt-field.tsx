@@ -34,7 +34,7 @@ function ReceiptRow({ fileId, onRemove }: { fileId: string; onRemove: () => void
   const { t } = useLocalization();
   const file = useRecord('files', fileId);
   const uri = useFileUri(fileId);
-  const hasThumbnail = uri !== undefined && !!file && file.mime !== 'application/pdf';
+  const hasThumbnail = !!uri && !!file && file.mime !== 'application/pdf';
   const name = t('create.receipt');
   return (
     <ListCard>
@@ -42,7 +42,7 @@ function ReceiptRow({ fileId, onRemove }: { fileId: string; onRemove: () => void
         title={name}
         subtitle={file?.name}
         icon={hasThumbnail ? undefined : FileText}
-        leading={<Image aria-hidden source={{ uri }} style={THUMBNAIL_STYLE} />}
+        leading={!!uri && <Image aria-hidden source={{ uri }} style={THUMBNAIL_STYLE} />}
         href={`/attachments/${fileId}`}
         action={
           <Button

@@ -1,13 +1,13 @@
 import type { Size } from '@craftsman/domain/photos/geometry';
 import type { MarkupShape } from '@craftsman/domain/photos/markup';
 import { createMarkupPaths } from '@craftsman/domain/photos/markup-paths';
-import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFileUri } from '../../data/files/use-file-uri';
 import { Icon } from '../../ui/icon';
+import { Picture } from '../../ui/picture';
 
 interface MarkedUpImageProps {
   fileId: string;
@@ -22,18 +22,8 @@ export function MarkedUpImage({ fileId, size, shapes, fit }: MarkedUpImageProps)
   const uri = useFileUri(fileId);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
-      {uri === undefined ? (
-        <Icon glyph={ImageIcon} />
-      ) : (
-        <Image
-          accessibilityLabel=""
-          source={{ uri }}
-          contentFit={fit}
-          cachePolicy="memory"
-          recyclingKey={fileId}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri === null && <Icon glyph={ImageIcon} />}
+      {!!uri && <Picture uri={uri} fit={fit} />}
       {shapes.length > 0 && (
         <Svg
           width="100%"

@@ -31,7 +31,7 @@ export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridP
   const { t } = useLocalization();
   const { hasSidebar } = useTheme();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const columnCount = Math.floor(width / MIN_TILE_WIDTHS[hasSidebar ? 'desktop' : 'phone']);
 
   // The key is the column, so that the phone's list can recycle a row's tiles.
@@ -50,14 +50,15 @@ export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridP
   }
 
   return (
-    <Column flex={1} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <Column flex={1} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       {columnCount > 0 && items && (
         <VirtualList
           data={splitIntoRows(items, columnCount)}
           keyExtractor={(row, index) => String(index)}
           renderItem={({ item: row }) => <View style={styles.row}>{row.map(renderCell)}</View>}
+          initialRowCount={Math.ceil((height * columnCount) / width)}
           onEndReached={loadMore}
-          onEndReachedThreshold={2}
+          onEndReachedThreshold={1}
           ListEmptyComponent={
             <EmptyState
               icon={Camera}

@@ -20,6 +20,11 @@ function positionCanvas(canvas: HTMLCanvasElement, region: PageRegion, aspectRat
   });
 }
 
+/** A detached canvas would keep its pixels until the next full garbage collection. */
+function releaseCanvas(canvas: HTMLCanvasElement | null | undefined): void {
+  if (canvas) canvas.width = 0;
+}
+
 /** Draws off screen and then swaps the canvas, so the page never turns blank. */
 export function RegionCanvas({ page, region, onError }: RegionCanvasProps): ReactNode {
   const holderRef = useRef<HTMLDivElement>(null);
@@ -28,8 +33,10 @@ export function RegionCanvas({ page, region, onError }: RegionCanvasProps): Reac
   const drawRegion = useEffectEvent(async (signal: AbortSignal) => {
     try {
       const canvas = await page.drawRegion(region, signal);
+      if (signal.aborted) return releaseCanvas(canvas);
       positionCanvas(canvas, region, page.aspectRatio);
-      if (!signal.aborted) holderRef.current?.replaceChildren(canvas);
+      releaseCanvas(holderRef.current?.querySelector('canvas'));
+      holderRef.current?.replaceChildren(canvas);
     } catch {
       if (!signal.aborted) onError();
     }
@@ -40,6 +47,11 @@ export function RegionCanvas({ page, region, onError }: RegionCanvasProps): Reac
     void drawRegion(controller.signal);
     return () => controller.abort();
   }, [page, regionKey]);
+
+  useEffect(() => {
+    const holder = holderRef.current;
+    return () => releaseCanvas(holder?.querySelector('canvas'));
+  }, []);
 
   // A touch stops reporting when its target is removed, so a canvas must never be the target.
   return <div ref={holderRef} style={{ pointerEvents: 'none' }} />;

@@ -37,7 +37,7 @@ export function CropButton({ photo }: { photo: Photo }): ReactNode {
       <Button
         icon={Crop}
         label={t('photos.crop')}
-        disabled={imageUri === undefined}
+        disabled={!imageUri}
         onPress={() => imageUri && runCommand(cropWithUndo, imageUri)}
       />
       {cropperElement}

@@ -1,0 +1,4 @@
+export interface PictureProps {
+  uri: string;
+  fit: 'contain' | 'cover';
+}
