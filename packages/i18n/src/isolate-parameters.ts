@@ -8,7 +8,8 @@ const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const STARTS_WITH_RIGHT_TO_LEFT_LETTER = /^[\u0590-\u08ff]/;
 const HAS_RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
-function isolateValues(params: Problem['params'] = {}): Problem['params'] {
+function isolateValues(params: Problem['params']): Problem['params'] {
+  if (!params) return undefined;
   return Object.fromEntries(
     Object.entries(params).map(([name, value]) => [
       name,

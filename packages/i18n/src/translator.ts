@@ -23,12 +23,21 @@ export async function loadTranslator(languageTag: string): Promise<Translator> {
     interpolation: { escapeValue: false },
   });
 
-  // `replace` keeps parameter names such as `context` from being read as i18next options.
-  const translateKey = (key: string, params: Problem['params'] = {}): string =>
-    translate(key, {
-      replace: params,
-      count: typeof params.count === 'number' ? params.count : undefined,
-    });
+  // A render asks for hundreds of texts, and i18next resolves each key anew.
+  const fixedTextsByKey = new Map<string, string>();
+
+  function formatText(key: string, params: Problem['params'] = {}): string {
+    const count = typeof params.count === 'number' ? params.count : undefined;
+    // `replace` keeps parameter names such as `context` from being read as i18next options.
+    return translate(key, { replace: params, count });
+  }
+
+  function translateKey(key: string, params?: Problem['params']): string {
+    if (params) return formatText(key, params);
+    const text = fixedTextsByKey.get(key) ?? formatText(key);
+    fixedTextsByKey.set(key, text);
+    return text;
+  }
 
   return {
     language: code,

@@ -5,7 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme';
 
@@ -20,7 +20,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ glyph: Glyph, color, size }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ glyph: Glyph, color, size }: IconProps): ReactNode {
   const { colors, iconSize, direction } = useTheme();
   const isMirrored = direction === 'rtl' && DIRECTIONAL_GLYPHS.has(Glyph);
   return (
@@ -28,4 +28,4 @@ export function Icon({ glyph: Glyph, color, size }: IconProps): ReactNode {
       <Glyph color={color ?? colors.secondaryText} size={size ?? iconSize} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACING, useTheme, type Spacing } from './theme';
 
 interface FlexProps extends ViewProps {
@@ -11,19 +11,37 @@ interface FlexProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({ gap, align, justify, flex, wrap, style, ...props }: FlexProps): ReactNode {
-  const flexStyle: FlexStyle = {
+/** On the web, a style from a sheet is a cached class, whereas an inline one is converted at each render. */
+const flexStylesByKey = new Map<string, FlexStyle>();
+
+function getCachedStyle(flexStyle: FlexStyle): FlexStyle {
+  const key = Object.values(flexStyle).join();
+  const cachedStyle = flexStylesByKey.get(key) ?? StyleSheet.create({ flexStyle }).flexStyle;
+  flexStylesByKey.set(key, cachedStyle);
+  return cachedStyle;
+}
+
+function renderFlexView(
+  flexDirection: 'column' | 'row',
+  { gap, align, justify, flex, wrap, style, ...props }: FlexProps,
+): ReactNode {
+  const flexStyle = getCachedStyle({
+    flexDirection,
     gap: gap && SPACING[gap],
     alignItems: align,
     justifyContent: justify,
     flex,
     flexWrap: wrap ? 'wrap' : undefined,
-  };
+  });
   return <View {...props} style={[flexStyle, style]} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', style, ...props }: FlexProps): ReactNode {
-  return <Column {...props} gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} />;
+export function Column(props: FlexProps): ReactNode {
+  return renderFlexView('column', props);
+}
+
+export function Row({ gap = 'sm', align = 'center', ...props }: FlexProps): ReactNode {
+  return renderFlexView('row', { ...props, gap, align });
 }
 
 export function Divider(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { createStyles, useTheme, type ColorName, type Theme, type Tone } from './theme';
+import { createStyles, type ColorName, type Theme, type Tone } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof Theme['fontSizes'];
@@ -24,12 +24,9 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const theme = useTheme();
   const styles = useStyles();
-  const appearance = {
-    color: tone ? theme.tones[tone].text : theme.colors[color],
-    textAlign: theme.textAlign[align],
-  };
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       {...props}
@@ -37,14 +34,26 @@ export function Text({
         styles[variant],
         numeric ? styles.numeric : styles.wrapping,
         bold && styles.bold,
-        appearance,
+        styles[align],
+        tone ? toneStyles[tone] : colorStyles[color],
         style,
       ]}
     />
   );
 }
 
-const useStyles = createStyles(({ fontSizes }) => ({
+// On the web, a style from a sheet is a cached class, whereas an inline one is converted at each render.
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const useToneStyles = createStyles(({ tones }) =>
+  Object.fromEntries(Object.entries(tones).map(([name, { text }]) => [name, { color: text }])),
+);
+
+const useStyles = createStyles(({ fontSizes, textAlign }) => ({
+  start: { textAlign: textAlign.start },
+  center: { textAlign: textAlign.center },
+  end: { textAlign: textAlign.end },
   caption: { fontSize: fontSizes.caption, lineHeight: Math.round(fontSizes.caption * 1.4) },
   body: { fontSize: fontSizes.body, lineHeight: Math.round(fontSizes.body * 1.4) },
   heading: {

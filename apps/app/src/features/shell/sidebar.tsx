@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '../../data/company/use-company';
@@ -22,10 +22,32 @@ const SECTION_GROUPS: SectionName[][] = [
   ['catalog', 'team', 'settings'],
 ];
 
-export function Sidebar(): ReactNode {
+const SectionItem = memo(function SectionItem({
+  name,
+  selected,
+}: {
+  name: SectionName;
+  selected: boolean;
+}): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <SidebarItem
+      {...SECTIONS[name]}
+      label={t(`navigation.${name}`)}
+      selected={selected}
+      onPress={() => openSection(SECTIONS[name].href)}
+    />
+  );
+});
+
+function SectionLink({ name }: { name: SectionName }): ReactNode {
+  return <SectionItem name={name} selected={isInSection(usePathname(), name)} />;
+}
+
+/** A navigation renders only the two items whose selection changes. */
+export const Sidebar = memo(function Sidebar(): ReactNode {
   const { t } = useLocalization();
   const styles = useStyles();
-  const pathname = usePathname();
   const company = useCompany();
   const insets = useSafeAreaInsets();
   return (
@@ -53,13 +75,7 @@ export function Sidebar(): ReactNode {
         {SECTION_GROUPS.map((names) => (
           <View key={names[0]}>
             {names.map((name) => (
-              <SidebarItem
-                key={name}
-                {...SECTIONS[name]}
-                label={t(`navigation.${name}`)}
-                selected={isInSection(pathname, name)}
-                onPress={() => openSection(SECTIONS[name].href)}
-              />
+              <SectionLink key={name} name={name} />
             ))}
           </View>
         ))}
@@ -69,7 +85,7 @@ export function Sidebar(): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   sidebar: { width: 224, backgroundColor: colors.sidebar },
