@@ -7,5 +7,7 @@ config.resolver.assetExts.push('wasm', 'woff', 'woff2', 'pfb');
 config.cacheVersion = __dirname;
 // The default is one worker on two cores.
 config.maxWorkers = availableParallelism();
+// Terser's compression takes a third of the build time, and saves only 3% after gzip.
+config.transformer.minifierConfig.compress = false;
 
 module.exports = config;

@@ -43,7 +43,12 @@ it('does not count brackets inside a string as nesting', async () => {
   expect((await postText('/auth/login', body)).code).toBe('wrongPassword');
 });
 
-it.each(['{', 'null', '{"__proto__":{}}'])('refuses the body %s', async (body) => {
+it('counts the nesting after a string that ends with a backslash', async () => {
+  const body = `["\\\\",${'['.repeat(40)}${']'.repeat(40)}]`;
+  expect((await postText('/auth/login', body)).code).toBe('requestTooDeep');
+});
+
+it.each(['{', '"', 'null', '{"__proto__":{}}'])('refuses the body %s', async (body) => {
   expect(await postText('/auth/login', body)).toMatchObject({
     status: 400,
     code: 'invalidRequest',
