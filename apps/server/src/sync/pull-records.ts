@@ -57,22 +57,20 @@ export async function pullRecords(
     name: 'pull-records',
     text: `
       with head as (${HEAD_QUERY}), candidates as (
-        select revision, data, size_bytes,
+        select revision, size_bytes,
           sum(size_bytes) over (order by revision rows unbounded preceding) as end_offset
         from records where account_id = $1 and collection = $4 and revision > 0 and revision > $5
         order by revision limit $6
-      ), page as (
-        select * from candidates where end_offset - size_bytes < $7
+      ), page_end as (
+        select coalesce(max(revision), $5) as revision,
+          count(*) = $6 or coalesce(max(end_offset), 0) >= $7 as "hasMore"
+        from candidates where end_offset - size_bytes < $7
       )
-      select null::json as head, data::text as "recordJson" from page
+      select null::json as head, data::text as "recordJson"
+      from records where account_id = $1 and collection = $4 and revision > 0 and revision > $5
+        and revision <= (select revision from page_end)
       union all
-      select to_json(page_head), null from (
-        select * from head, (
-          select coalesce(max(revision), $5) as revision,
-            count(*) = $6 or coalesce(max(end_offset), 0) >= $7 as "hasMore"
-          from page
-        ) as page_end
-      ) as page_head`,
+      select to_json(page_head), null from (select * from head, page_end) as page_head`,
     values: [
       ...getHeadParameters(accountId, mark),
       collection,

@@ -4,7 +4,11 @@ import { mergeBatch, type MergedBatch } from '@craftsman/domain/merge/merge-batc
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import { validateRecord } from '@craftsman/domain/records/validate-record';
 import { createFailure, createSuccess, type Result } from '@craftsman/domain/result';
-import { isRecordTooLarge, type PushResult } from '@craftsman/domain/services/sync-transport';
+import {
+  isRecordTooLarge,
+  MAX_RECORD_LENGTH,
+  type PushResult,
+} from '@craftsman/domain/services/sync-transport';
 import type pg from 'pg';
 import type { ServerDependencies } from '../server-dependencies';
 import { checkStorageQuota } from '../storage-quota';
@@ -12,6 +16,7 @@ import { CHANGE_CHANNEL, serializeChange } from './change-feed';
 import { createNextMark, getMarkTime } from './commit-marks';
 import { openRecordTable } from './record-table';
 import { runTransaction } from './run-transaction';
+import { serializeRecord } from './serialize-record';
 import { getAccountRow, loadResponseHead, serializeResponse } from './sync-response';
 import type { PushBody } from './sync-schemas';
 
@@ -36,9 +41,13 @@ function validateRow(
   collection: CollectionName,
   { record, replacedValues }: PushBody['rows'][number],
 ): ValidatedRow {
-  if (isRecordTooLarge(record)) return createFailure('recordTooLarge');
   const result = validateRecord(collection, record);
-  return result.ok ? createSuccess({ record: result.value, replacedValues }) : result;
+  if (!result.ok) return result;
+  // The limit counts unescaped characters, so the stored text gives only an upper bound.
+  if (serializeRecord(result.value).length > MAX_RECORD_LENGTH && isRecordTooLarge(record)) {
+    return createFailure('recordTooLarge');
+  }
+  return createSuccess({ record: result.value, replacedValues });
 }
 
 function getResult(row: ValidatedRow, { versions }: Batch): PushResult<CollectionName> {

@@ -9,7 +9,7 @@ import type { Document } from '@craftsman/domain/records/document';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type pg from 'pg';
 import { RequestError } from '../http/request-error';
-import { serializeAsciiJson } from './serialize-ascii-json';
+import { serializeRecord } from './serialize-record';
 
 /** One account's records of one collection, inside a transaction. */
 interface RecordTable<Name extends CollectionName> extends MergeTarget<Name> {
@@ -17,13 +17,10 @@ interface RecordTable<Name extends CollectionName> extends MergeTarget<Name> {
   writeVersions(versions: StoredVersion<Name>[], lastRevision: number): Promise<number>;
 }
 
-interface RecordSize {
+/** `version` is `null` if the requested records together exceed `MAX_PUSH_BYTES`. */
+interface LoadedRow<Name extends CollectionName> {
   id: string;
   sizeBytes: number;
-}
-
-/** `version` is `null` if the requested records together exceed `MAX_PUSH_BYTES`. */
-interface LoadedRow<Name extends CollectionName> extends RecordSize {
   version: StoredVersion<Name> | null;
 }
 
@@ -82,10 +79,11 @@ export function openRecordTable<Name extends CollectionName>(
 
     async writeVersions(versions, lastRevision) {
       const records: RecordMetadata[] = versions.map(({ record }) => record);
+      const texts = records.map(serializeRecord);
       // `rows from` pads the shorter arrays with nulls.
       const documents = collection === 'documents' ? (records as Document[]) : [];
       // JSON is sent as lines, because PostgreSQL would parse the elements of an array twice.
-      const { rows } = await client.query<RecordSize>({
+      await client.query({
         name: 'write-versions',
         text: `
           insert into records (account_id, collection, revision, id, data, origins,
@@ -99,24 +97,24 @@ export function openRecordTable<Name extends CollectionName>(
           on conflict (account_id, collection, id) do update set
             revision = excluded.revision, data = excluded.data, origins = excluded.origins,
             number_hash = excluded.number_hash, number_prefix_hash = excluded.number_prefix_hash,
-            number_sequence = excluded.number_sequence, size_bytes = excluded.size_bytes
-          returning id, size_bytes as "sizeBytes"`,
+            number_sequence = excluded.number_sequence, size_bytes = excluded.size_bytes`,
         values: [
           accountId,
           collection,
           lastRevision,
           records.map(({ id }) => id),
-          records.map(serializeAsciiJson).join('\n'),
+          texts.join('\n'),
           versions.map(({ origins }) => JSON.stringify(origins)).join('\n'),
           documents.map((document) => hashText(getClaimedNumber(document))),
           documents.map(({ numberPrefix }) => hashText(numberPrefix)),
           documents.map(({ numberSequence }) => numberSequence),
         ],
       });
-      return rows.reduce(
-        (growth, { id, sizeBytes }) => growth + sizeBytes - (loadedSizesById.get(id) ?? 0),
+      const replacedBytes = records.reduce(
+        (sum, { id }) => sum + (loadedSizesById.get(id) ?? 0),
         0,
       );
+      return texts.reduce((sum, text) => sum + text.length, 0) - replacedBytes;
     },
   };
 }
