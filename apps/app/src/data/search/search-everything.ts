@@ -1,5 +1,5 @@
 import { getCustomerName } from '@craftsman/domain/customers/customer-text';
-import type { RecordOf } from '@craftsman/domain/records/collections';
+import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import type { Store, StoreReader } from '../store/store';
 
 const PRELOADED_COLLECTIONS = ['customers', 'projects', 'documents', 'catalogItems'] as const;
@@ -60,8 +60,11 @@ export async function searchEverything(
 }
 
 /** Loads the search indexes, so that the first keystroke does not wait for them. */
-export async function preloadSearchIndexes(store: StoreReader): Promise<void> {
-  for (const collection of PRELOADED_COLLECTIONS) await store.search(collection, '', { limit: 0 });
+export async function preloadSearchIndexes(
+  store: StoreReader,
+  collections: readonly CollectionName[] = PRELOADED_COLLECTIONS,
+): Promise<void> {
+  await Promise.all(collections.map((collection) => store.search(collection, '', { limit: 0 })));
 }
 
 export async function prepareSearchIndexes(store: Store): Promise<void> {

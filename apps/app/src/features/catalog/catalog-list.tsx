@@ -49,7 +49,7 @@ function CatalogList(): ReactNode {
   const { t } = useLocalization();
   const pathname = usePathname();
   const backHref = useTabBackHref('/more');
-  const { filter, filterBar } = useListFilter(SORT_COLUMNS, useNameOrder());
+  const { filter, filterBar } = useListFilter(['catalogItems'], SORT_COLUMNS, useNameOrder());
   const items = usePagedQuery(listCatalogItems, filter);
   const emptyState = (
     <EmptyState

@@ -1,3 +1,4 @@
+import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { MessageKey } from '@craftsman/i18n/message-key';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -6,10 +7,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { ListFilter } from '../../data/store/list-filter';
 import type { SearchOrder } from '../../data/store/store';
 import { IconButton } from '../../ui/button';
-import { SearchField } from '../../ui/fields/search-field';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { ActionMenu } from '../../ui/overlays/action-menu';
+import { RecordSearchField } from './record-search-field';
 
 /** The order of a list of names, or `undefined` if the storage index already has that order. */
 export function useNameOrder(): SearchOrder | undefined {
@@ -22,6 +23,7 @@ export function useNameOrder(): SearchOrder | undefined {
 
 /** A search field with a sort menu. Choosing the current column again reverses the order. */
 export function useListFilter(
+  collections: CollectionName[],
   labelsByColumn: Record<string, MessageKey>,
   defaultOrder?: SearchOrder,
 ): { filter: ListFilter; filterBar: ReactNode } {
@@ -43,7 +45,7 @@ export function useListFilter(
   const filterBar = (
     <Row gap="xs">
       <Column flex={1}>
-        <SearchField value={search} onChange={setSearch} />
+        <RecordSearchField collections={collections} value={search} onChange={setSearch} />
       </Column>
       <ActionMenu
         title={t('common.sortBy')}

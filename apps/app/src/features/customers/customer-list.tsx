@@ -44,7 +44,7 @@ function CustomerList(): ReactNode {
   const { t } = useLocalization();
   const pathname = usePathname();
   const backHref = useTabBackHref('/more');
-  const { filter, filterBar } = useListFilter(SORT_COLUMNS, useNameOrder());
+  const { filter, filterBar } = useListFilter(['customers'], SORT_COLUMNS, useNameOrder());
   const customers = usePagedQuery(listCustomers, filter);
   const emptyState = (
     <EmptyState

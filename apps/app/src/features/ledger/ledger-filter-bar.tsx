@@ -9,12 +9,12 @@ import { useToday } from '../../data/store/use-today';
 import { Button, IconButton } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-bar';
 import type { Option } from '../../ui/fields/option-sheet-field';
-import { SearchField } from '../../ui/fields/search-field';
 import { SelectField } from '../../ui/fields/select-field';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/text';
+import { RecordSearchField } from '../common/record-search-field';
 import { ProjectField } from '../projects/project-field';
 import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 
@@ -68,7 +68,11 @@ export function LedgerFilterBar({ filter, onChange }: LedgerFilterBarProps): Rea
     <Column gap="xs">
       <Row gap="xs">
         <Column flex={1}>
-          <SearchField value={filter.search} onChange={(search) => onChange({ search })} />
+          <RecordSearchField
+            collections={['ledgerEntries', 'projects', 'customers']}
+            value={filter.search}
+            onChange={(search) => onChange({ search })}
+          />
         </Column>
         <IconButton
           label={t('common.filter')}

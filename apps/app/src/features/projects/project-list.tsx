@@ -55,7 +55,7 @@ const MemoizedRow = memo(ProjectRow, isDeepEqual);
 function ProjectList(): ReactNode {
   const { t } = useLocalization();
   const pathname = usePathname();
-  const { filter, filterBar } = useListFilter(SORT_COLUMNS);
+  const { filter, filterBar } = useListFilter(['projects', 'customers'], SORT_COLUMNS);
   const [stage, setStage] = useState<ProjectStage>('open');
   const projects = usePagedQuery(listProjects, { ...filter, stage });
   const toolbar = (

@@ -10,9 +10,9 @@ import { useControlStyles } from './field';
 
 const MAX_QUERY_LENGTH = 200;
 
-interface SearchFieldProps extends Pick<
+export interface SearchFieldProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'blurOnSubmit' | 'onKeyPress' | 'onSubmitEditing'
+  'autoFocus' | 'blurOnSubmit' | 'onFocus' | 'onKeyPress' | 'onSubmitEditing'
 > {
   value: string;
   onChange: (value: string) => void;

@@ -6,12 +6,12 @@ import { usePagedQuery } from '../../../data/store/use-query';
 import { useToday } from '../../../data/store/use-today';
 import { Chip } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';
-import { SearchField } from '../../../ui/fields/search-field';
 import { Row } from '../../../ui/layout';
 import { useLocalization } from '../../../ui/localization';
 import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
 import { useTheme } from '../../../ui/theme';
+import { RecordSearchField } from '../../common/record-search-field';
 import { NoSearchResults } from '../../common/no-search-results';
 import { useTabBackHref } from '../../common/use-back-href';
 import { SECTIONS } from '../../shell/sections';
@@ -84,7 +84,11 @@ function DocumentListScreen({ kind }: { kind: 'quote' | 'invoice' }): ReactNode 
       toolbar={
         <Row wrap gap="md">
           <View style={styles.search}>
-            <SearchField value={search} onChange={(text) => updateListState({ search: text })} />
+            <RecordSearchField
+              collections={['documents', 'projects', 'customers']}
+              value={search}
+              onChange={(text) => updateListState({ search: text })}
+            />
           </View>
           <StageChips
             stages={STAGE_FILTERS[section]}

@@ -14,7 +14,7 @@ import { useLocalization } from '../../../ui/localization';
 import { PagedList } from '../../../ui/paged-list';
 import { useScreenContentStyle } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
+import { createStyles, RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { RejectionBadge } from '../../sync/rejection-badge';
 import { getDocumentHref } from '../document-href';
@@ -34,15 +34,23 @@ const COLUMNS = [
 
 type ColumnName = (typeof COLUMNS)[number]['name'];
 
+const useColumnStyles = createStyles(({ fontSizes }) =>
+  Object.fromEntries(
+    COLUMNS.map(({ name, width }) => [
+      name,
+      width === null ? { flex: 1 } : { width: width * fontSizes.body },
+    ]),
+  ),
+);
+
 /** A narrow window has no room for the secondary columns. */
-function useColumns(): { column: ColumnName; style: ViewStyle }[] {
-  const { hasPreviewPane, fontSizes } = useTheme();
-  return COLUMNS.filter(({ isSecondary }) => hasPreviewPane || !isSecondary).map(
-    ({ name, width }) => ({
-      column: name,
-      style: width === null ? { flex: 1 } : { width: width * fontSizes.body },
-    }),
-  );
+function useColumns(): { column: ColumnName; style?: ViewStyle }[] {
+  const { hasPreviewPane } = useTheme();
+  const columnStyles = useColumnStyles();
+  return COLUMNS.filter(({ isSecondary }) => hasPreviewPane || !isSecondary).map(({ name }) => ({
+    column: name,
+    style: columnStyles[name],
+  }));
 }
 
 type ColumnOrder = Pick<SearchOrder, 'column' | 'descending'>;
@@ -130,8 +138,8 @@ function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
   return (
     <Touchable role="row" tabIndex={-1} onPress={() => router.push(href)} style={styles.row}>
       {columns.map(({ column, style }) => (
-        <View key={column} role="cell" style={style}>
-          <View style={styles.cell}>{cells[column]}</View>
+        <View key={column} role="cell" style={[styles.cell, style]}>
+          {cells[column]}
         </View>
       ))}
     </Touchable>
