@@ -6,13 +6,15 @@ import { createAutosaver } from './create-autosaver';
 async function createFixture({ draft = {}, saveError } = {}) {
   const { store, customer } = await openSeededStore();
   const storage = { draft };
+  const overwrites = [];
   const autosaver = createAutosaver(customer, {
     saveEdit: (edit) =>
       saveError ? Promise.reject(saveError) : store.update('customers', customer.id, edit),
+    onOverwrite: (overwrite) => overwrites.push(overwrite),
     readDraft: () => storage.draft,
     writeDraft: (changes) => (storage.draft = changes),
   });
-  return { store, customer, storage, autosaver };
+  return { store, customer, storage, autosaver, overwrites };
 }
 
 it('applies an edit to a version that was stored after the edit was made', async () => {
@@ -83,4 +85,29 @@ it('saves continuous typing once, at the pause', async () => {
   }
   await vi.advanceTimersByTimeAsync(100);
   expect(saveEdit.mock.settledResults).toMatchObject([{ value: { notes: 'ABC' } }]);
+});
+
+it('reports a value that arrived during typing and that the save replaces', async () => {
+  const { store, customer, autosaver, overwrites } = await createFixture();
+  autosaver.editRecord({ notes: 'A' });
+  autosaver.setStoredRecord(await store.update('customers', customer.id, { notes: 'Synced' }));
+  autosaver.editRecord({ notes: 'AB' });
+  await autosaver.flushEdits();
+  expect(overwrites).toMatchObject([{ lost: { notes: 'Synced' }, kept: { notes: 'AB' } }]);
+});
+
+it('does not report a value that was shown before typing began', async () => {
+  const { store, customer, autosaver, overwrites } = await createFixture();
+  autosaver.setStoredRecord(await store.update('customers', customer.id, { notes: 'Synced' }));
+  autosaver.editRecord({ notes: 'A' });
+  await autosaver.flushEdits();
+  expect(overwrites).toEqual([]);
+});
+
+it('does not report a change of another field during typing', async () => {
+  const { store, customer, autosaver, overwrites } = await createFixture();
+  autosaver.editRecord({ notes: 'A' });
+  await store.update('customers', customer.id, { phone: '031' });
+  await autosaver.flushEdits();
+  expect(overwrites).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { overwritesChange } from '@craftsman/domain/merge/overwrites-change';
 import { rebaseDraft } from '@craftsman/domain/records/rebase-draft';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type { Problem } from '@craftsman/domain/result';
@@ -16,8 +17,17 @@ interface AutosaverState<Value> {
   saveProblems: Problem[];
 }
 
+export interface Overwrite {
+  /** The stamps of the version in which the user started editing. */
+  baseStamps: RecordMetadata['stamps'];
+  lost: RecordMetadata;
+  kept: RecordMetadata;
+}
+
 interface AutosaverDependencies<Value> {
   saveEdit: (edit: Edit<Value>) => Promise<Value>;
+  /** A save has replaced a value that another device or tab stored while the user was typing. */
+  onOverwrite: (overwrite: Overwrite) => void;
   readDraft: () => Partial<Value>;
   writeDraft: (changes: Partial<Value>) => void;
 }
@@ -47,7 +57,7 @@ function combineEdits<Value>(edits: Edit<Value>[]): Edit<Value> {
  */
 export function createAutosaver<Value extends RecordMetadata>(
   initialRecord: Value,
-  { saveEdit, readDraft, writeDraft }: AutosaverDependencies<Value>,
+  { saveEdit, onOverwrite, readDraft, writeDraft }: AutosaverDependencies<Value>,
 ): Autosaver<Value> {
   const draft = rebaseDraft(initialRecord, readDraft());
   const listeners = new Set<() => void>();
@@ -55,6 +65,8 @@ export function createAutosaver<Value extends RecordMetadata>(
   /** Identifies versions that a save has replaced. A slow query may still deliver one. */
   const supersededVersions = new Set<string>();
   let storedRecord = initialRecord;
+  /** The version to which the first of `pendingEdits` was made. */
+  let baseRecord = initialRecord;
   let pendingEdits: Edit<Value>[] = Object.keys(draft).length > 0 ? [() => draft] : [];
   let state: AutosaverState<Value> = { record: { ...initialRecord, ...draft }, saveProblems: [] };
   let isSaving = false;
@@ -69,14 +81,27 @@ export function createAutosaver<Value extends RecordMetadata>(
     for (const listener of listeners) listener();
   }
 
+  async function saveAndReportOverwrite(edit: Edit<Value>): Promise<Value> {
+    let lost = storedRecord;
+    const kept = await saveEdit((record) => {
+      lost = record;
+      return edit(record);
+    });
+    if (overwritesChange(baseRecord, lost, { ...lost, ...edit(lost) })) {
+      onOverwrite({ baseStamps: baseRecord.stamps, lost, kept });
+    }
+    return kept;
+  }
+
   async function savePendingEdits(): Promise<boolean> {
     const edits = pendingEdits;
     if (edits.length === 0) return true;
     isSaving = true;
     try {
-      const savedRecord = await saveEdit(combineEdits(edits));
+      const savedRecord = await saveAndReportOverwrite(combineEdits(edits));
       supersededVersions.add(getVersion(storedRecord));
       storedRecord = savedRecord;
+      baseRecord = savedRecord;
       pendingEdits = pendingEdits.slice(edits.length);
       publishState([]);
       return true;
@@ -101,6 +126,7 @@ export function createAutosaver<Value extends RecordMetadata>(
       return () => void listeners.delete(listener);
     },
     editRecord(edit) {
+      if (pendingEdits.length === 0) baseRecord = storedRecord;
       pendingEdits = [...pendingEdits, typeof edit === 'function' ? edit : () => edit];
       clearTimeout(timeoutId);
       timeoutId = setTimeout(() => void flushEdits(), SAVE_DELAY_MS);

@@ -3,7 +3,7 @@ import type { RecordMetadata } from '@craftsman/domain/records/record-definition
 import type { Problem } from '@craftsman/domain/result';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { reportDraftConflict } from '../../data/notices/report-draft-conflict';
+import { reportDraftConflict, reportOverwrite } from '../../data/notices/report-draft-conflict';
 import { createAutosaver, type Edit, type RecordSource } from '../../data/store/create-autosaver';
 import type { Store } from '../../data/store/store';
 import { useStore } from '../../data/store/store-context';
@@ -36,6 +36,7 @@ export function useAutosave<Value extends RecordMetadata>(
     createAutosaver(storedRecord, {
       ...draftStorage,
       saveEdit: (edit) => saveCommand(store, storedRecord.id, edit),
+      onOverwrite: (overwrite) => void runCommand(reportOverwrite, collection, overwrite),
     }),
   );
   const state = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
