@@ -21,11 +21,11 @@ type ReadMethods<Doc> = Pick<
   'query' | 'getChangedDocumentsSince' | 'findDocumentsById'
 >;
 
-/** An inverted range is excluded, because `IDBKeyRange` throws for it. */
+/** An empty or inverted range is excluded, because `IDBKeyRange` throws for it. */
 function isIndexRange<Doc>({ query, queryPlan }: PreparedQuery<Doc>): boolean {
   const { selectorSatisfiedByIndex, sortSatisfiedByIndex, startKeys, endKeys } = queryPlan;
-  const isInverted = startKeys.some((key, index) => String(key) > String(endKeys[index]));
-  return selectorSatisfiedByIndex && sortSatisfiedByIndex && !query.skip && !isInverted;
+  const isAscending = indexedDB.cmp(startKeys.map(String), endKeys.map(String)) < 0;
+  return selectorSatisfiedByIndex && sortSatisfiedByIndex && !query.skip && isAscending;
 }
 
 function createReadMethods<Doc>(instance: RxStorageInstanceDexie<Doc>): ReadMethods<Doc> {
@@ -49,10 +49,15 @@ function createReadMethods<Doc>(instance: RxStorageInstanceDexie<Doc>): ReadMeth
     async query(preparedQuery) {
       if (!isIndexRange(preparedQuery)) return queryWithCursor(preparedQuery);
       const { query, queryPlan } = preparedQuery;
-      const range = getKeyRangeByQueryPlan((await instance.internals).booleanIndexes, queryPlan);
+      const range = getKeyRangeByQueryPlan(
+        (await instance.internals).booleanIndexes,
+        queryPlan,
+        IDBKeyRange,
+      );
       return { documents: await readRange(queryPlan.index, range, query.limit) };
     },
-    async getChangedDocumentsSince(limit, checkpoint = { id: '', lwt: 0 }) {
+    async getChangedDocumentsSince(limit, previousCheckpoint) {
+      const checkpoint = previousCheckpoint ?? { id: '', lwt: 0 };
       const range = IDBKeyRange.bound([checkpoint.lwt, checkpoint.id], [Infinity], true);
       const documents = await readRange(['_meta.lwt', instance.primaryPath], range, limit);
       const lastDocument = documents.at(-1);
