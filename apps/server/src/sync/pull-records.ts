@@ -50,7 +50,7 @@ export async function pullRecords(
   accountId: string,
   collection: CollectionName,
   { mark, afterRevision, limit }: PullRequest,
-): Promise<Readable> {
+): Promise<Readable | string> {
   // One statement has one snapshot, so the mark and the conflicts cover every commit in the page.
   // With a row per record, the driver decodes the first while PostgreSQL still reads the others.
   const { rows } = await pool.query<PageRow>({
@@ -81,7 +81,9 @@ export async function pullRecords(
   });
   const head = getAccountRow(rows.flatMap((row) => row.head ?? []));
   const recordTexts = rows.map((row) => row.recordJson).filter((text) => text !== null);
-  return Readable.from(generateResponseChunks(head, generatePageChunks(head, recordTexts)));
+  const chunks = generateResponseChunks(head, generatePageChunks(head, recordTexts));
+  // A stream is compressed even if it is too short to gain from that.
+  return recordTexts.length > RECORDS_PER_CHUNK ? Readable.from(chunks) : [...chunks].join('');
 }
 
 /** Returns the JSON text of a `SyncResponse<NumberByCollection>`. */

@@ -165,6 +165,13 @@ it('rejects a record above the length limit', async () => {
   ]);
 });
 
+it('counts a character beyond ASCII once towards the length limit', async () => {
+  const customer = buildCustomer({ unknownField: 'ü'.repeat(MAX_RECORD_LENGTH / 5) });
+  expect((await pushRecords(await server.signIn(), [customer])).body.payload).toEqual([
+    { status: 'taken' },
+  ]);
+});
+
 it('refuses a push that repeats a record', async () => {
   const customer = buildCustomer();
   expect((await pushRecords(await server.signIn(), [customer, customer])).status).toBe(400);
