@@ -1,4 +1,5 @@
 import type { OutgoingFile } from '../outgoing-file';
+import { releaseCanvas } from '../viewer/release-canvas.dom';
 import type { ViewerPage } from '../viewer/viewer-types';
 
 /** A4 at 300 dpi. */
@@ -22,6 +23,7 @@ async function createPageImage(page: ViewerPage): Promise<HTMLImageElement> {
     ...PAGE_SIZE_PX,
   });
   const image = Object.assign(new Image(), { alt: '', src: canvas.toDataURL() });
+  releaseCanvas(canvas);
   await new Promise((resolve, reject) =>
     Object.assign(image, { onload: resolve, onerror: reject }),
   );

@@ -7,6 +7,7 @@ import {
   type PDFDocumentLoadingTask,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { releaseCanvas } from './release-canvas.dom';
 import type { PdfCondition, ViewerDocument, ViewerPage } from './viewer-types';
 
 /** Shared by all documents. A document that starts its own worker also ends it when it closes. */
@@ -30,7 +31,10 @@ function createViewerPage(page: PDFPageProxy): ViewerPage {
       const viewport = page.getViewport({ scale, offsetX: -left, offsetY: -top });
       const task = page.render({ canvas, viewport });
       signal?.addEventListener('abort', () => task.cancel());
-      await task.promise;
+      await task.promise.catch((error) => {
+        releaseCanvas(canvas);
+        throw error;
+      });
       return canvas;
     },
   };

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { releaseCanvas } from './release-canvas.dom';
 import type { PageRegion, ViewerPage } from './viewer-types';
 
 interface RegionCanvasProps {
@@ -18,11 +19,6 @@ function positionCanvas(canvas: HTMLCanvasElement, region: PageRegion, aspectRat
     width: `${region.width * horizontalPercent}%`,
     height: `${region.height * verticalPercent}%`,
   });
-}
-
-/** A detached canvas would keep its pixels until the next full garbage collection. */
-function releaseCanvas(canvas: HTMLCanvasElement | null | undefined): void {
-  if (canvas) canvas.width = 0;
 }
 
 /** Draws off screen and then swaps the canvas, so the page never turns blank. */
