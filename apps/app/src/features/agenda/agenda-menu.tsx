@@ -52,7 +52,12 @@ export function AgendaMenu({ agenda }: AgendaProps): ReactNode {
       />
       {openSheet === 'filterByWorker' && (
         <Sheet title={t('agenda.filterByWorker')} onClose={closeSheet}>
-          <WorkerFilter agenda={agenda} wrap onChange={closeSheet} />
+          <WorkerFilter
+            workers={agenda.workers}
+            workerId={agenda.workerId}
+            wrap
+            onChange={closeSheet}
+          />
         </Sheet>
       )}
       {openSheet === 'goToDate' && (

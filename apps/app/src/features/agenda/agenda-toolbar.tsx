@@ -34,7 +34,7 @@ export function AgendaToolbar({ agenda }: AgendaProps): ReactNode {
       </DateStepper>
       {hasSidebar && agenda.workers.length > 0 && (
         <ScrollView horizontal style={styles.filter} contentContainerStyle={styles.filterContent}>
-          <WorkerFilter agenda={agenda} />
+          <WorkerFilter workers={agenda.workers} workerId={agenda.workerId} />
         </ScrollView>
       )}
       {!hasSidebar && filteredWorker && (

@@ -1,20 +1,25 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
-import type { AgendaProps } from './use-agenda-state';
+import type { AgendaState } from './use-agenda-state';
 
-interface WorkerFilterProps extends AgendaProps {
+interface WorkerFilterProps extends Pick<AgendaState, 'workers' | 'workerId'> {
   wrap?: boolean;
   onChange?: () => void;
 }
 
-export function WorkerFilter({ agenda, wrap, onChange }: WorkerFilterProps): ReactNode {
+export const WorkerFilter = memo(function WorkerFilter({
+  workers,
+  workerId,
+  wrap,
+  onChange,
+}: WorkerFilterProps): ReactNode {
   const { t } = useLocalization();
 
-  function selectWorker(workerId: string | undefined): void {
-    router.setParams({ workerId });
+  function selectWorker(id: string | undefined): void {
+    router.setParams({ workerId: id });
     onChange?.();
   }
 
@@ -23,19 +28,19 @@ export function WorkerFilter({ agenda, wrap, onChange }: WorkerFilterProps): Rea
       <Chip
         role="radio"
         label={t('team.wholeTeam')}
-        selected={agenda.workerId === null}
+        selected={workerId === null}
         onPress={() => selectWorker(undefined)}
       />
-      {agenda.workers.map(({ id, name, color }) => (
+      {workers.map(({ id, name, color }) => (
         <Chip
           key={id}
           role="radio"
           label={name}
           color={color}
-          selected={id === agenda.workerId}
+          selected={id === workerId}
           onPress={() => selectWorker(id)}
         />
       ))}
     </Row>
   );
-}
+});
