@@ -5,8 +5,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 const SOURCE_ENTRY = ['--import', 'tsx', fileURLToPath(new URL('../src/main.ts', import.meta.url))];
-/** Requires `npm run build`. */
-export const BUILT_ENTRY = [fileURLToPath(new URL('../dist/main.js', import.meta.url))];
+/** Requires `npm run build`. It has the heap limit of `npm start`. */
+export const BUILT_ENTRY = [
+  '--max-old-space-size=1536',
+  fileURLToPath(new URL('../dist/main.js', import.meta.url)),
+];
 
 export async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');

@@ -26,7 +26,7 @@ const claimsSchema = v.object({ sub: uuid, sid: uuid, exp: v.number() });
 
 export async function registerAuthentication(
   server: FastifyInstance,
-  { settings, database }: ServerDependencies,
+  { settings, pool }: ServerDependencies,
 ): Promise<void> {
   await server.register(fastifyJwt, {
     secret: settings.JWT_SECRET,
@@ -49,7 +49,7 @@ export async function registerAuthentication(
   );
   server.decorate('verifySignIn', async (token) => {
     const signIn = parseToken(token);
-    if (signIn && (await touchSignIn(database, signIn))) return signIn;
+    if (signIn && (await touchSignIn(pool, signIn))) return signIn;
     throw new RequestError(401, createProblem('sessionExpired'));
   });
   server.decorate('authenticate', async (request) => {

@@ -1,4 +1,5 @@
 import type { SignedInDevice } from '@craftsman/domain/services/auth-session';
+import type pg from 'pg';
 import { addMinutesToNow } from '../db/add-minutes-to-now';
 import type { Database } from '../db/tables';
 
@@ -24,23 +25,18 @@ export function insertSignIn(
 }
 
 /** Records the use of a sign-in. Returns `false` if it is revoked or has timed out. */
-export async function touchSignIn(database: Database, { id, accountId }: SignIn): Promise<boolean> {
-  const row = await database
-    .selectFrom('sign_ins')
-    .select((compare) =>
-      compare('last_seen_at', '<', addMinutesToNow(-LAST_SEEN_RESOLUTION_MINUTES)).as('isStale'),
-    )
-    .where('id', '=', id)
-    .where('account_id', '=', accountId)
-    .where('last_seen_at', '>', addMinutesToNow(-SIGN_IN_IDLE_TIMEOUT_MINUTES))
-    .executeTakeFirst();
-  if (row?.isStale) {
-    await database
-      .updateTable('sign_ins')
-      .set({ last_seen_at: addMinutesToNow(0) })
-      .where('id', '=', id)
-      .execute();
-  }
+export async function touchSignIn(pool: pg.Pool, { id, accountId }: SignIn): Promise<boolean> {
+  // Every request runs this, so it is a prepared statement, which Kysely cannot send.
+  const {
+    rows: [row],
+  } = await pool.query<{ isStale: boolean }>({
+    name: 'find-sign-in',
+    text: `select last_seen_at < now() - make_interval(mins => $3) as "isStale" from sign_ins
+      where id = $1 and account_id = $2 and last_seen_at > now() - make_interval(mins => $4)`,
+    values: [id, accountId, LAST_SEEN_RESOLUTION_MINUTES, SIGN_IN_IDLE_TIMEOUT_MINUTES],
+  });
+  if (row?.isStale)
+    await pool.query('update sign_ins set last_seen_at = now() where id = $1', [id]);
   return row !== undefined;
 }
 

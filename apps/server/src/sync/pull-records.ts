@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { COLLECTION_NAMES, type CollectionName } from '@craftsman/domain/records/collections';
 import type {
   CommitMark,
@@ -6,54 +6,26 @@ import type {
   PullRequest,
 } from '@craftsman/domain/services/sync-transport';
 import type pg from 'pg';
+import { streamPage } from './stream-page';
 import {
-  generateResponseChunks,
-  getAccountRow,
   getHeadParameters,
   HEAD_QUERY,
   loadResponseHead,
   serializeResponse,
-  type ResponseHead,
 } from './sync-response';
 
 /** A page ends with the record that takes it past this size. */
 const MAX_PAGE_BYTES = 4_000_000;
-/** Joining and encoding a whole page at once takes longer than PostgreSQL needs to read it. */
-const RECORDS_PER_CHUNK = 32;
 
-interface PageHead extends ResponseHead {
-  revision: number;
-  hasMore: boolean;
-}
-
-interface PageRow {
-  /** Only one row has it, and that row has no `recordJson`. */
-  head: PageHead | null;
-  recordJson: string | null;
-}
-
-function* generatePageChunks(
-  { revision, hasMore }: PageHead,
-  recordTexts: string[],
-): Generator<string> {
-  yield `{"revision":${revision},"hasMore":${hasMore},"records":[`;
-  for (let offset = 0; offset < recordTexts.length; offset += RECORDS_PER_CHUNK) {
-    const separator = offset === 0 ? '' : ',';
-    yield separator + recordTexts.slice(offset, offset + RECORDS_PER_CHUNK).join();
-  }
-  yield ']}';
-}
-
-/** Returns the JSON text of a `SyncResponse<PullPage>`. A slow reader holds no database connection. */
-export async function pullRecords(
+/** Returns the JSON text of a `SyncResponse<PullPage>`. */
+export function pullRecords(
   pool: pg.Pool,
   accountId: string,
   collection: CollectionName,
   { mark, afterRevision, limit }: PullRequest,
 ): Promise<Readable | string> {
   // One statement has one snapshot, so the mark and the conflicts cover every commit in the page.
-  // With a row per record, the driver decodes the first while PostgreSQL still reads the others.
-  const { rows } = await pool.query<PageRow>({
+  return streamPage(pool, {
     name: 'pull-records',
     text: `
       with head as (${HEAD_QUERY}), candidates as (
@@ -66,11 +38,12 @@ export async function pullRecords(
           count(*) = $6 or coalesce(max(end_offset), 0) >= $7 as "hasMore"
         from candidates where end_offset - size_bytes < $7
       )
-      select null::json as head, data::text as "recordJson"
-      from records where account_id = $1 and collection = $4 and revision > 0 and revision > $5
-        and revision <= (select revision from page_end)
+      select to_json(page_head) as head, null as "recordJson"
+      from (select * from head, page_end) as page_head
       union all
-      select to_json(page_head), null from (select * from head, page_end) as page_head`,
+      select null, data::text
+      from records where account_id = $1 and collection = $4 and revision > 0 and revision > $5
+        and revision <= (select revision from page_end)`,
     values: [
       ...getHeadParameters(accountId, mark),
       collection,
@@ -79,11 +52,6 @@ export async function pullRecords(
       MAX_PAGE_BYTES,
     ],
   });
-  const head = getAccountRow(rows.flatMap((row) => row.head ?? []));
-  const recordTexts = rows.map((row) => row.recordJson).filter((text) => text !== null);
-  const chunks = generateResponseChunks(head, generatePageChunks(head, recordTexts));
-  // A stream is compressed even if it is too short to gain from that.
-  return recordTexts.length > RECORDS_PER_CHUNK ? Readable.from(chunks) : [...chunks].join('');
 }
 
 /** Returns the JSON text of a `SyncResponse<NumberByCollection>`. */

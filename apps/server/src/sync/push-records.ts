@@ -14,9 +14,9 @@ import type { ServerDependencies } from '../server-dependencies';
 import { checkStorageQuota } from '../storage-quota';
 import { CHANGE_CHANNEL, serializeChange } from './change-feed';
 import { createNextMark, getMarkTime } from './commit-marks';
+import { createRecordSerializer, type RecordSerializer } from './create-record-serializer';
 import { openRecordTable } from './record-table';
 import { runTransaction } from './run-transaction';
-import { serializeRecord } from './serialize-record';
 import { getAccountRow, loadResponseHead, serializeResponse } from './sync-response';
 import type { PushBody } from './sync-schemas';
 
@@ -40,6 +40,7 @@ interface Commit {
 function validateRow(
   collection: CollectionName,
   { record, replacedValues }: PushBody['rows'][number],
+  serializeRecord: RecordSerializer,
 ): ValidatedRow {
   const result = validateRecord(collection, record);
   if (!result.ok) return result;
@@ -114,7 +115,8 @@ export function pushRecords(
   collection: CollectionName,
   request: PushBody,
 ): Promise<string> {
-  const rows = request.rows.map((row) => validateRow(collection, row));
+  const serializeRecord = createRecordSerializer();
+  const rows = request.rows.map((row) => validateRow(collection, row, serializeRecord));
   const validRows = rows.flatMap((row) => (row.ok ? [row.value] : []));
 
   return runTransaction(pool, async (client) => {
@@ -130,7 +132,7 @@ export function pushRecords(
       timeMs: getMarkTime(mark),
       restoredAfterMs: request.lostMark === null ? null : getMarkTime(request.lostMark),
     };
-    const table = openRecordTable(client, accountId, collection);
+    const table = openRecordTable(client, accountId, collection, serializeRecord);
     const batch = await mergeBatch(collection, validRows, sender, table);
 
     const hasConflicts = batch.conflicts.length > 0;

@@ -9,7 +9,7 @@ import type { Document } from '@craftsman/domain/records/document';
 import type { RecordMetadata } from '@craftsman/domain/records/record-definition';
 import type pg from 'pg';
 import { RequestError } from '../http/request-error';
-import { serializeRecord } from './serialize-record';
+import type { RecordSerializer } from './create-record-serializer';
 
 /** One account's records of one collection, inside a transaction. */
 interface RecordTable<Name extends CollectionName> extends MergeTarget<Name> {
@@ -24,16 +24,21 @@ interface LoadedRow<Name extends CollectionName> {
   version: StoredVersion<Name> | null;
 }
 
-function hashText(text: string | null): string | null {
-  return text === null ? null : hash('sha256', text, 'base64url');
-}
-
 export function openRecordTable<Name extends CollectionName>(
   client: pg.PoolClient,
   accountId: string,
   collection: Name,
+  serializeRecord: RecordSerializer,
 ): RecordTable<Name> {
   const loadedSizesById = new Map<string, number>();
+  const hashesByText = new Map<string, string>();
+
+  function hashText(text: string | null): string | null {
+    if (text === null) return null;
+    const textHash = hashesByText.get(text) ?? hash('sha256', text, 'base64url');
+    hashesByText.set(text, textHash);
+    return textHash;
+  }
 
   return {
     async loadVersions(ids) {

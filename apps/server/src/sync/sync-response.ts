@@ -44,16 +44,11 @@ export async function loadResponseHead(
   return getAccountRow(rows);
 }
 
-/** Splices stored JSON texts into a `SyncResponse`, which is faster than parsing and serialising them. */
-export function* generateResponseChunks(
-  head: ResponseHead,
-  payloadChunks: Iterable<string>,
-): Generator<string> {
-  yield `{"mark":"${head.mark}","conflicts":[${head.conflictsJson}],"payload":`;
-  yield* head.isMarkKnown ? payloadChunks : ['null'];
-  yield '}';
+/** Returns a `SyncResponse` up to its payload. Splicing stored JSON texts is faster than parsing them. */
+export function serializeResponseStart({ mark, conflictsJson }: ResponseHead): string {
+  return `{"mark":"${mark}","conflicts":[${conflictsJson}],"payload":`;
 }
 
 export function serializeResponse(head: ResponseHead, payloadJson: string): string {
-  return [...generateResponseChunks(head, [payloadJson])].join('');
+  return `${serializeResponseStart(head)}${head.isMarkKnown ? payloadJson : 'null'}}`;
 }
