@@ -29,6 +29,11 @@ function createProject(platform) {
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/native/native-module-mocks.ts'],
     transform: {
+      // React Native itself is written in Flow, so it needs Babel, like the app's own code.
+      'node_modules/(?!@?react-native(-community)?/)(?!.*node_modules).*\\.(m?js|tsx?)$': [
+        '<rootDir>/test/native/esbuild-transformer.cjs',
+        { platform },
+      ],
       '\\.(m?js|jsx|tsx?)$': [
         'babel-jest',
         {

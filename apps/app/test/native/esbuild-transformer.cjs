@@ -1,0 +1,14 @@
+const { extname } = require('node:path');
+const { transformSync } = require('esbuild');
+
+/** Converts a library to CommonJS in a fraction of Babel's time. */
+module.exports = {
+  process: (source, path, { transformerConfig: { platform } }) =>
+    transformSync(source, {
+      loader: { '.ts': 'ts', '.tsx': 'tsx' }[extname(path)] ?? 'jsx',
+      format: 'cjs',
+      jsx: 'automatic',
+      supported: { 'dynamic-import': false },
+      define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+    }),
+};
