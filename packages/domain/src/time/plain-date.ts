@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 
 export const MIN_DATE = '0000-01-01';
 export const MAX_DATE = '9999-12-31';
+const MS_PER_DAY = 86_400_000;
 
 /** Plain dates are calculated in UTC, where every day has 24 hours. */
 export function parsePlainDate(date: string): DateTime<true> {
@@ -26,8 +27,10 @@ export function getLocalInstant(epochMs: number): string {
   return convertToLocalTime(epochMs).toISO();
 }
 
+/** Avoids Luxon's parser, because a month grid calls this for every day. */
 export function addDays(date: string, dayCount: number): string {
-  return parsePlainDate(date).plus({ days: dayCount }).toISODate();
+  const result = new Date(Date.parse(`${date}T00:00Z`) + dayCount * MS_PER_DAY);
+  return result.toISOString().replace(/T.*/, '');
 }
 
 /** Negative if `endDate` is before `startDate`. */
