@@ -1,6 +1,5 @@
 import type { SignedInDevice } from '@craftsman/domain/services/auth-session';
 import type pg from 'pg';
-import { addMinutesToNow } from '../db/add-minutes-to-now';
 import type { Database } from '../db/tables';
 
 export const SIGN_IN_IDLE_TIMEOUT_MINUTES = 90 * 24 * 60;
