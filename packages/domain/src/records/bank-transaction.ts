@@ -19,7 +19,7 @@ const bankTransactionFields = type({
   ledgerEntryId: recordId,
   /** The ledger entry that had already booked this money by hand. */
   confirmedEntryId: optionalRecordId,
-  /** How often a booking of this line was undone before the current one. */
+  /** How often this line's own entry was undone before the current booking. */
   undoCount: 'number.integer >= 0',
 });
 

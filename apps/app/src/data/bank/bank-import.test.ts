@@ -255,3 +255,14 @@ describe('foreign statements', () => {
     expect(await previewEntries(store, [buildCredit()], OTHER_IBAN)).toHaveLength(1);
   });
 });
+
+test('after a confirmed payment is undone, the line gets the entry id that other devices use', async () => {
+  await markInvoicePaid(store, invoice.id);
+  await importEntries(store, buildCredit());
+  const [{ confirmedEntryId, ledgerEntryId }] = await store.list('bankTransactions', 'byDate');
+  await undoEntry(store, invoice.id, confirmedEntryId);
+
+  await importEntries(store, buildCredit());
+
+  expect(await store.get('ledgerEntries', ledgerEntryId)).toMatchObject({ amount: invoice.total });
+});

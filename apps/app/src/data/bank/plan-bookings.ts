@@ -15,6 +15,7 @@ import { currency } from '@craftsman/domain/records/field-types';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
 import { getEffectiveAccount } from '../payments/load-invoice-account';
 import type { StoreReader } from '../store/store';
+import { findUndoneEntryIds } from './booked-transactions';
 
 /** The records that book one statement line. */
 export interface Booking {
@@ -22,12 +23,7 @@ export interface Booking {
   entries: AccountEntry[];
 }
 
-/** A `previous` transaction belongs to an undone booking, so this one gets a new entry id. */
-function createTransaction(
-  line: StatementLine,
-  previous: BankTransactionFields | undefined,
-): Booking['transaction'] {
-  const undoCount = previous ? previous.undoCount + 1 : 0;
+function createTransaction(line: StatementLine, undoCount: number): Booking['transaction'] {
   return {
     ...pickFields(line, LINE_IDENTITY_FIELDS),
     id: line.id,
@@ -36,6 +32,24 @@ function createTransaction(
     confirmedEntryId: null,
     undoCount,
   };
+}
+
+/**
+ * Counts, by line id, how often a line's own entry was undone. Undoing an entry that the line only
+ * confirmed does not count: another device may have booked the line under the unused entry id.
+ */
+async function loadUndoCounts(store: StoreReader, lineIds: string[]): Promise<Map<string, number>> {
+  const transactions = [...(await store.getMany('bankTransactions', lineIds)).values()];
+  const undoneIds = await findUndoneEntryIds(
+    store,
+    transactions.map(({ ledgerEntryId }) => ledgerEntryId),
+  );
+  return new Map(
+    transactions.map(({ id, ledgerEntryId, undoCount }) => [
+      id,
+      undoneIds.has(ledgerEntryId) ? undoCount + 1 : undoCount,
+    ]),
+  );
 }
 
 function convertLineToEntry(
@@ -62,11 +76,11 @@ export async function planBookings(
   proposals: LineProposal[],
 ): Promise<Booking[]> {
   const lineIds = proposals.map((proposal) => proposal.line.id);
-  const previousTransactions = await store.getMany('bankTransactions', lineIds);
+  const undoCounts = await loadUndoCounts(store, lineIds);
   const items = proposals.map(({ line, action }) => ({
     line,
     action,
-    transaction: createTransaction(line, previousTransactions.get(line.id)),
+    transaction: createTransaction(line, undoCounts.get(line.id) ?? 0),
   }));
   const plannedEntryIds = new Set(items.map((item) => item.transaction.ledgerEntryId));
   const accounts = new Map<string, InvoiceAccount>();
