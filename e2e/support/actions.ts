@@ -3,9 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 
 type Scope = Page | Locator;
 
-/** Has the app's origin and storage, but does not start the app. */
-export const SEED_PATH = '/health';
-
 /** Finds a button or a link by its exact name. */
 export function getControl(scope: Scope, name: string | RegExp) {
   return scope
@@ -31,7 +28,6 @@ export function setInterfaceLanguage(page: Page, language: string) {
 }
 
 export async function waitUntilCached(page: Page) {
-  if (page.url().endsWith(SEED_PATH)) await page.goto('/more');
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, {
     timeout: 60_000,
   });

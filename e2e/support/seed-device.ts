@@ -6,78 +6,65 @@ import {
 } from '@craftsman/domain/test/record-builders';
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import type { DexieStorageInternals } from 'rxdb/plugins/core';
-import { getDexieStoreSchema } from 'rxdb/plugins/storage-dexie';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
-import type { Table } from '../../apps/app/src/data/store/database';
 import { openStore } from '../../apps/app/src/data/store/open-store';
 import type { Store } from '../../apps/app/src/data/store/store';
 import { queryRows } from '../../apps/app/src/data/store/table-access';
 import { createTestEnvironment } from '../../apps/app/test/test-environment';
-import { SEED_PATH } from './actions';
-
-/** Defined in the page by the script at `DEXIE_SCRIPT_PATH`. */
-declare const Dexie: new (name: string) => Awaited<DexieStorageInternals>['dexieDb'];
 
 const STORE_NAME = 'craftsman';
 const ROWS_PER_TRANSFER = 5_000;
-const DEXIE_SCRIPT_PATH = createRequire(import.meta.resolve('rxdb')).resolve('dexie');
 
-/** Creates the table as RxDB's Dexie storage would, which saves a start of the app. */
-async function copyTableToBrowser(table: Table, page: Page) {
-  const rows = await queryRows(table, { field: 'id', bounds: { $gte: '' } });
-  const databaseName = `rxdb-dexie-${STORE_NAME}--0--${table.name}`;
-  const docs = getDexieStoreSchema(table.schema.jsonSchema);
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_TRANSFER) {
-    await page.evaluate(
-      async (args) => {
-        const database = new Dexie(args.databaseName);
-        database
-          .version(1)
-          .stores({ docs: args.docs, changes: '++sequence, id', attachments: 'id' });
-        // The Dexie storage stores indexed booleans as strings.
-        await database
-          .table('docs')
-          .bulkPut(JSON.parse(args.json).map((row: object) => ({ ...row, _deleted: '0' })));
-        database.close();
-      },
-      { databaseName, docs, json: JSON.stringify(rows.slice(offset, offset + ROWS_PER_TRANSFER)) },
-    );
-  }
-}
-
-function copyFileToBrowser(fileId: string, bytes: Uint8Array, page: Page) {
+/** `json` is an array of rows, or of `[key, base64]` pairs for the object store `blobs`. */
+function writeToIndexedDb(page: Page, databaseName: string, objectStoreName: string, json: string) {
   return page.evaluate(
     (args) =>
       new Promise((resolve, reject) => {
-        const content = Uint8Array.from(atob(args.base64), (character) => character.charCodeAt(0));
-        const request = indexedDB.open(args.databaseName, 1);
-        request.onupgradeneeded = () => request.result.createObjectStore('blobs');
+        const request = indexedDB.open(args.databaseName);
         request.onsuccess = () => {
-          const transaction = request.result.transaction('blobs', 'readwrite');
-          transaction
-            .objectStore('blobs')
-            .put(new Blob([content], { type: 'application/octet-stream' }), args.fileId);
+          const transaction = request.result.transaction(args.objectStoreName, 'readwrite');
+          const objectStore = transaction.objectStore(args.objectStoreName);
+          for (const item of JSON.parse(args.json)) {
+            if (!Array.isArray(item)) objectStore.put(item);
+            else
+              objectStore.put(
+                new Blob([Uint8Array.from(atob(item[1]), (character) => character.charCodeAt(0))]),
+                item[0],
+              );
+          }
           transaction.oncomplete = () => resolve(request.result.close());
           transaction.onerror = () => reject(transaction.error);
         };
       }),
-    { databaseName: `${STORE_NAME}-blobs`, fileId, base64: Buffer.from(bytes).toString('base64') },
+    { databaseName, objectStoreName, json },
   );
 }
 
+/** `page` must show the app, which creates the database. */
 async function copyStoreToBrowser(store: Store, page: Page) {
-  await page.goto(SEED_PATH);
-  await page.evaluate(await readFile(DEXIE_SCRIPT_PATH, 'utf8'));
-  for (const table of Object.values(store.database.collections))
-    await copyTableToBrowser(table, page);
-  for await (const files of store.scan('files', 50)) {
-    for (const { id } of files) {
-      const bytes = await store.blobs.read(id);
-      if (bytes) await copyFileToBrowser(id, bytes, page);
+  for (const table of Object.values(store.database.collections)) {
+    const rows = await queryRows(table, { field: 'id', bounds: { $gte: '' } });
+    for (let offset = 0; offset < rows.length; offset += ROWS_PER_TRANSFER) {
+      // The Dexie storage stores indexed booleans as strings.
+      const batch = rows
+        .slice(offset, offset + ROWS_PER_TRANSFER)
+        .map((row) => ({ ...row, _deleted: '0' }));
+      await writeToIndexedDb(
+        page,
+        `rxdb-dexie-${STORE_NAME}--0--${table.name}`,
+        'docs',
+        JSON.stringify(batch),
+      );
     }
+  }
+  for await (const files of store.scan('files', 50)) {
+    const contents = await Promise.all(
+      files.map(async ({ id }) => ({ id, bytes: await store.blobs.read(id) })),
+    );
+    const pairs = contents.flatMap(({ id, bytes }) =>
+      bytes ? [[id, Buffer.from(bytes).toString('base64')]] : [],
+    );
+    await writeToIndexedDb(page, `${STORE_NAME}-blobs`, 'blobs', JSON.stringify(pairs));
   }
 }
 
@@ -92,7 +79,8 @@ export async function seedDevice<Value>(
   const options = { name: randomUUID(), storage: getRxStorageMemory(), multiInstance: false };
   const store = await openStore(options, createTestEnvironment({ getTime: Date.now }));
   try {
-    const value = await populateStore(store);
+    const [value] = await Promise.all([populateStore(store), page.goto('/onboarding')]);
+    await page.getByRole('heading').waitFor();
     await copyStoreToBrowser(store, page);
     return value;
   } finally {
