@@ -25,7 +25,7 @@ export function createConflict<Name extends CollectionName>(
   const values = splitIntoGroups(collection, lost);
   const lostValues = groups.map((group) => [group, getStamp(lost, group), values.get(group)]);
   // A delete hides the whole record, so every further edit is a new loss.
-  const hiddenStamps = groups.includes('deleted') ? lost.stamps : null;
-  const id = deriveId(type, collection, lost.id, JSON.stringify([lostValues, hiddenStamps]));
+  const hiddenValues = groups.includes('deleted') ? [lost.stamps, ...values] : null;
+  const id = deriveId(type, collection, lost.id, JSON.stringify([lostValues, hiddenValues]));
   return { id, ...conflict };
 }

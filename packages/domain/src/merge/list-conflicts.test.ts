@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildDocumentFields } from '../../test/document-builders';
-import { buildRecord } from '../../test/record-builders';
+import { buildCustomerFields, buildRecord } from '../../test/record-builders';
 import { listConflicts } from './list-conflicts';
 import { mergeRecords } from './merge-records';
 
@@ -15,4 +15,16 @@ it('reports one renumbering, however many numbers the losing version had', () =>
   expect(listConflicts('documents', { existing, incoming }, merge, [])).toMatchObject([
     { type: 'renumbered', lost: { number: 'B-2' } },
   ]);
+});
+
+it('reports each of two edits with equal stamps that a delete hides', () => {
+  const customer = buildRecord('customers', buildCustomerFields());
+  const existing = { ...customer, deleted: true, stamps: { deleted: 1 } };
+  const conflictIds = ['First', 'Second'].flatMap((notes) => {
+    const incoming = { ...customer, notes, stamps: { notes: 2 } };
+    const merge = mergeRecords('customers', existing, incoming);
+    return listConflicts('customers', { existing, incoming }, merge, []).map(({ id }) => id);
+  });
+
+  expect(new Set(conflictIds).size).toBe(2);
 });
