@@ -1,3 +1,4 @@
+import type { Document } from '@craftsman/domain/records/document';
 import { unwrapResult } from '@craftsman/domain/result';
 import { buildLine, ORDINARY_IBAN } from '@craftsman/domain/test/record-builders';
 import { readBankStatement } from '@craftsman/paperwork/imports/bank-statement';
@@ -67,4 +68,14 @@ export function previewEntries(store: Store, entries: string[], account = ORDINA
 
 export async function importEntries(store: Store, ...entries: string[]) {
   await bookImport(store, await previewEntries(store, entries));
+}
+
+/** Imports the statement entry `entry`, for which the user has picked `invoice`. */
+export async function assignEntry(store: Store, entry: string, invoice: Document) {
+  const action = { type: 'payInvoice', invoice } as const;
+  const proposals = await previewEntries(store, [entry]);
+  await bookImport(
+    store,
+    proposals.map((proposal) => ({ ...proposal, action })),
+  );
 }

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { isEffective } from '@craftsman/domain/documents/document-status';
 import { compareDecimals, isZero, sumAmounts } from '@craftsman/domain/money/decimal';
+import { limitAmount } from '@craftsman/domain/payments/limit-amount';
 import { splitIntoGroups } from '@craftsman/domain/records/field-groups';
 import { getFrozenContent, listTypedTexts, listVisibleTexts } from './journal';
+import { UNREFERENCED_DATE } from './user-actions';
 
 function checkConvergence(records, devices) {
   for (const device of devices) {
@@ -110,7 +112,8 @@ function checkBankTransactions({ documents, ledgerEntries, bankTransactions }) {
     const { reference, replacedInvoiceId } = documents.find(({ id }) => id === invoiceId);
     return replacedInvoiceId === null ? reference : getOriginalReference(replacedInvoiceId);
   }
-  const getKey = ({ documentId, date }) => `${getOriginalReference(documentId)}/${date}`;
+  const getKey = ({ documentId, date }) =>
+    date === UNREFERENCED_DATE ? date : `${getOriginalReference(documentId)}/${date}`;
 
   for (const transaction of bankTransactions) {
     const key = getKey(transaction);
@@ -129,6 +132,20 @@ function checkBankTransactions({ documents, ledgerEntries, bankTransactions }) {
     assert.ok(
       compareDecimals(bookedAmount, transaction.amount) <= 0,
       `The bank transaction ${key} of ${transaction.amount} is booked as ${bookedAmount}`,
+    );
+  }
+}
+
+/** Corrections can lower an entry or move it to another invoice, but never multiply it. */
+function checkEntryBalances({ ledgerEntries }) {
+  for (const { id, amount } of ledgerEntries.filter((entry) => entry.originalEntryId === null)) {
+    const balance = sumEntries(
+      ledgerEntries.filter((entry) => (entry.originalEntryId ?? entry.id) === id),
+    );
+    assert.equal(
+      limitAmount(balance, amount),
+      balance,
+      `The entry ${id} of ${amount} counts as ${balance}`,
     );
   }
 }
@@ -152,5 +169,6 @@ export function checkInvariants(records, devices) {
   checkNumbers(records);
   checkCustomers(records);
   checkLedger(records, devices);
+  checkEntryBalances(records);
   checkBankTransactions(records);
 }

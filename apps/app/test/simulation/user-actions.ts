@@ -28,7 +28,7 @@ import { prepareSigning, signReport } from '../../src/data/reports/sign-report';
 import { createReport, deleteReport, updateReport } from '../../src/data/reports/work-reports';
 import { deleteRecord, getToday } from '../../src/data/store/record-commands';
 import type { Store } from '../../src/data/store/store';
-import { importEntries } from '../bookkeeping-helpers';
+import { assignEntry, importEntries } from '../bookkeeping-helpers';
 import { buildSignatureInput } from '../signature-builders';
 import type { Random } from './create-random';
 
@@ -51,6 +51,14 @@ export interface UserAction {
 /** Both paid through the bank and booked by hand, so that a statement can confirm an entry. */
 const INSTALMENT_AMOUNT = '40.00';
 
+/** The date of the only bank transaction without a reference. */
+export const UNREFERENCED_DATE = '2027-01-10';
+
+const unreferencedCredit = buildPayment({
+  id: 'unreferenced',
+  date: UNREFERENCED_DATE,
+  amount: '95.00',
+});
 const signature = buildSignatureInput();
 
 const isDraft = (document) => document.status === 'draft';
@@ -189,6 +197,11 @@ export const USER_ACTIONS: UserAction[] = [
         document.kind === 'invoice' && isPosted(document) && document.replacedInvoiceId === null,
       run: importStatement,
     },
+    assignTransaction: {
+      weight: 2,
+      isApplicable: isIssuedInvoice,
+      run: ({ store }, invoice) => assignEntry(store, unreferencedCredit, invoice),
+    },
     recordRefund: {
       weight: 3,
       isApplicable: (document) => isOpenItem(document) && isPositive(getOverpayment(document)),
@@ -207,7 +220,7 @@ export const USER_ACTIONS: UserAction[] = [
         issueDocument(store, (await createCreditNote(store, id, '20.00')).id),
     },
     cancelInvoice: {
-      weight: 1,
+      weight: 2,
       isApplicable: isIssuedInvoice,
       run: ({ store, pickItem }, { id }) =>
         pickItem([cancelDocument, cancelAndCopyInvoice])(store, id),

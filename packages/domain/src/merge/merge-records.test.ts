@@ -143,3 +143,14 @@ it('keeps a second signature of the same content as a conflict copy', () => {
     conflictCopy: { signerName: 'B', conflictOfId: invoice.id },
   });
 });
+
+it('applies the cancellation that comes with a second signature of the same content', () => {
+  const invoice = buildRecord('documents', buildDocumentFields({ status: 'sent', snapshot }));
+  const cancellation = { status: 'cancelled', cancelledAt: '2027-01-09' };
+  const first = editRecord('documents', invoice, buildSignature('A'), 1);
+  const second = editRecord('documents', invoice, { ...buildSignature('B'), ...cancellation }, 2);
+  expect(mergeRecords('documents', first, second).record).toMatchObject({
+    signerName: 'A',
+    ...cancellation,
+  });
+});

@@ -42,6 +42,14 @@ function createConflictCopy<Name extends CollectionName>(
   });
 }
 
+/** Two signatures under equal content leave one document, to which a cancellation or a reminder applies. */
+function isSameDocument(collection: CollectionName, decisions: GroupDecision[]): boolean {
+  return (
+    collection === 'documents' &&
+    !decisions.some(({ group, hasDifferentValues }) => group === 'content' && hasDifferentValues)
+  );
+}
+
 function combineVersions<Name extends CollectionName>(
   collection: Name,
   { existing, incoming }: Versions<Name>,
@@ -76,9 +84,16 @@ export function mergeRecords<Name extends CollectionName>(
   const versions = { existing, incoming };
   const decisions = chooseWinners(collection, versions);
   const conflictCopy = createConflictCopy(collection, versions, decisions);
-  if (conflictCopy) return { record: existing, conflictCopy, decisions: [], lostNumbers: [] };
+  if (conflictCopy && !isSameDocument(collection, decisions)) {
+    return { record: existing, conflictCopy, decisions: [], lostNumbers: [] };
+  }
 
   const record = combineVersions(collection, versions, decisions);
+  if (conflictCopy) {
+    const sharedDecisions = decisions.filter(({ group }) => group !== 'signature');
+    return { record, conflictCopy, decisions: sharedDecisions, lostNumbers: [] };
+  }
+
   const result = { record, conflictCopy: null, decisions, lostNumbers: [] };
   if (collection !== 'documents') return result;
 

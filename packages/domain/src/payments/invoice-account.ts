@@ -15,7 +15,7 @@ export interface InvoiceAccount {
   invoice: Document;
   /** Includes drafts and cancelled credit notes. */
   creditNotes: Document[];
-  /** The entries of `invoice`, and of the cancelled invoices that it replaces. */
+  /** The entries of `invoice` and of the cancelled invoices that it replaces, with their undo entries. */
   entries: AccountEntry[];
   /** The statement lines of the same invoices. */
   bankTransactions: BankTransactionFields[];

@@ -26,10 +26,24 @@ function getLastEventDate({ invoice, creditNotes, entries }: InvoiceAccount): st
   return getLatestDate(firstDate, ...otherDates, invoice.cancelledAt);
 }
 
+type OriginalEntry = Pick<AccountEntry, 'id' | 'kind' | 'documentId'>;
+
+/**
+ * Lists the entries that have corrections on this invoice but are not in its account. A sync moves
+ * an entry away if another device assigned its statement line to a different invoice, or if the
+ * cancellation of the replaced invoice ends up in a conflict copy.
+ */
+function listMovedEntries(account: InvoiceAccount): OriginalEntry[] {
+  const entryIds = new Set(account.entries.map((entry) => entry.id));
+  return listOwnEntries(account).flatMap(({ originalEntryId: id, kind, documentId }) =>
+    id === null || entryIds.has(id) ? [] : [{ id, kind, documentId }],
+  );
+}
+
 /** Plans the entry that brings the balance of `original` to `validAmount`. */
 function planAmountCorrection(
   account: InvoiceAccount,
-  original: AccountEntry,
+  original: OriginalEntry,
   validAmount: string,
 ): AccountEntry[] {
   const balance = calculateEntryBalance(account, original.id);
@@ -78,7 +92,7 @@ function planVatCorrection(account: InvoiceAccount): AccountEntry[] {
 export function planCorrections(account: InvoiceAccount): AccountEntry[] {
   const validAmounts = calculateValidAmounts(account);
   const corrected = { ...account, entries: [...account.entries] };
-  for (const original of listOriginalEntries(account)) {
+  for (const original of [...listMovedEntries(account), ...listOriginalEntries(account)]) {
     const validAmount = validAmounts.get(original.id) ?? '0.00';
     corrected.entries.push(...planAmountCorrection(corrected, original, validAmount));
   }

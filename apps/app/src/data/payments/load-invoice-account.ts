@@ -3,7 +3,9 @@ import {
   deriveReplacementId,
   type InvoiceAccount,
 } from '@craftsman/domain/payments/invoice-account';
+import { deriveUndoId } from '@craftsman/domain/payments/payment-entries';
 import type { Document } from '@craftsman/domain/records/document';
+import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import { listDerivedDocuments } from '../documents/billing';
 import { findRecord } from '../store/record-commands';
@@ -26,6 +28,20 @@ async function listReplacedInvoiceIds(store: StoreReader, invoice: Document): Pr
   return [replaced.id, ...(await listReplacedInvoiceIds(store, replaced))];
 }
 
+/** An undo counts wherever it was booked, because a sync can move its entry to another invoice. */
+async function listAccountEntries(
+  store: StoreReader,
+  invoiceIds: string[],
+): Promise<LedgerEntry[]> {
+  const entryLists = await Promise.all(
+    invoiceIds.map((id) => store.list('ledgerEntries', 'byDocument', { prefix: [id] })),
+  );
+  const entries = entryLists.flat();
+  const entryIds = entries.map((entry) => entry.id);
+  const undoIds = entryIds.map(deriveUndoId).filter((id) => !entryIds.includes(id));
+  return [...entries, ...(await store.getMany('ledgerEntries', undoIds)).values()];
+}
+
 /** Returns `null` if no invoice has the id `invoiceId`. */
 export async function loadInvoiceAccount(
   store: StoreReader,
@@ -35,18 +51,14 @@ export async function loadInvoiceAccount(
   if (invoice?.kind !== 'invoice') return null;
 
   const invoiceIds = [invoice.id, ...(await listReplacedInvoiceIds(store, invoice))];
-  const ranges = invoiceIds.map((id) => ({ prefix: [id] }));
   const [creditNotes, entries, bankTransactions] = await Promise.all([
     listDerivedDocuments(store, invoice.id),
-    Promise.all(ranges.map((range) => store.list('ledgerEntries', 'byDocument', range))),
-    Promise.all(ranges.map((range) => store.list('bankTransactions', 'byDocument', range))),
+    listAccountEntries(store, invoiceIds),
+    Promise.all(
+      invoiceIds.map((id) => store.list('bankTransactions', 'byDocument', { prefix: [id] })),
+    ),
   ]);
-  return {
-    invoice,
-    creditNotes,
-    entries: entries.flat(),
-    bankTransactions: bankTransactions.flat(),
-  };
+  return { invoice, creditNotes, entries, bankTransactions: bankTransactions.flat() };
 }
 
 /** Rejects with the problem `invoiceNotEffective` unless the invoice can take payments. */
