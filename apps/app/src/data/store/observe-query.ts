@@ -1,3 +1,4 @@
+import { debounceTime, startWith, Subject, take } from 'rxjs';
 import type { Store, StoreChange, StoreReader } from './store';
 
 interface QueryObserver<Value> {
@@ -8,6 +9,16 @@ interface QueryObserver<Value> {
 interface TrackingReader {
   reader: StoreReader;
   isAffectedBy: (change: StoreChange) => boolean;
+}
+
+const queryStarts = new Subject<void>();
+
+/** Calls `callback` once no query has started for `durationMs`. Returns the function that cancels it. */
+export function scheduleWhenIdle(durationMs: number, callback: () => void): () => void {
+  const subscription = queryStarts
+    .pipe(startWith(undefined), debounceTime(durationMs), take(1))
+    .subscribe(callback);
+  return () => subscription.unsubscribe();
 }
 
 /** Wraps `store` and records what is read, as `<recordType>/<id>` keys and key prefixes. */
@@ -73,6 +84,7 @@ export function observeQuery<Value>(
   const state = { isActive: true, isRunning: false, isStale: true };
 
   async function runQuery(): Promise<void> {
+    queryStarts.next();
     state.isStale = false;
     tracker = createTrackingReader(store);
     try {

@@ -4,6 +4,7 @@ import { listCatalogItems } from '../../data/catalog/catalog-items';
 import { listCustomers } from '../../data/customers/customers';
 import { loadSummaries } from '../../data/ledger/summary';
 import { prepareSearchIndexes } from '../../data/search/search-everything';
+import { scheduleWhenIdle } from '../../data/store/observe-query';
 import { getToday } from '../../data/store/record-commands';
 import type { SearchOrder, Store, StoreReader } from '../../data/store/store';
 import { useStore } from '../../data/store/store-context';
@@ -11,8 +12,8 @@ import { useQuery } from '../../data/store/use-query';
 import { getSyncStatus } from '../../sync/records/sync-status';
 import { useNameOrder } from '../common/use-list-filter';
 
-/** Lets the first screen load before the caches do, also on a slow device. */
-const PRELOAD_DELAY_MS = 2_000;
+/** The caches wait for this pause in the screens' queries, so that they delay none of them. */
+const IDLE_DURATION_MS = 2_000;
 
 async function hasSyncedOnce(store: StoreReader): Promise<boolean> {
   return (await getSyncStatus(store)).lastSyncMs !== null;
@@ -33,10 +34,9 @@ export function useCachePreload(): void {
   const hasSynced = useQuery(hasSyncedOnce);
   useEffect(() => {
     // A failure needs no message, because each screen loads its cache itself if it has to.
-    const timeoutId = setTimeout(
+    return scheduleWhenIdle(
+      IDLE_DURATION_MS,
       () => void preloadCaches(store, nameOrder).catch(console.warn),
-      PRELOAD_DELAY_MS,
     );
-    return () => clearTimeout(timeoutId);
   }, [store, nameOrder, hasSynced]);
 }
