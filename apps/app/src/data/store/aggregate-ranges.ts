@@ -1,6 +1,6 @@
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import { getChangedDocumentsSince } from 'rxdb/plugins/core';
-import { writeCacheValues } from './cache-values';
+import { writeCacheTexts } from './cache-texts';
 import type { Database, Table } from './database';
 import { encodeKeyRange, type KeyRange } from './index-keys';
 import { findNextWriteTime } from './rising-write-times';
@@ -60,7 +60,7 @@ export async function aggregateRanges<Name extends CollectionName, Value>(
   );
   // The changes are read before the ranges, so a write in between is found by the next call.
   const { rows: changedRows, nextWriteTime } = await loadChanges(table, [...cache.values()]);
-  const cacheUpdates = new Map<string, CachedValue<Value>>();
+  const cacheUpdates = new Map<string, string>();
 
   function isCurrent({ rowIds }: CachedValue<Value>, range: KeyRange): boolean {
     const { $gte, $lte } = encodeKeyRange(range);
@@ -78,12 +78,12 @@ export async function aggregateRanges<Name extends CollectionName, Value>(
     const cached = cache.get(getCacheKey(range));
     const current = cached && isCurrent(cached, range) ? cached : await reduceRange(range);
     if (cached?.nextWriteTime !== nextWriteTime) {
-      cacheUpdates.set(getCacheKey(range), { ...current, nextWriteTime });
+      cacheUpdates.set(getCacheKey(range), JSON.stringify({ ...current, nextWriteTime }));
     }
     return current.value;
   }
 
   const values = await Promise.all(ranges.map(loadValue));
-  await writeCacheValues(database, cacheUpdates);
+  await writeCacheTexts(database, cacheUpdates);
   return values;
 }

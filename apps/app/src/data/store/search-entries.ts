@@ -1,12 +1,10 @@
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
-import { foldText } from '@craftsman/domain/text/fold-text';
-import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import { getChangedDocumentsSince } from 'rxdb/plugins/core';
 import { getIndexDefinition } from './collection-indexes';
 import type { Database } from './database';
-import type { SearchEntry } from './index-definition';
-import { encodeKey } from './index-keys';
+import { createIndexedEntry, IndexedEntry } from './indexed-entry';
 import { getTableName, parseRows, type Row } from './rows';
+import { applyChanges, compareSortKeys, type EntryChanges } from './search-order';
 import {
   readSnapshot,
   readSnapshotHeader,
@@ -19,90 +17,60 @@ const BATCH_SIZE = 250;
 /** Fewer changes are indexed again each time the snapshot is loaded. */
 const MIN_CHANGE_COUNT_FOR_SNAPSHOT = 200;
 
-export interface IndexedEntry extends Pick<SearchEntry, 'sortValues'> {
-  id: string;
-  foldedText: string;
-  parentIds: (string | null)[];
-  tags: string[];
-  sortKey: string;
-}
-
 /** The search entries of one collection, up to date as of the storage's `checkpoint`. */
 export interface SearchEntries {
   checkpoint: Checkpoint;
-  entriesById: Map<string | null, IndexedEntry>;
-}
-
-export function compareSortKeys(left: IndexedEntry, right: IndexedEntry): number {
-  if (left.sortKey === right.sortKey) return left.id < right.id ? -1 : 1;
-  return left.sortKey < right.sortKey ? -1 : 1;
+  /** Ordered by `compareSortKeys`. */
+  sorted: IndexedEntry[];
 }
 
 export async function loadSearchEntries(
   database: Database,
   collection: CollectionName,
 ): Promise<SearchEntries> {
-  const snapshot = await readSnapshot<IndexedEntry>(database, collection);
-  return {
-    checkpoint: snapshot?.checkpoint,
-    entriesById: new Map(snapshot?.entries.map((entry) => [entry.id, entry])),
-  };
+  const { checkpoint, lines = [] } = (await readSnapshot(database, collection)) ?? {};
+  return { checkpoint, sorted: lines.map((line) => new IndexedEntry(line)) };
 }
 
 function createEntry<Name extends CollectionName>(
   collection: Name,
   record: RecordOf<Name>,
-): IndexedEntry | undefined {
+): IndexedEntry | null {
   const { getSearchEntry } = getIndexDefinition(collection);
-  if (record.deleted || !getSearchEntry) return undefined;
-  const { texts, parentIds = [], tags = [], sortKey, sortValues } = getSearchEntry(record);
-  const words = new Set(foldText(joinNonEmpty(texts, ' ')).split(' '));
-  return {
-    id: record.id,
-    foldedText: [...words].join(' '),
-    parentIds,
-    tags,
-    sortKey: encodeKey(sortKey),
-    sortValues,
-  };
+  if (record.deleted || !getSearchEntry) return null;
+  return createIndexedEntry(record.id, getSearchEntry(record));
 }
 
-/**
- * Indexes the rows written since `entries.checkpoint`, and stores a snapshot if there were many.
- * Returns the ids of those rows.
- */
+/** Indexes the rows written since `entries.checkpoint`, and stores a snapshot if there were many. */
 export async function updateSearchEntries(
   database: Database,
   collection: CollectionName,
   entries: SearchEntries,
-): Promise<Set<string>> {
+): Promise<EntryChanges> {
   const { storageInstance } = database[getTableName(collection)];
-  const changedIds = new Set<string>();
+  const changes: EntryChanges = new Map();
+  let { checkpoint } = entries;
   let isBatchFull = true;
   while (isBatchFull) {
     const batch = await getChangedDocumentsSince<Row, Checkpoint>(
       storageInstance,
       BATCH_SIZE,
-      entries.checkpoint,
+      checkpoint,
     );
     for (const record of parseRows(collection, batch.documents)) {
-      const entry = createEntry(collection, record);
-      if (entry) entries.entriesById.set(record.id, entry);
-      else entries.entriesById.delete(record.id);
-      changedIds.add(record.id);
+      changes.set(record.id, createEntry(collection, record));
     }
-    entries.checkpoint = batch.checkpoint;
+    checkpoint = batch.checkpoint;
     isBatchFull = batch.documents.length === BATCH_SIZE;
   }
+  entries.checkpoint = checkpoint;
+  entries.sorted = applyChanges(entries.sorted, changes, compareSortKeys);
 
-  if (changedIds.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT) {
-    await writeSnapshot(database, collection, {
-      checkpoint: entries.checkpoint,
-      // Sorted entries make the sort after the next start quick.
-      entries: [...entries.entriesById.values()].sort(compareSortKeys),
-    });
+  if (changes.size >= MIN_CHANGE_COUNT_FOR_SNAPSHOT) {
+    const lines = entries.sorted.map((entry) => entry.line);
+    await writeSnapshot(database, collection, { checkpoint, lines });
   }
-  return changedIds;
+  return changes;
 }
 
 /** Replaces a snapshot that lacks many changes. It reads no entry unless it has to. */

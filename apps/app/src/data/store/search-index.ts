@@ -1,31 +1,40 @@
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import { createLockManager } from '../../platform/create-lock-manager';
 import type { Database } from './database';
+import type { IndexedEntry } from './indexed-entry';
 import { getTableName } from './rows';
 import {
   loadSearchEntries,
   refreshSnapshot,
   updateSearchEntries,
-  type IndexedEntry,
   type SearchEntries,
 } from './search-entries';
-import { createSortedViews, type SortedViews } from './search-order';
-import { createQueryMatcher, narrowsQuery } from './search-query';
-import type { SearchOptions } from './store';
+import {
+  applyChanges,
+  createComparator,
+  dependsOnCustomers,
+  type CompareEntries,
+} from './search-order';
+import { createQueryMatcher, narrowsQuery, type QueryMatcher } from './search-query';
+import type { SearchOptions, SearchOrder } from './store';
 
 const PARENT_COLLECTIONS = ['customers', 'projects'] as const;
+const COLLECTIONS_WITHOUT_PARENTS: CollectionName[] = ['customers', 'catalogItems'];
 
 export interface SearchIndex {
   findIds: (collection: CollectionName, query: string, options: SearchOptions) => Promise<string[]>;
   prepare: (collection: CollectionName) => Promise<void>;
 }
 
-interface CollectionIndex {
-  entries: SearchEntries;
-  views: SortedViews;
+/** The entries of a collection in an order that a list has requested. */
+interface SortedView {
+  collection: CollectionName;
+  order: SearchOrder;
+  compare: CompareEntries;
+  entries: IndexedEntry[];
 }
 
-/** A scan that reached the end of a view. A query that narrows `query` need only check `candidates`. */
+/** A scan that reached the last entry. A query that narrows `query` need only check `candidates`. */
 interface CompleteScan {
   query: string;
   candidates: IndexedEntry[];
@@ -33,9 +42,10 @@ interface CompleteScan {
 
 /** Substring search cannot use a storage index, so it scans folded texts that are kept in memory. */
 export function createSearchIndex(database: Database): SearchIndex {
-  const indexes = new Map<CollectionName, CollectionIndex>();
+  const indexes = new Map<CollectionName, SearchEntries>();
   const currentCollections = new Set<CollectionName>();
-  const scansByView = new Map<IndexedEntry[], CompleteScan>();
+  const views = new Map<string, SortedView>();
+  const scansByEntries = new Map<IndexedEntry[], CompleteScan>();
   const runExclusive = createLockManager();
 
   // The subscription ends when the database closes. It also reports the writes of other tabs.
@@ -45,58 +55,81 @@ export function createSearchIndex(database: Database): SearchIndex {
     }
   });
 
-  function findCustomer({ parentIds }: IndexedEntry): IndexedEntry | undefined {
-    return indexes.get('customers')?.entries.entriesById.get(parentIds[0] ?? null);
+  async function updateIndex(collection: CollectionName, index: SearchEntries): Promise<void> {
+    const changes = await updateSearchEntries(database, collection, index);
+    scansByEntries.clear();
+    for (const [key, view] of views) {
+      if (view.collection === collection)
+        view.entries = applyChanges(view.entries, changes, view.compare);
+      else if (collection === 'customers' && dependsOnCustomers(view.order)) views.delete(key);
+    }
   }
 
-  async function loadIndex(collection: CollectionName): Promise<CollectionIndex> {
-    const entries = await loadSearchEntries(database, collection);
-    const index = { entries, views: createSortedViews(entries, findCustomer) };
-    indexes.set(collection, index);
-    return index;
-  }
-
-  function getCurrentIndex(collection: CollectionName): Promise<CollectionIndex> {
+  function getCurrentIndex(collection: CollectionName): Promise<SearchEntries> {
     return runExclusive(collection, async () => {
-      const cachedIndex = indexes.get(collection);
-      if (cachedIndex && currentCollections.has(collection)) return cachedIndex;
+      const index = indexes.get(collection) ?? (await loadSearchEntries(database, collection));
+      indexes.set(collection, index);
+      if (currentCollections.has(collection)) return index;
 
-      const index = cachedIndex ?? (await loadIndex(collection));
       currentCollections.add(collection);
       try {
-        index.views.applyChanges(await updateSearchEntries(database, collection, index.entries));
+        await updateIndex(collection, index);
       } catch (error) {
-        indexes.delete(collection);
+        currentCollections.delete(collection);
         throw error;
       }
-      scansByView.clear();
-      if (collection === 'customers') indexes.forEach(({ views }) => views.applyCustomerChanges());
       return index;
     });
+  }
+
+  async function listEntries(
+    collection: CollectionName,
+    order?: SearchOrder,
+  ): Promise<IndexedEntry[]> {
+    const customers =
+      order && dependsOnCustomers(order) ? await getCurrentIndex('customers') : null;
+    const { sorted } = await getCurrentIndex(collection);
+    if (!order) return sorted;
+
+    const key = JSON.stringify([collection, order]);
+    const cachedView = views.get(key);
+    if (cachedView) return cachedView.entries;
+    const compare = createComparator(order, customers?.sorted ?? []);
+    const entries = [...sorted].sort(compare);
+    views.set(key, { collection, order, compare, entries });
+    return entries;
+  }
+
+  async function createMatcher(collection: CollectionName, query: string): Promise<QueryMatcher> {
+    const needsParents = query !== '' && !COLLECTIONS_WITHOUT_PARENTS.includes(collection);
+    const parentCollections = needsParents
+      ? PARENT_COLLECTIONS.filter((name) => name !== collection)
+      : [];
+    return createQueryMatcher(
+      query,
+      await Promise.all(parentCollections.map((name) => listEntries(name))),
+    );
   }
 
   return {
     prepare: (collection) => runExclusive(collection, () => refreshSnapshot(database, collection)),
     async findIds(collection, query, { tags = [], order, limit }) {
-      if (order) await getCurrentIndex('customers');
-      const entries = (await getCurrentIndex(collection)).views.listEntries(order);
-      const needsParents = query !== '' && entries.some((entry) => entry.parentIds.length > 0);
-      const parentIndexes = needsParents
-        ? await Promise.all(PARENT_COLLECTIONS.map(getCurrentIndex))
-        : [];
-      const parents = parentIndexes.flatMap(({ views }) => views.listEntries(undefined));
-
-      const { matches, isCandidate } = createQueryMatcher(query, parents);
-      const scan = scansByView.get(entries);
+      const [entries, { matches, isCandidate }] = await Promise.all([
+        listEntries(collection, order),
+        createMatcher(collection, query),
+      ]);
+      const hasTags = (entry: IndexedEntry): boolean =>
+        tags.every((tag) => entry.details.tags?.includes(tag));
+      const scan = scansByEntries.get(entries);
       const candidates: IndexedEntry[] = [];
       const ids: string[] = [];
       for (const entry of scan && narrowsQuery(query, scan.query) ? scan.candidates : entries) {
         if (ids.length >= limit) return ids;
         if (!isCandidate(entry)) continue;
         candidates.push(entry);
-        if (tags.every((tag) => entry.tags.includes(tag)) && matches(entry)) ids.push(entry.id);
+        if (matches(entry) && hasTags(entry)) ids.push(entry.id);
       }
-      scansByView.set(entries, { query, candidates });
+      scansByEntries.set(entries, { query, candidates });
       return ids;
     },
   };

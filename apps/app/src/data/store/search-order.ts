@@ -1,29 +1,35 @@
-import { compareSortKeys, type IndexedEntry, type SearchEntries } from './search-entries';
+import type { IndexedEntry } from './indexed-entry';
 import type { SearchOrder } from './store';
 
 /** Above this number of changed entries, sorting again is faster than inserting each of them. */
 const MAX_INSERTION_COUNT = 200;
 const CUSTOMER_COLUMN_PREFIX = 'customer.';
 
-type FindCustomer = (entry: IndexedEntry) => IndexedEntry | undefined;
-type CompareEntries = (left: IndexedEntry, right: IndexedEntry) => number;
+export type CompareEntries = (left: IndexedEntry, right: IndexedEntry) => number;
+/** By id, the new entry, or `null` for a removed one. */
+export type EntryChanges = Map<string, IndexedEntry | null>;
 
-/** The entries of one collection in each order that has been requested. */
-export interface SortedViews {
-  listEntries: (order: SearchOrder | undefined) => IndexedEntry[];
-  applyChanges: (changedIds: Set<string>) => void;
-  /** Discards the views whose order depends on the customers. */
-  applyCustomerChanges: () => void;
+export function compareSortKeys(left: IndexedEntry, right: IndexedEntry): number {
+  if (left.sortKey === right.sortKey) return left.id < right.id ? -1 : 1;
+  return left.sortKey < right.sortKey ? -1 : 1;
 }
 
-function createComparator(
-  { column, descending, locale }: SearchOrder,
-  findCustomer: FindCustomer,
-): CompareEntries {
-  const valueName = column.replace(CUSTOMER_COLUMN_PREFIX, '');
-  const getValue = (entry: IndexedEntry): string | number =>
-    (valueName === column ? entry : findCustomer(entry))?.sortValues?.[valueName] ?? '';
-  const collator = new Intl.Collator(locale, { numeric: true });
+export function dependsOnCustomers({ column }: SearchOrder): boolean {
+  return column.startsWith(CUSTOMER_COLUMN_PREFIX);
+}
+
+/** An entry's customer is its first parent. `customers` may be empty unless `order` depends on them. */
+export function createComparator(order: SearchOrder, customers: IndexedEntry[]): CompareEntries {
+  const valueName = order.column.replace(CUSTOMER_COLUMN_PREFIX, '');
+  const customersById =
+    dependsOnCustomers(order) && new Map(customers.map((customer) => [customer.id, customer]));
+  const collator = new Intl.Collator(order.locale, { numeric: true });
+
+  function getValue(entry: IndexedEntry): string | number {
+    const source = customersById ? customersById.get(entry.parentIds[0] ?? '') : entry;
+    return source?.details.sortValues?.[valueName] ?? '';
+  }
+
   return (left, right) => {
     const leftValue = getValue(left);
     const rightValue = getValue(right);
@@ -31,7 +37,7 @@ function createComparator(
       typeof leftValue === 'number' && typeof rightValue === 'number'
         ? leftValue - rightValue
         : collator.compare(String(leftValue), String(rightValue));
-    return (descending ? -difference : difference) || compareSortKeys(left, right);
+    return (order.descending ? -difference : difference) || compareSortKeys(left, right);
   };
 }
 
@@ -46,36 +52,16 @@ function insertSorted(entries: IndexedEntry[], entry: IndexedEntry, compare: Com
   entries.splice(lowIndex, 0, entry);
 }
 
-export function createSortedViews(
-  { entriesById }: SearchEntries,
-  findCustomer: FindCustomer,
-): SortedViews {
-  const views = new Map<string, { compare: CompareEntries; entries: IndexedEntry[] }>();
-  return {
-    listEntries(order) {
-      const key = JSON.stringify(order ?? null);
-      const cachedView = views.get(key);
-      if (cachedView) return cachedView.entries;
-
-      const compare = order ? createComparator(order, findCustomer) : compareSortKeys;
-      const entries = [...entriesById.values()].sort(compare);
-      views.set(key, { compare, entries });
-      return entries;
-    },
-    applyCustomerChanges() {
-      for (const key of views.keys()) {
-        if (key.includes(CUSTOMER_COLUMN_PREFIX)) views.delete(key);
-      }
-    },
-    applyChanges(changedIds) {
-      if (changedIds.size > MAX_INSERTION_COUNT) views.clear();
-      for (const view of views.values()) {
-        view.entries = view.entries.filter((entry) => !changedIds.has(entry.id));
-        for (const id of changedIds) {
-          const entry = entriesById.get(id);
-          if (entry) insertSorted(view.entries, entry, view.compare);
-        }
-      }
-    },
-  };
+/** `entries` and the result are ordered by `compare`. */
+export function applyChanges(
+  entries: IndexedEntry[],
+  changes: EntryChanges,
+  compare: CompareEntries,
+): IndexedEntry[] {
+  if (changes.size === 0) return entries;
+  const result = entries.filter((entry) => !changes.has(entry.id));
+  const newEntries = [...changes.values()].filter((entry) => entry !== null);
+  if (newEntries.length > MAX_INSERTION_COUNT) return [...result, ...newEntries].sort(compare);
+  for (const entry of newEntries) insertSorted(result, entry, compare);
+  return result;
 }

@@ -1,6 +1,6 @@
 import { parseAmount } from '@craftsman/domain/input/parse-number';
 import { foldText } from '@craftsman/domain/text/fold-text';
-import type { IndexedEntry } from './search-entries';
+import type { IndexedEntry } from './indexed-entry';
 
 type SearchedEntry = Pick<IndexedEntry, 'id' | 'foldedText' | 'parentIds'>;
 type TextMatcher = (foldedText: string) => boolean;
@@ -39,7 +39,7 @@ function listSpellings(query: string): string[] {
   return [...spellings];
 }
 
-interface QueryMatcher {
+export interface QueryMatcher {
   /** Holds if each word of the query occurs in the entry or in one of its parents. */
   matches: EntryMatcher;
   /** Holds for each entry that matches this query or one that narrows it. */
@@ -58,31 +58,33 @@ export function narrowsQuery(query: string, previousQuery: string): boolean {
 
 function createSpellingsMatcher(
   spellings: string[],
-  parents: SearchedEntry[],
+  parentLists: SearchedEntry[][],
   createTextMatcher: (word: string) => TextMatcher,
 ): EntryMatcher {
   function createEntryMatcher(word: string): EntryMatcher {
     const containsWord = createTextMatcher(word);
-    let matchingParentIds: Set<string | null> | undefined;
+    let matchingParentIds: Set<string> | undefined;
 
     /** Most words never need the parents, because an earlier word has excluded the entry. */
-    function isMatchingParent(parentId: string | null): boolean {
-      matchingParentIds ??= new Set(
-        parents.filter((parent) => containsWord(parent.foldedText)).map((parent) => parent.id),
-      );
-      return matchingParentIds.size > 0 && matchingParentIds.has(parentId);
+    function hasMatchingParent(entry: SearchedEntry): boolean {
+      const ids = (matchingParentIds ??= new Set(
+        parentLists
+          .flatMap((parents) => parents.filter((parent) => containsWord(parent.foldedText)))
+          .map((parent) => parent.id),
+      ));
+      return ids.size > 0 && entry.parentIds.some((id) => ids.has(id));
     }
-    return (entry) => containsWord(entry.foldedText) || entry.parentIds.some(isMatchingParent);
+    return (entry) => containsWord(entry.foldedText) || hasMatchingParent(entry);
   }
 
   const alternatives = spellings.map((spelling) => spelling.split(' ').map(createEntryMatcher));
   return (entry) => alternatives.some((matchers) => matchers.every((matches) => matches(entry)));
 }
 
-export function createQueryMatcher(query: string, parents: SearchedEntry[]): QueryMatcher {
+export function createQueryMatcher(query: string, parentLists: SearchedEntry[][]): QueryMatcher {
   const spellings = listSpellings(query);
   return {
-    matches: createSpellingsMatcher(spellings, parents, createWordMatcher),
-    isCandidate: createSpellingsMatcher(spellings, parents, createSubstringMatcher),
+    matches: createSpellingsMatcher(spellings, parentLists, createWordMatcher),
+    isCandidate: createSpellingsMatcher(spellings, parentLists, createSubstringMatcher),
   };
 }

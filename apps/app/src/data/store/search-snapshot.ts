@@ -1,21 +1,19 @@
-/** Search entries are stored in pages, so that neither reading nor writing them blocks the screen. */
+/** The lines of an index are stored in pages, so that neither reading nor writing them blocks the screen. */
 import type { CollectionName } from '@craftsman/domain/records/collections';
-import isDeepEqual from 'fast-deep-equal';
 import type { RxStorageDefaultCheckpoint } from 'rxdb/plugins/core';
-import { writeCacheValues } from './cache-values';
+import { writeCacheTexts } from './cache-texts';
 import type { Database } from './database';
-import { getRows } from './table-access';
+import { getRowsBatched } from './get-rows-batched';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 2_000;
 /** A snapshot of another version is discarded and built again. */
-const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 2;
 
 export type Checkpoint = RxStorageDefaultCheckpoint | undefined;
 
-/** A page has the same shape. */
-interface Snapshot<Entry> {
+interface Snapshot {
   checkpoint: Checkpoint;
-  entries: Entry[];
+  lines: string[];
 }
 
 interface SnapshotHeader {
@@ -28,50 +26,46 @@ function getKey(collection: CollectionName, part: 'header' | number): string {
   return `searchIndex/${collection}/${part}`;
 }
 
-async function readValue<Value>(database: Database, key: string): Promise<Value | undefined> {
-  const [row] = await getRows(database.local, [key]);
-  return row && (JSON.parse(row.json) as Value);
-}
-
 export async function readSnapshotHeader(
   database: Database,
   collection: CollectionName,
 ): Promise<SnapshotHeader | null> {
-  const header = await readValue<SnapshotHeader>(database, getKey(collection, 'header'));
+  const [row] = await getRowsBatched(database.local, [getKey(collection, 'header')]);
+  const header = row && (JSON.parse(row.json) as SnapshotHeader);
   return header?.version === SNAPSHOT_VERSION ? header : null;
 }
 
-/** Returns `null` unless all pages are of one snapshot: a write may be incomplete or interrupted. */
-export async function readSnapshot<Entry>(
+/** Returns `null` unless each page starts with the header: a write may be incomplete or interrupted. */
+export async function readSnapshot(
   database: Database,
   collection: CollectionName,
-): Promise<Snapshot<Entry> | null> {
+): Promise<Snapshot | null> {
   const header = await readSnapshotHeader(database, collection);
   if (!header) return null;
-  const { checkpoint, pageCount } = header;
-  const pages = await Promise.all(
-    Array.from({ length: pageCount }, (_, pageIndex) =>
-      readValue<Snapshot<Entry>>(database, getKey(collection, pageIndex)),
-    ),
-  );
-  if (!pages.every((page) => page && isDeepEqual(page.checkpoint, checkpoint))) return null;
-  return { checkpoint, entries: pages.flatMap((page) => page?.entries ?? []) };
+  const keys = Array.from({ length: header.pageCount }, (_, index) => getKey(collection, index));
+  const prefix = `${JSON.stringify(header)}\n`;
+  const pages = (await getRowsBatched(database.local, keys))
+    .map((row) => row.json)
+    .filter((page) => page.startsWith(prefix));
+  if (pages.length < header.pageCount) return null;
+  const lines = pages.flatMap((page) => page.slice(prefix.length).split('\n'));
+  return { checkpoint: header.checkpoint, lines };
 }
 
-export async function writeSnapshot<Entry>(
+export async function writeSnapshot(
   database: Database,
   collection: CollectionName,
-  { checkpoint, entries }: Snapshot<Entry>,
+  { checkpoint, lines }: Snapshot,
 ): Promise<void> {
-  const pageCount = Math.ceil(entries.length / PAGE_SIZE);
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-    const offset = pageIndex * PAGE_SIZE;
-    const page: Snapshot<Entry> = {
-      checkpoint,
-      entries: entries.slice(offset, offset + PAGE_SIZE),
-    };
-    await writeCacheValues(database, new Map([[getKey(collection, pageIndex), page]]));
+  const pageCount = Math.ceil(lines.length / PAGE_SIZE);
+  const header = JSON.stringify({
+    version: SNAPSHOT_VERSION,
+    checkpoint,
+    pageCount,
+  } satisfies SnapshotHeader);
+  for (let index = 0; index < pageCount; index += 1) {
+    const page = [header, ...lines.slice(index * PAGE_SIZE, (index + 1) * PAGE_SIZE)].join('\n');
+    await writeCacheTexts(database, new Map([[getKey(collection, index), page]]));
   }
-  const header: SnapshotHeader = { version: SNAPSHOT_VERSION, checkpoint, pageCount };
-  await writeCacheValues(database, new Map([[getKey(collection, 'header'), header]]));
+  await writeCacheTexts(database, new Map([[getKey(collection, 'header'), header]]));
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import {
   searchEverything,
   type SearchGroup,
   type SearchLimits,
 } from '../../data/search/search-everything';
-import { useQuery } from '../../data/store/use-query';
+import type { StoreReader } from '../../data/store/store';
+import { useLatestQuery } from '../../data/store/use-query';
 
 interface SearchResults {
   groups: SearchGroup[];
@@ -12,10 +12,15 @@ interface SearchResults {
   query: string;
 }
 
+async function loadResults(
+  store: StoreReader,
+  query: string,
+  limits: SearchLimits,
+): Promise<SearchResults> {
+  return { groups: await searchEverything(store, query, limits), query };
+}
+
 /** Keeps the previous results until the next have loaded, so the list does not flicker. */
 export function useSearchResults(query: string, limits: SearchLimits): SearchResults {
-  const groups = useQuery(searchEverything, query, limits);
-  const [results, setResults] = useState<SearchResults>({ groups: [], query: '' });
-  if (groups && groups !== results.groups) setResults({ groups, query });
-  return results;
+  return useLatestQuery(loadResults, query, limits) ?? { groups: [], query: '' };
 }
