@@ -38,8 +38,13 @@ export function BackupScreen(): ReactNode {
       mime: 'application/zip',
     };
     const result = await runWithProgress(async (store, onProgress) => {
-      if (isSyncRunning) await downloadFiles(store, await listBackupFileIds(store));
-      return createBackup(store, (chunks) => exportStream(file, chunks), onProgress);
+      const fileIds = isSyncRunning ? await listBackupFileIds(store) : [];
+      await downloadFiles(store, fileIds, (fraction) => onProgress(fraction / 2));
+      return createBackup(
+        store,
+        (chunks) => exportStream(file, chunks),
+        (fraction) => onProgress((1 + fraction) / 2),
+      );
     });
     if (result.ok) setMissingFileCount(result.value.missingFileCount);
   }

@@ -163,6 +163,14 @@ describe('downloadFiles', () => {
     expect(await hasFileContent(store, id)).toBe(true);
   });
 
+  it('reports its progress through many files', async () => {
+    const ids = await Promise.all(Array.from({ length: 100 }, () => insertRemoteFile()));
+    const fractions = [];
+    startSync();
+    await downloadFiles(store, ids, (fraction) => fractions.push(fraction));
+    expect(fractions).toEqual([0, 0.5]);
+  });
+
   it('does not wait for content that was never uploaded', async () => {
     startSync();
     await expect(downloadFiles(store, [store.createId()])).resolves.toBeUndefined();
