@@ -26,9 +26,9 @@ export function PagedList<Item extends { id: string }>({
   const lastIndex = (items?.length ?? 0) - 1;
   return (
     <VirtualList
-      data={items ?? []}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
+      items={items ?? []}
+      getKey={(item) => item.id}
+      renderRow={(item, index) => (
         <View
           style={[
             styles.row,
@@ -40,11 +40,9 @@ export function PagedList<Item extends { id: string }>({
         </View>
       )}
       onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={header}
-      ListEmptyComponent={items && emptyState}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
+      header={header}
+      emptyState={items && emptyState}
+      contentStyle={contentStyle}
     />
   );
 }

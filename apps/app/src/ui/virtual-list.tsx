@@ -1,15 +1,29 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import type { VirtualListProps } from './virtual-list-props';
 
-interface VirtualListProps<Item> extends FlashListProps<Item> {
-  /** The number of rows that fill the viewport. Only the web needs it: FlashList measures its rows. */
-  initialRowCount?: number;
-}
-
-/** By default FlashList keeps its visible rows in place, which hides a row inserted at the top. */
 export function VirtualList<Item>({
-  initialRowCount,
-  ...props
+  items,
+  getKey,
+  renderRow,
+  onEndReached,
+  header,
+  emptyState,
+  contentStyle,
 }: VirtualListProps<Item>): ReactNode {
-  return <FlashList maintainVisibleContentPosition={{ disabled: true }} {...props} />;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={contentStyle}
+      keyboardShouldPersistTaps="handled"
+      // By default the visible rows stay in place, which hides a row inserted at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
 }

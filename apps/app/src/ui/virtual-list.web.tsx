@@ -1,33 +1,22 @@
-// FlashList recycles DOM nodes out of order, which breaks the tab order and screen readers.
-import { memo, type ReactNode } from 'react';
-import { FlatList, type FlatListProps, type ListRenderItemInfo } from 'react-native';
-
-/** The mounted rows, in viewport heights. FlatList's default is 21. */
-const WINDOW_SIZE = 3;
-/** The rows that are added at once outside the viewport. A small batch keeps each frame short. */
-const BATCH_SIZE = 3;
-
-type RowProps<Item> = ListRenderItemInfo<Item> & Pick<FlatListProps<Item>, 'renderItem'>;
-
-function Row<Item>({ renderItem, ...info }: RowProps<Item>): ReactNode {
-  return renderItem?.(info);
-}
-
-/** FlatList on the web would otherwise render all of its rows again for each batch. */
-const MemoizedRow = memo(Row) as typeof Row;
+/**
+ * FlashList recycles DOM nodes out of order, which breaks the tab order and screen readers. FlatList
+ * mounts several viewports of rows, and forces a layout for each row.
+ */
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { VirtualListProps } from './virtual-list-props';
+import { VirtualRows } from './virtual-rows.web';
 
 export function VirtualList<Item>({
-  renderItem,
-  initialRowCount = 15,
+  header,
+  emptyState,
+  contentStyle,
   ...props
-}: FlatListProps<Item> & { initialRowCount?: number }): ReactNode {
+}: VirtualListProps<Item>): ReactNode {
   return (
-    <FlatList
-      windowSize={WINDOW_SIZE}
-      maxToRenderPerBatch={BATCH_SIZE}
-      initialNumToRender={initialRowCount}
-      {...props}
-      renderItem={(info) => <MemoizedRow {...info} renderItem={renderItem} />}
-    />
+    <ScrollView contentContainerStyle={contentStyle}>
+      {header}
+      {props.items.length === 0 ? emptyState : <VirtualRows {...props} />}
+    </ScrollView>
   );
 }

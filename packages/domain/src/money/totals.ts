@@ -32,7 +32,7 @@ export interface Totals {
   total: string;
 }
 
-export function isPricedLine(line: DocumentLine): boolean {
+export function isPricedLine(line: Pick<DocumentLine, 'type'>): boolean {
   return line.type === 'item' || line.type === 'lumpSum';
 }
 

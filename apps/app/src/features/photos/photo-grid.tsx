@@ -31,7 +31,7 @@ export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridP
   const { t } = useLocalization();
   const { hasSidebar } = useTheme();
   const styles = useStyles();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [width, setWidth] = useState(0);
   const columnCount = Math.floor(width / MIN_TILE_WIDTHS[hasSidebar ? 'desktop' : 'phone']);
 
   // The key is the column, so that the phone's list can recycle a row's tiles.
@@ -50,23 +50,22 @@ export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridP
   }
 
   return (
-    <Column flex={1} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <Column flex={1} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {columnCount > 0 && items && (
         <VirtualList
-          data={splitIntoRows(items, columnCount)}
-          keyExtractor={(row, index) => String(index)}
-          renderItem={({ item: row }) => <View style={styles.row}>{row.map(renderCell)}</View>}
-          initialRowCount={Math.ceil((height * columnCount) / width)}
+          items={splitIntoRows(items, columnCount)}
+          getKey={(row, index) => String(index)}
+          renderRow={(row) => <View style={styles.row}>{row.map(renderCell)}</View>}
+          estimatedRowHeight={width / columnCount}
           onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          ListEmptyComponent={
+          emptyState={
             <EmptyState
               icon={Camera}
               title={t('photos.emptyTitle')}
               message={t('photos.emptyMessage')}
             />
           }
-          contentContainerStyle={styles.content}
+          contentStyle={styles.content}
         />
       )}
     </Column>

@@ -35,7 +35,7 @@ export function createSplitView({ href, icon, List }: SplitViewOptions): SplitVi
     const styles = useStyles();
     const isIndex = usePathname() === href;
     const isListInLayout = useIsListInLayout();
-    const listStyle = isIndex ? styles.fill : styles.hidden;
+    const listStyle = isIndex ? styles.fill : styles.invisible;
     const isDetailHidden = isListInLayout && isIndex && !hasSplitView;
     return (
       <View style={styles.container}>
@@ -73,4 +73,6 @@ const useStyles = createStyles(({ colors, hasPreviewPane }) => ({
   listPane: { width: hasPreviewPane ? 380 : 310, borderEndWidth: 1, borderColor: colors.divider },
   fill: { flex: 1 },
   hidden: { display: 'none' },
+  // Without its size, a virtual list would lose its scroll position.
+  invisible: { position: 'absolute', width: '100%', height: '100%', visibility: 'hidden' },
 }));

@@ -77,20 +77,22 @@ export function PickerSheet<Item extends { id: string }>({
         </View>
       )}
       <VirtualList
-        data={items ?? []}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <ListRow
-            {...describeItem(item)}
-            selected={hasSplitView && index === highlightedIndex}
-            trailing={item.id === selectedId && <Icon glyph={Check} color={colors.primary} />}
-            onPress={() => onSelect(item)}
-          />
+        items={items ?? []}
+        getKey={(item) => item.id}
+        renderRow={(item, index) => (
+          <>
+            {index > 0 && <Divider />}
+            <ListRow
+              {...describeItem(item)}
+              selected={hasSplitView && index === highlightedIndex}
+              trailing={item.id === selectedId && <Icon glyph={Check} color={colors.primary} />}
+              onPress={() => onSelect(item)}
+            />
+          </>
         )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={items && <EmptyState icon={SearchX} title={t('common.noResults')} />}
+        emptyState={items && <EmptyState icon={SearchX} title={t('common.noResults')} />}
         onEndReached={loadMore}
-        keyboardShouldPersistTaps="handled"
+        highlightedIndex={highlightedIndex}
       />
     </Sheet>
   );

@@ -14,6 +14,7 @@ import type { InvalidInputs } from '../../forms/use-invalid-inputs';
 export interface LineActions extends Pick<InvalidInputs, 'setInvalidText'> {
   /** Appends unless `previousLineId` is given. Returns the last new id, or nothing at the limit. */
   addLines: (contents: Partial<DocumentLine>[], previousLineId?: string) => string | undefined;
+  duplicateLine: (lineId: string) => void;
   changeLine: (lineId: string, changes: Partial<DocumentLine>) => void;
   changeLineType: (lineId: string, type: DocumentLine['type']) => void;
   shiftLine: (lineId: string, offset: number) => void;
@@ -47,19 +48,30 @@ export function useLineActions(
       return linesRef.current.findIndex((line) => line.id === lineId);
     }
 
+    function addLines(
+      contents: Partial<DocumentLine>[],
+      previousLineId?: string,
+    ): string | undefined {
+      if (linesRef.current.length + contents.length > MAX_LINE_COUNT) {
+        showToast({
+          message: t('documents.lines.limit', { max: MAX_LINE_COUNT }),
+          isError: true,
+        });
+        return undefined;
+      }
+      const newLines = contents.map((content) => createLine(createId(), defaultVat, content));
+      editLines((current) => insertAfterId(current, newLines, previousLineId));
+      return newLines.at(-1)?.id;
+    }
+
     return {
       setInvalidText,
-      addLines(contents, previousLineId) {
-        if (linesRef.current.length + contents.length > MAX_LINE_COUNT) {
-          showToast({
-            message: t('documents.lines.limit', { max: MAX_LINE_COUNT }),
-            isError: true,
-          });
-          return undefined;
-        }
-        const newLines = contents.map((content) => createLine(createId(), defaultVat, content));
-        editLines((current) => insertAfterId(current, newLines, previousLineId));
-        return newLines.at(-1)?.id;
+      addLines,
+      duplicateLine(lineId) {
+        addLines(
+          linesRef.current.filter((line) => line.id === lineId),
+          lineId,
+        );
       },
       changeLine(lineId, changes) {
         editLines((current) => updateById(current, lineId, changes));

@@ -1,16 +1,26 @@
 import { isPricedLine } from '@craftsman/domain/money/totals';
+import type { DocumentLine } from '@craftsman/domain/records/document';
+import isDeepEqual from 'fast-deep-equal';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useLocalization } from '../../../../ui/localization';
 import { ActionMenu } from '../../../../ui/overlays/action-menu';
 import type { LineEditorProps } from '../editor-props';
 import { LINE_TYPES } from '../line-types';
 
-export function LineMenu({ line, options, actions }: LineEditorProps): ReactNode {
+interface LineMenuProps extends Pick<LineEditorProps, 'options' | 'actions'> {
+  line: Pick<DocumentLine, 'id' | 'type' | 'optional'>;
+}
+
+export const LineMenu = memo(function LineMenu({
+  line,
+  options,
+  actions,
+}: LineMenuProps): ReactNode {
   const { t } = useLocalization();
   return (
     <ActionMenu
@@ -29,7 +39,7 @@ export function LineMenu({ line, options, actions }: LineEditorProps): ReactNode
         {
           label: t('documents.duplicate'),
           icon: Copy,
-          onPress: () => actions.addLines([line], line.id),
+          onPress: () => actions.duplicateLine(line.id),
         },
         options.allowsOptional &&
           isPricedLine(line) && {
@@ -53,4 +63,4 @@ export function LineMenu({ line, options, actions }: LineEditorProps): ReactNode
       ]}
     />
   );
-}
+}, isDeepEqual);

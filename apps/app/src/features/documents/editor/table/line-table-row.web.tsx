@@ -1,4 +1,5 @@
 import { isPricedLine } from '@craftsman/domain/money/totals';
+import { pickFields } from '@craftsman/domain/records/pick-fields';
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ import { TableRowLayout } from './table-layout.web';
 function RowControls(editor: LineEditorProps): ReactNode {
   const { t } = useLocalization();
   const styles = useStyles();
-  const { line, total, options } = editor;
+  const { line, total, options, actions } = editor;
   const isItem = line.type === 'item';
   const isPriced = isPricedLine(line);
 
@@ -43,7 +44,13 @@ function RowControls(editor: LineEditorProps): ReactNode {
             )}
           </View>
         ),
-        menu: <LineMenu {...editor} />,
+        menu: (
+          <LineMenu
+            line={pickFields(line, ['id', 'type', 'optional'])}
+            options={options}
+            actions={actions}
+          />
+        ),
       }}
     />
   );

@@ -15,42 +15,55 @@ import { View } from 'react-native';
 import { useLocalization } from '../../../../ui/localization';
 import { useToast } from '../../../../ui/overlays/toast';
 import { Text } from '../../../../ui/text';
-import { createStyles, RADIUS, SPACING } from '../../../../ui/theme';
+import { createStyles, RADIUS, SPACING, useTheme } from '../../../../ui/theme';
 import { useLatestCallback } from '../../../../ui/use-latest-callback';
-import type { LinesEditorProps } from '../editor-props';
+import { VirtualRows } from '../../../../ui/virtual-rows.web';
+import type { LineEditorProps, LinesEditorProps } from '../editor-props';
 import { LinesSection } from '../lines-section';
 import { focusCell } from './cell-focus.web';
-import { DeferredRow, type DeferredRowProps } from './deferred-row.web';
+import { LineTableRow } from './line-table-row.web';
 import { COLUMNS, TableRowLayout } from './table-layout.web';
 
-const INITIAL_ROW_COUNT = 15;
-/** The browser skips layout and paint for rows outside the viewport. */
-const ROW_STYLE: CSSProperties = { contentVisibility: 'auto', containIntrinsicHeight: 'auto 48px' };
-/** The focused row is neither clipped nor covered, since its suggestions overlap the next rows. */
+/** The suggestions of the focused row overlap the next rows. */
 const FOCUSED_ROW_STYLE: CSSProperties = { position: 'relative', zIndex: 1 };
 
-interface BodyRowProps extends DeferredRowProps {
+interface BodyRowProps {
+  editor: LineEditorProps;
   isFocused: boolean;
   onKeyDown: (event: KeyboardEvent, lineId: string) => void;
   onPaste: (event: ClipboardEvent, lineId: string) => void;
   onFocus: (lineId: string) => void;
 }
 
-function BodyRow({ isFocused, onKeyDown, onPaste, onFocus, ...props }: BodyRowProps): ReactNode {
-  const lineId = props.editor.line.id;
+function BodyRow({ editor, isFocused, onKeyDown, onPaste, onFocus }: BodyRowProps): ReactNode {
+  const lineId = editor.line.id;
   return (
     <div
-      style={isFocused ? FOCUSED_ROW_STYLE : ROW_STYLE}
+      style={isFocused ? FOCUSED_ROW_STYLE : undefined}
       onKeyDownCapture={(event) => onKeyDown(event, lineId)}
       onPaste={(event) => onPaste(event, lineId)}
       onFocus={() => onFocus(lineId)}
     >
-      <DeferredRow {...props} />
+      <LineTableRow {...editor} />
     </div>
   );
 }
 
 const MemoizedRow = memo(BodyRow, isDeepEqual);
+
+/** The browser's search and screen readers thus find the lines outside the viewport. */
+function renderDescriptions(rows: LineEditorProps[], lineHeight: number): ReactNode {
+  return (
+    <div role="row">
+      <div
+        role="cell"
+        style={{ whiteSpace: 'pre', color: 'transparent', lineHeight: `${lineHeight}px` }}
+      >
+        {rows.map(({ line }) => line.description.replaceAll('\n', ' ')).join('\n')}
+      </div>
+    </div>
+  );
+}
 
 function HeaderRow({ chargesVat }: { chargesVat: boolean }): ReactNode {
   const { t } = useLocalization();
@@ -69,6 +82,7 @@ function HeaderRow({ chargesVat }: { chargesVat: boolean }): ReactNode {
 export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode {
   const { t, translateProblem } = useLocalization();
   const styles = useStyles();
+  const { controlHeight } = useTheme();
   const showToast = useToast();
   const [focusedLineId, setFocusedLineId] = useState<string>();
   const focusedIndex = rows.findIndex((row) => row.line.id === focusedLineId);
@@ -129,17 +143,22 @@ export function LineTable({ rows, actions, error }: LinesEditorProps): ReactNode
           <View style={[styles.card, styles.raised]}>
             <div role="table" aria-label={t('documents.lines.title')}>
               <HeaderRow chargesVat={firstRow.options.chargesVat} />
-              {rows.map((row, index) => (
-                <MemoizedRow
-                  key={row.line.id}
-                  editor={row}
-                  isRequired={index < INITIAL_ROW_COUNT || Math.abs(index - focusedIndex) <= 1}
-                  isFocused={index === focusedIndex}
-                  onKeyDown={handleKeyDown}
-                  onPaste={handlePaste}
-                  onFocus={setFocusedLineId}
-                />
-              ))}
+              <VirtualRows
+                items={rows}
+                getKey={(row) => row.line.id}
+                estimatedRowHeight={controlHeight + SPACING.sm}
+                pinnedIndexes={[focusedIndex - 1, focusedIndex, focusedIndex + 1]}
+                renderGap={renderDescriptions}
+                renderRow={(row, index) => (
+                  <MemoizedRow
+                    editor={row}
+                    isFocused={index === focusedIndex}
+                    onKeyDown={handleKeyDown}
+                    onPaste={handlePaste}
+                    onFocus={setFocusedLineId}
+                  />
+                )}
+              />
             </div>
             <Text variant="caption" color="secondaryText" style={styles.hint}>
               {t('documents.lines.keyboardHint')}
