@@ -54,10 +54,16 @@ async function propagateCancellation(store: Store, account: InvoiceAccount): Pro
   if (replacement) await reconcileAccount(store, replacement.id);
 }
 
+/** A version that became a conflict copy no longer bills its reports. It may be discarded by now. */
+async function releaseCopyReports(store: Store, documentId: string): Promise<void> {
+  const document = await store.get('documents', documentId);
+  if (document?.conflictOfId) await reconcileBilledReports(store, document);
+}
+
 /** The caller holds the lock. */
 async function reconcileAccount(store: Store, invoiceId: string): Promise<void> {
   const account = await loadInvoiceAccount(store, invoiceId);
-  if (!account || !isPosted(account.invoice)) return;
+  if (!account || !isPosted(account.invoice)) return releaseCopyReports(store, invoiceId);
 
   const corrections = planCorrections(account);
   await insertEntries(store, corrections);
