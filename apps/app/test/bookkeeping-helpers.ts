@@ -79,3 +79,13 @@ export async function assignEntry(store: Store, entry: string, invoice: Document
     proposals.map((proposal) => ({ ...proposal, action })),
   );
 }
+
+/** Imports the statement entry `entry` as an expense, or as income without an invoice. */
+export async function importAsNewEntry(store: Store, entry: string) {
+  const action = { type: 'createEntry', category: 'materials', vatRate: '8.1' } as const;
+  const proposals = await previewEntries(store, [entry]);
+  await bookImport(
+    store,
+    proposals.map((proposal) => ({ ...proposal, action })),
+  );
+}

@@ -1,3 +1,5 @@
+import { groupBy } from '../lists/group-by';
+import { compareDecimals, sumAmounts } from '../money/decimal';
 import { deriveId } from '../records/derive-id';
 import type { LineIdentity, StatementLine } from './statement-line';
 
@@ -21,6 +23,11 @@ export function assignLineIds(lines: UnidentifiedLine[]): StatementLine[] {
   });
 }
 
+/** The id of the ledger entry that books the line `lineId` after `undoCount` earlier entries. */
+export function deriveLineEntryId(lineId: string, undoCount: number): string {
+  return deriveId('bankEntry', lineId, undoCount);
+}
+
 function getEntryKey({ date, direction, entryAmount }: LineIdentity): string {
   return `${date} ${direction} ${entryAmount}`;
 }
@@ -40,6 +47,37 @@ function listOverlapKeys(line: LineIdentity): { asDetail: string[]; asSummary: s
   return line.transactionReference === ''
     ? { asDetail, asSummary: positionKeys }
     : { asDetail: [...asDetail, ...positionKeys], asSummary: [] };
+}
+
+interface Overlap {
+  summaryId: string;
+  detailIds: string[];
+  /** False if the details are only a part of the batch that the summary stands for. */
+  isComplete: boolean;
+}
+
+/** Lists the lines that others of `lines` report in more detail, equally on every device. */
+export function listOverlaps(lines: LineIdentity[]): Overlap[] {
+  const sortedLines = [...lines].sort(
+    (left, right) =>
+      (right.position ?? -1) - (left.position ?? -1) || (left.id < right.id ? -1 : 1),
+  );
+  const detailsByKey = groupBy(sortedLines, (line) => listOverlapKeys(line).asDetail);
+  const usedLines = new Set<LineIdentity>();
+  const overlaps: Overlap[] = [];
+  for (const summary of sortedLines) {
+    const matches = listOverlapKeys(summary).asSummary.flatMap(
+      (key) => detailsByKey.get(key) ?? [],
+    );
+    const details = [...new Set(matches)].filter((line) => !usedLines.has(line));
+    if (details.length === 0) continue;
+    const detailAmount = sumAmounts(details.map((line) => line.amount));
+    const isComplete = compareDecimals(detailAmount, summary.amount) >= 0;
+    overlaps.push({ summaryId: summary.id, detailIds: details.map((line) => line.id), isComplete });
+    // One batch does not account for two equal sums, and one payment counts once in its batch.
+    for (const line of summary.position === null ? details : [summary]) usedLines.add(line);
+  }
+  return overlaps;
 }
 
 interface LineSet {

@@ -20,6 +20,8 @@ export interface LineProposal {
   /** What the user should know about a line that has an invoice's reference. */
   remark?: 'bookedByHand' | 'partPayment' | 'overpayment' | 'takenBack' | 'cancelledInvoice';
   suggestions: Document[];
+  /** The entry that the preview proposed to confirm. It stays set if the user changes `action`. */
+  matchedEntryId?: string;
 }
 
 export function createProposal(

@@ -3,7 +3,7 @@ import { groupBy } from '../lists/group-by';
 import { MAX_BOOKING_DELAY_DAYS } from '../payments/bank-confirmation';
 import type { LedgerEntry } from '../records/ledger-entry';
 import { addDays } from '../time/plain-date';
-import { getSignedAmount, type StatementLine } from './statement-line';
+import { getSignedAmount, type LineIdentity } from './statement-line';
 
 /** A supplier's bill is booked on its date and paid up to this much later. */
 export const MAX_PAYMENT_DELAY_DAYS = 45;
@@ -13,7 +13,7 @@ const MANUAL_SOURCES: LedgerEntry['source'][] = ['manual', 'markedPaid', 'paymen
 /** Returns a function that finds the entry that booked a line's money by hand. Each is found once. */
 export function createManualEntryMatcher(
   unconfirmedEntries: LedgerEntry[],
-): (line: StatementLine) => LedgerEntry | undefined {
+): (line: LineIdentity & { currency: string }) => LedgerEntry | undefined {
   const entriesByAmount = groupBy(
     unconfirmedEntries.filter((entry) => MANUAL_SOURCES.includes(entry.source)),
     (entry) => [entry.currency + getSignedEntryAmount(entry)],

@@ -1,3 +1,4 @@
+import { sumGross } from '../ledger/vat-split';
 import { calculateTotals, negateVatAmount, sumByVatRate } from '../money/totals';
 import type { Deduction, Document } from '../records/document';
 import { createProblem, type Problem } from '../result';
@@ -40,6 +41,20 @@ export function createDeduction(onAccountInvoice: Document, creditNotes: Documen
       ...creditedAmounts.map(negateVatAmount),
     ]),
   };
+}
+
+/** Compares the `deductions` of an issued invoice with what it would deduct now. */
+export function listDeductionProblems(
+  deductions: Deduction[],
+  currentDeductions: Deduction[],
+): Problem[] {
+  return deductions.flatMap(({ invoiceId, number, amounts }) => {
+    const current = currentDeductions.find((deduction) => deduction.invoiceId === invoiceId);
+    if (current && sumGross(current.amounts) === sumGross(amounts)) return [];
+    return [
+      createProblem(current ? 'deductionOutdated' : 'deductionCancelled', { params: { number } }),
+    ];
+  });
 }
 
 function billsSameQuote(invoice: Document, other: Document): boolean {

@@ -1,3 +1,4 @@
+import { deriveReplacementId } from '../payments/invoice-account';
 import type { CollectionName, RecordOf } from '../records/collections';
 import type { Document } from '../records/document';
 import {
@@ -7,6 +8,7 @@ import {
   splitIntoGroups,
   type GroupValue,
 } from '../records/field-groups';
+import type { LedgerEntry } from '../records/ledger-entry';
 import type { GroupDecision, Side, Versions } from './choose-winners';
 import { createConflict, type Conflict } from './conflict';
 import type { MergeResult } from './merge-records';
@@ -22,15 +24,29 @@ const CONTRADICTING_STATUSES: Partial<Record<Document['status'], Document['statu
   rejected: ['accepted', 'signed'],
 };
 
+/** A cancelled invoice and its copy share their payments. */
+function isSameAccount(
+  { documentId: left }: LedgerEntry,
+  { documentId: right }: LedgerEntry,
+): boolean {
+  return (
+    left === right ||
+    left === deriveReplacementId(right ?? '') ||
+    right === deriveReplacementId(left ?? '')
+  );
+}
+
 function isUserInput<Name extends CollectionName>(
   collection: Name,
   { kept, loser }: { kept: RecordOf<Name>; loser: RecordOf<Name> },
   group: string,
   lostValue: GroupValue = {},
 ): boolean {
-  if (DERIVED_GROUPS.includes(group) || collection === 'bankTransactions') return false;
-  // Automatic entries with one id are the same step, done on two devices.
-  if (collection === 'ledgerEntries' && isGroupLocked(collection, loser, group)) return false;
+  if (DERIVED_GROUPS.includes(group)) return false;
+  // Automatic entries with one id are the same step, unless a line was assigned to two invoices.
+  if (collection === 'ledgerEntries' && isGroupLocked(collection, loser, group)) {
+    return group === 'booking' && !isSameAccount(kept as LedgerEntry, loser as LedgerEntry);
+  }
   if (collection === 'documents' && group === 'status') {
     const contradictions = CONTRADICTING_STATUSES[(loser as Document).status] ?? [];
     return contradictions.includes((kept as Document).status);
@@ -87,10 +103,13 @@ export function listConflicts<Name extends CollectionName>(
   merge: MergeResult<Name>,
   concurrentDecisions: GroupDecision[],
 ): Conflict[] {
+  if (collection === 'bankTransactions') return [];
   const { record: kept, conflictCopy } = merge;
   if (conflictCopy) {
+    const statusDecisions = concurrentDecisions.filter(({ group }) => group === 'status');
     return [
       createConflict({ type: 'frozenTwice', collection, kept, lost: conflictCopy, groups: [] }),
+      ...listOverwrites(collection, versions, kept, statusDecisions),
     ];
   }
   return [

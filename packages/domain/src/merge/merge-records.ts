@@ -85,7 +85,11 @@ export function mergeRecords<Name extends CollectionName>(
   const decisions = chooseWinners(collection, versions);
   const conflictCopy = createConflictCopy(collection, versions, decisions);
   if (conflictCopy && !isSameDocument(collection, decisions)) {
-    return { record: existing, conflictCopy, decisions: [], lostNumbers: [] };
+    // The copy's payments stay with `existing`, so a status that lost still has to be reported.
+    const statusDecisions = decisions.filter(
+      ({ group, winner }) => group === 'status' && winner === 'existing',
+    );
+    return { record: existing, conflictCopy, decisions: statusDecisions, lostNumbers: [] };
   }
 
   const record = combineVersions(collection, versions, decisions);

@@ -1,4 +1,5 @@
 import { compareDecimals, isPositive, isZero, subtractAmount, sumAmounts } from '../money/decimal';
+import type { BankTransactionFields } from '../records/bank-transaction';
 import { countDaysBetween } from '../time/plain-date';
 import {
   calculateEntryBalance,
@@ -29,6 +30,16 @@ export function isSamePayment(
   if (compareDecimals(bankPayment.amount, manualPayment.amount) !== 0) return false;
   const delayDays = countDaysBetween(manualPayment.date, bankPayment.date);
   return wouldOverpay || delayDays <= MAX_BOOKING_DELAY_DAYS;
+}
+
+/** Lists the `ledgerEntryId` of each of `transactions` that confirms the entry `entryId`. */
+export function listConfirmationIds(
+  transactions: BankTransactionFields[],
+  entryId: string,
+): string[] {
+  return transactions
+    .filter((transaction) => transaction.confirmedEntryId === entryId)
+    .map((transaction) => transaction.ledgerEntryId);
 }
 
 /** The part of the entry `entryId` for which statement lines booked nothing of their own. */

@@ -1,7 +1,7 @@
 import { getCustomerName } from '../customers/customer-text';
 import { isEffective } from '../documents/document-status';
 import { negateSplit, sumSplits, ZERO_SPLIT, type SplitAmount } from '../ledger/vat-split';
-import { subtractAmount, sumAmounts } from '../money/decimal';
+import { isPositive, negateAmount, subtractAmount, sumAmounts } from '../money/decimal';
 import { calculateTotals } from '../money/totals';
 import type { BankTransactionFields } from '../records/bank-transaction';
 import { deriveId } from '../records/derive-id';
@@ -35,6 +35,14 @@ export function deriveReplacementId(invoiceId: string): string {
   return deriveId('replacementInvoice', invoiceId);
 }
 
+/**
+ * Two devices can assign one statement line, and so one entry id, to different invoices. An undo
+ * applies only to the assignment that its device had.
+ */
+export function deriveUndoId({ id, documentId }: Pick<AccountEntry, 'id' | 'documentId'>): string {
+  return deriveId('undo', id, documentId ?? '');
+}
+
 /** What `document` adds to the turnover. It is negative for a credit note. */
 export function calculateTurnover(document: Document): SplitAmount {
   const { total, amounts } = calculateTotals(document);
@@ -49,6 +57,11 @@ export function calculateDueSplit({
 }: Pick<InvoiceAccount, 'invoice' | 'creditNotes'>): SplitAmount {
   if (!isEffective(invoice)) return ZERO_SPLIT;
   return sumSplits([invoice, ...creditNotes.filter(isEffective)].map(calculateTurnover));
+}
+
+/** Credit notes that two devices issued can together exceed the invoice. */
+export function isOvercredited(account: Pick<InvoiceAccount, 'invoice' | 'creditNotes'>): boolean {
+  return isPositive(negateAmount(calculateDueSplit(account).amount));
 }
 
 export function listOwnEntries({ invoice, entries }: InvoiceAccount): AccountEntry[] {

@@ -7,13 +7,19 @@ import {
   roundAmount,
   subtractAmount,
 } from '../money/decimal';
-import { deriveId } from '../records/derive-id';
 import { createFailure, createProblem, createSuccess, type Problem, type Result } from '../result';
-import { findConfirmation, findImportedPayment, type DatedAmount } from './bank-confirmation';
+import {
+  findConfirmation,
+  findImportedPayment,
+  listConfirmationIds,
+  type DatedAmount,
+} from './bank-confirmation';
 import { allocateAmount, createAccountEntry, deriveNextEntryId } from './create-account-entry';
 import {
   calculateEntryBalance,
   calculateOpenAmount,
+  deriveUndoId,
+  isOvercredited,
   listOriginalEntries,
   type AccountEntry,
   type InvoiceAccount,
@@ -67,7 +73,7 @@ export function planPayment(account: InvoiceAccount, payment: Payment): EntryPla
 export function planRefund(account: InvoiceAccount, refund: DatedAmount): EntryPlan {
   if (!isPositive(refund.amount)) return createFailure('amountNotPositive', { field: 'amount' });
   const amount = negateAmount(refund.amount);
-  if (compareDecimals(amount, calculateOpenAmount(account)) < 0) {
+  if (isOvercredited(account) || compareDecimals(amount, calculateOpenAmount(account)) < 0) {
     return createFailure('refundTooHigh', { field: 'amount' });
   }
   const id = deriveNextEntryId(account, 'refund', amount);
@@ -78,31 +84,34 @@ export function planRefund(account: InvoiceAccount, refund: DatedAmount): EntryP
 
 /** Writes off what is open. That is a negative amount for an overpayment that the company keeps. */
 export function planWriteOff(account: InvoiceAccount, date: string): EntryPlan {
+  if (isOvercredited(account)) return createFailure('invoiceOvercredited');
   const amount = calculateOpenAmount(account);
   if (isZero(amount)) return createSuccess([]);
   const id = deriveNextEntryId(account, 'writeOff');
   return createSuccess([createOriginalEntry(account, { id, source: 'writeOff', date, amount })]);
 }
 
-export function deriveUndoId(entryId: string): string {
-  return deriveId('undo', entryId);
+export function createUndoEntry(
+  account: InvoiceAccount,
+  original: AccountEntry,
+  date: string,
+): AccountEntry {
+  return createAccountEntry(account, {
+    ...negateSplit(calculateEntryBalance(account, original.id)),
+    id: deriveUndoId(original),
+    date,
+    kind: original.kind,
+    source: 'undo',
+    originalEntryId: original.id,
+    knownEntryIds: listConfirmationIds(account.bankTransactions, original.id),
+  });
 }
 
 export function planUndo(account: InvoiceAccount, entryId: string, date: string): EntryPlan {
   const original = listOriginalEntries(account).find((entry) => entry.id === entryId);
   if (!original) return createFailure('recordNotFound');
-  const balance = calculateEntryBalance(account, entryId);
-  if (isZero(balance.amount)) return createSuccess([]);
-  return createSuccess([
-    createAccountEntry(account, {
-      ...negateSplit(balance),
-      id: deriveUndoId(entryId),
-      date,
-      kind: original.kind,
-      source: 'undo',
-      originalEntryId: entryId,
-    }),
-  ]);
+  if (isZero(calculateEntryBalance(account, entryId).amount)) return createSuccess([]);
+  return createSuccess([createUndoEntry(account, original, date)]);
 }
 
 /** Books what no entry has booked by hand. `line.amount` is negative if a credit is taken back. */

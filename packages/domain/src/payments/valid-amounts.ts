@@ -3,6 +3,7 @@ import { isPositive, isZero, subtractAmount, sumAmounts } from '../money/decimal
 import { calculateConfirmedAmount, isSamePayment } from './bank-confirmation';
 import {
   calculateDueSplit,
+  deriveUndoId,
   listOriginalEntries,
   type AccountEntry,
   type InvoiceAccount,
@@ -28,30 +29,48 @@ function calculateExcess({ account, entries }: Calculation): string {
   return subtractAmount(bookedAmount, calculateDueSplit(account).amount);
 }
 
+/** Whether `credit` overpays the invoice, or did so until the bank took it back. */
+function isOverpayment({ account, entries }: Calculation, credit: AccountEntry): boolean {
+  const reversal = entries.find(
+    (entry) =>
+      entry.source === 'bank' &&
+      entry.date >= credit.date &&
+      isZero(sumAmounts([entry.amount, credit.amount])),
+  );
+  return isPositive(
+    calculateExcess({ account, entries: entries.filter((entry) => entry !== reversal) }),
+  );
+}
+
 /** One device booked a payment by hand while another one imported it. */
 function removeDuplicateImports(calculation: Calculation): void {
   const { account, entries } = calculation;
   for (const payment of entries.filter((entry) => entry.source === 'payment')) {
     if (!isZero(calculateConfirmedAmount(account, payment.id))) continue;
-    const isOverpaid = isPositive(calculateExcess(calculation));
     const duplicate = entries.find(
       (entry) =>
         entry.source === 'bank' &&
         areConcurrent(entry, payment) &&
-        isSamePayment(entry, payment, isOverpaid),
+        isSamePayment(entry, payment, isOverpayment(calculation, entry)),
     );
     if (duplicate) duplicate.amount = '0.00';
   }
 }
 
 /** "Mark paid" booked what seemed open, so it yields to the payments that its device had not seen. */
-function removeMarkedPaidExcess(calculation: Calculation): void {
-  const { account, entries } = calculation;
+function removeMarkedPaidExcess({ account, entries }: Calculation): void {
   for (const markedPaid of entries.filter((entry) => entry.source === 'markedPaid')) {
     const unseenAmounts = entries
       .filter((entry) => isPositive(entry.amount) && areConcurrent(entry, markedPaid))
       .map((entry) => entry.amount);
-    const excess = limitAmount(calculateExcess(calculation), sumAmounts(unseenAmounts));
+    // Money that was paid back later reopens the invoice, and must not bring "mark paid" back.
+    const countedEntries = entries.filter(
+      (entry) => isPositive(entry.amount) || markedPaid.knownEntryIds.includes(entry.id),
+    );
+    const excess = limitAmount(
+      calculateExcess({ account, entries: countedEntries }),
+      sumAmounts(unseenAmounts),
+    );
     const confirmedAmount = calculateConfirmedAmount(account, markedPaid.id);
     const reduction = limitAmount(excess, subtractAmount(markedPaid.amount, confirmedAmount));
     markedPaid.amount = subtractAmount(markedPaid.amount, reduction);
@@ -66,6 +85,10 @@ function limitWriteOffs(calculation: Calculation): void {
   }
 }
 
+function isUndone({ entries }: InvoiceAccount, original: AccountEntry): boolean {
+  return entries.some((entry) => entry.source === 'undo' && entry.id === deriveUndoId(original));
+}
+
 /**
  * Returns, by the id of each original entry that counts for the invoice, how much of it counts.
  * Earlier reversals have no influence, so devices with the same records get the same result.
@@ -74,11 +97,8 @@ export function calculateValidAmounts(account: InvoiceAccount): Map<string, stri
   const { invoice } = account;
   if (!isEffective(invoice)) return new Map();
 
-  const undoneIds = account.entries
-    .filter((entry) => entry.source === 'undo')
-    .map((entry) => entry.originalEntryId);
   const entries = listOriginalEntries(account)
-    .filter((entry) => !undoneIds.includes(entry.id) && entry.currency === invoice.currency)
+    .filter((entry) => !isUndone(account, entry) && entry.currency === invoice.currency)
     .filter((entry) => entry.kind === 'income' || entry.documentId === invoice.id)
     .map((entry) => ({ ...entry }));
 

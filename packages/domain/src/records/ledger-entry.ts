@@ -29,7 +29,11 @@ const bookingFields = type({
   documentId: optionalRecordId,
   /** The entry that an `undo`, a `reversal` or a `transfer` corrects. */
   originalEntryId: optionalRecordId,
-  /** The invoice's original entries on the booking device. They reveal concurrent bookings. */
+  /**
+   * Reveals concurrent bookings. An invoice's entry lists the invoice's original entries on its
+   * device, and an undo or a deleted entry the `ledgerEntryId` of the lines that confirmed it. An
+   * imported `manual` entry lists the entries that the user declared to be other payments.
+   */
   knownEntryIds: recordId.array(),
 });
 

@@ -4,6 +4,11 @@ import type { CollectionName, RecordOf } from '@craftsman/domain/records/collect
 import { COMPANY_ID } from '@craftsman/domain/records/company';
 import type { Document } from '@craftsman/domain/records/document';
 import isDeepEqual from 'fast-deep-equal';
+import {
+  affectsLines,
+  queueLineReconciliation,
+  reconcileQueuedLines,
+} from '../bank/reconcile-lines';
 import { findCompany, updateCompany } from '../company/company';
 import { getNextNumber, NUMBERING_LOCK } from '../documents/numbering';
 import { hasFileContent, writeFileContent } from '../files/file-content';
@@ -37,6 +42,7 @@ async function mergeParts(
   const hasTakenNumber = ({ id, number }: Document): boolean =>
     (idsByNumber.get(number) ?? id) !== id;
   const collidingDocuments: Document[] = [];
+  const hasLedger = (await store.list('ledgerEntries', 'byDate', { limit: 1 })).length > 0;
 
   async function mergeRecords(
     collection: CollectionName,
@@ -50,6 +56,7 @@ async function mergeParts(
     // Only an invoice that both sides know can disagree with its ledger entries after the merge.
     const invoiceIds = listAffectedInvoiceIds(changedRecords).filter((id) => issuedIds.has(id));
     await queueReconciliation(store, invoiceIds);
+    if (hasLedger && affectsLines(collection)) await queueLineReconciliation(store, changedRecords);
     await mergeIntoStore(store, collection, changedRecords);
   }
 
@@ -107,5 +114,6 @@ export async function restoreBackup(
     await continueSeriesAfter(store, lastInvoice);
   });
   await recordBackup(store, backup.manifest.createdAt);
+  await reconcileQueuedLines(store);
   await reconcileQueuedInvoices(store);
 }

@@ -4,10 +4,10 @@ import { createRecord, updateRecord } from '@craftsman/domain/records/write-reco
 import { unwrapResult } from '@craftsman/domain/result';
 import { changeInvoiceAccounts, insertEntries } from '../payments/reconcile-invoice';
 import type { Store } from '../store/store';
-import { listBookedTransactions } from './booked-transactions';
+import { listBookedTransactions, listNearbyTransactions } from './booked-transactions';
 import { planBookings, type Booking } from './plan-bookings';
 
-const LOCK_NAME = 'bankImport';
+export const BANK_IMPORT_LOCK = 'bankImport';
 /** A batch shares its database commits, and blocks other payments while it is booked. */
 const BATCH_SIZE = 100;
 
@@ -18,14 +18,14 @@ function saveTransactions(store: Store, bookings: Booking[]): Promise<void> {
     if (!fields) return current;
     return unwrapResult(
       current
-        ? updateRecord('bankTransactions', current, fields, store.getTime())
+        ? updateRecord('bankTransactions', current, { ...fields, deleted: false }, store.getTime())
         : createRecord('bankTransactions', id, fields, store.getTime()),
     );
   });
 }
 
 /** Writes the ledger entries before the transactions, so repeating the import completes a crashed one. */
-function bookBatch(store: Store, proposals: LineProposal[]): Promise<void> {
+export function bookBatch(store: Store, proposals: LineProposal[]): Promise<void> {
   const invoiceIds = proposals.flatMap(({ action }) =>
     action.type === 'payInvoice' ? [action.invoice.id] : [],
   );
@@ -46,9 +46,10 @@ export async function bookImport(
   const selected = proposals.filter(({ action, blocker }) => action.type !== 'skip' && !blocker);
   if (selected.length === 0) return;
 
-  await store.runExclusive(LOCK_NAME, async () => {
+  await store.runExclusive(BANK_IMPORT_LOCK, async () => {
     const lines = selected.map((proposal) => proposal.line);
-    const bookedLines = createLineSet(await listBookedTransactions(store, lines));
+    const transactions = await listNearbyTransactions(store, lines);
+    const bookedLines = createLineSet(await listBookedTransactions(store, lines, transactions));
     const unbooked = selected.filter((proposal) => !bookedLines.has(proposal.line));
     for (let startIndex = 0; startIndex < unbooked.length; startIndex += BATCH_SIZE) {
       const batch = unbooked.slice(startIndex, startIndex + BATCH_SIZE);

@@ -1,65 +1,66 @@
+import { createLineSet } from '@craftsman/domain/bank/line-identity';
+import { isLineBooked } from '@craftsman/domain/bank/line-state';
 import { MAX_PAYMENT_DELAY_DAYS } from '@craftsman/domain/bank/match-manual-entries';
 import type { StatementLine } from '@craftsman/domain/bank/statement-line';
 import type { Period } from '@craftsman/domain/ledger/period';
-import { deriveUndoId } from '@craftsman/domain/payments/payment-entries';
 import type { BankTransaction } from '@craftsman/domain/records/bank-transaction';
+import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { addDays } from '@craftsman/domain/time/plain-date';
+import { getNewestFirstRange } from '../ledger/ledger-entries';
 import type { StoreReader } from '../store/store';
+import { loadLineStates, loadRemovals } from './load-line-states';
 
-/** The days on which records that concern `lines` can be dated. `lines` must not be empty. */
-export function getSurroundingPeriod(lines: StatementLine[]): Period {
-  const dates = lines.map((line) => line.date).sort();
+/** The days on which records that concern `items` can be dated. `items` must not be empty. */
+export function getSurroundingPeriod(items: { date: string }[]): Period {
+  const dates = items.map((item) => item.date).sort();
   return {
     startDate: addDays(dates[0] ?? '', -MAX_PAYMENT_DELAY_DAYS),
     endDate: addDays(dates[dates.length - 1] ?? '', MAX_PAYMENT_DELAY_DAYS),
   };
 }
 
-/** Returns those of `entryIds` that a user has undone or deleted. */
-export async function findUndoneEntryIds(
+export async function listNearbyTransactions(
   store: StoreReader,
-  entryIds: string[],
-): Promise<Set<string>> {
-  const records = await store.getMany('ledgerEntries', [
-    ...entryIds,
-    ...entryIds.map(deriveUndoId),
-  ]);
-  return new Set(
-    [...records.values()]
-      .filter((entry) => entry.deleted || entry.source === 'undo')
-      .map((entry) => entry.originalEntryId ?? entry.id),
-  );
+  items: { date: string }[],
+): Promise<BankTransaction[]> {
+  if (items.length === 0) return [];
+  const { startDate, endDate } = getSurroundingPeriod(items);
+  return store.list('bankTransactions', 'byDate', { from: startDate, to: endDate });
 }
 
-/** Lists the booked transactions around `lines`. One whose entries are all undone can be booked again. */
+/** Lists the transactions that have booked any of `lines`, and whose entries still count. */
 export async function listBookedTransactions(
   store: StoreReader,
   lines: StatementLine[],
+  nearbyTransactions: BankTransaction[],
 ): Promise<BankTransaction[]> {
-  const { startDate, endDate } = getSurroundingPeriod(lines);
   const transactions = await store.getMany(
     'bankTransactions',
     lines.map((line) => line.id),
   );
-  const nearby = await store.list('bankTransactions', 'byDate', { from: startDate, to: endDate });
-  for (const transaction of nearby) transactions.set(transaction.id, transaction);
-
-  const candidates = [...transactions.values()];
-  const ownEntries = await store.getMany(
-    'ledgerEntries',
-    candidates
-      .filter(({ confirmedEntryId }) => confirmedEntryId !== null)
-      .map(({ ledgerEntryId }) => ledgerEntryId),
-  );
-
-  /** A line that confirms an entry can have its own too: for an excess, or from another device. */
-  function listEntryIds({ ledgerEntryId, confirmedEntryId }: BankTransaction): string[] {
-    if (confirmedEntryId === null) return [ledgerEntryId];
-    return ownEntries.has(ledgerEntryId) ? [confirmedEntryId, ledgerEntryId] : [confirmedEntryId];
+  for (const transaction of nearbyTransactions.filter(createLineSet(lines).has)) {
+    transactions.set(transaction.id, transaction);
   }
+  const states = await loadLineStates(store, [...transactions.values()]);
+  return states.filter(isLineBooked).map((state) => state.transaction);
+}
 
-  const undoneIds = await findUndoneEntryIds(store, candidates.flatMap(listEntryIds));
-  return candidates.filter((transaction) =>
-    listEntryIds(transaction).some((id) => !undoneIds.has(id)),
+/** Lists the entries around `lines` that none of `transactions` has created or confirmed. */
+export async function listUnconfirmedEntries(
+  store: StoreReader,
+  lines: { date: string }[],
+  transactions: BankTransaction[],
+): Promise<LedgerEntry[]> {
+  const confirmedIds = new Set(
+    transactions.flatMap((transaction) => [
+      transaction.ledgerEntryId,
+      transaction.confirmedEntryId,
+    ]),
   );
+  const range = getNewestFirstRange(getSurroundingPeriod(lines));
+  const entries = (await store.list('ledgerEntries', 'byDate', range)).filter(
+    (entry) => !confirmedIds.has(entry.id),
+  );
+  const removals = await loadRemovals(store, entries);
+  return entries.filter((entry) => !removals.has(entry.id));
 }

@@ -1,3 +1,4 @@
+import { deriveLineEntryId } from '@craftsman/domain/bank/line-identity';
 import type { LineAction, LineProposal } from '@craftsman/domain/bank/line-proposal';
 import {
   getSignedAmount,
@@ -10,12 +11,11 @@ import { negateAmount } from '@craftsman/domain/money/decimal';
 import type { AccountEntry, InvoiceAccount } from '@craftsman/domain/payments/invoice-account';
 import { planBankPayment } from '@craftsman/domain/payments/payment-entries';
 import type { BankTransactionFields } from '@craftsman/domain/records/bank-transaction';
-import { deriveId } from '@craftsman/domain/records/derive-id';
 import { currency } from '@craftsman/domain/records/field-types';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
 import { getEffectiveAccount } from '../payments/load-invoice-account';
 import type { StoreReader } from '../store/store';
-import { findUndoneEntryIds } from './booked-transactions';
+import { loadUndoCounts } from './load-line-states';
 
 /** The records that book one statement line. */
 export interface Booking {
@@ -28,28 +28,10 @@ function createTransaction(line: StatementLine, undoCount: number): Booking['tra
     ...pickFields(line, LINE_IDENTITY_FIELDS),
     id: line.id,
     documentId: null,
-    ledgerEntryId: deriveId('bankEntry', line.id, undoCount),
+    ledgerEntryId: deriveLineEntryId(line.id, undoCount),
     confirmedEntryId: null,
     undoCount,
   };
-}
-
-/**
- * Counts, by line id, how often a line's own entry was undone. Undoing an entry that the line only
- * confirmed does not count: another device may have booked the line under the unused entry id.
- */
-async function loadUndoCounts(store: StoreReader, lineIds: string[]): Promise<Map<string, number>> {
-  const transactions = [...(await store.getMany('bankTransactions', lineIds)).values()];
-  const undoneIds = await findUndoneEntryIds(
-    store,
-    transactions.map(({ ledgerEntryId }) => ledgerEntryId),
-  );
-  return new Map(
-    transactions.map(({ id, ledgerEntryId, undoCount }) => [
-      id,
-      undoneIds.has(ledgerEntryId) ? undoCount + 1 : undoCount,
-    ]),
-  );
 }
 
 function convertLineToEntry(
@@ -77,9 +59,10 @@ export async function planBookings(
 ): Promise<Booking[]> {
   const lineIds = proposals.map((proposal) => proposal.line.id);
   const undoCounts = await loadUndoCounts(store, lineIds);
-  const items = proposals.map(({ line, action }) => ({
+  const items = proposals.map(({ line, action, matchedEntryId }) => ({
     line,
     action,
+    matchedEntryId,
     transaction: createTransaction(line, undoCounts.get(line.id) ?? 0),
   }));
   const plannedEntryIds = new Set(items.map((item) => item.transaction.ledgerEntryId));
@@ -108,10 +91,12 @@ export async function planBookings(
   }
 
   const bookings: Booking[] = [];
-  for (const { line, action, transaction } of items) {
+  for (const { line, action, matchedEntryId, transaction } of items) {
     if (action.type === 'createEntry') {
       const fields = createManualEntryFields(convertLineToEntry(line, action));
-      bookings.push({ transaction, entries: [{ ...fields, id: transaction.ledgerEntryId }] });
+      const knownEntryIds = matchedEntryId ? [matchedEntryId] : [];
+      const entry = { ...fields, id: transaction.ledgerEntryId, knownEntryIds };
+      bookings.push({ transaction, entries: [entry] });
     } else if (action.type === 'confirmEntry') {
       const { id: confirmedEntryId, documentId } = action.entry;
       bookings.push({ transaction: { ...transaction, documentId, confirmedEntryId }, entries: [] });

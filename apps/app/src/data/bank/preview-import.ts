@@ -5,19 +5,16 @@ import { createManualEntryMatcher } from '@craftsman/domain/bank/match-manual-en
 import { isIncomeLine, type StatementLine } from '@craftsman/domain/bank/statement-line';
 import { createInvoiceSuggester } from '@craftsman/domain/bank/suggest-invoices';
 import { getOpenAmount } from '@craftsman/domain/payments/open-items';
-import type { BankTransaction } from '@craftsman/domain/records/bank-transaction';
 import type { Document } from '@craftsman/domain/records/document';
 import { currency } from '@craftsman/domain/records/field-types';
-import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import { getCompany } from '../company/company';
-import { getNewestFirstRange } from '../ledger/ledger-entries';
 import { listOpenInvoices } from '../payments/open-items';
 import type { StoreReader } from '../store/store';
 import {
-  findUndoneEntryIds,
-  getSurroundingPeriod,
   listBookedTransactions,
+  listNearbyTransactions,
+  listUnconfirmedEntries,
 } from './booked-transactions';
 import { createPaymentProposer, findReferencedInvoice } from './match-by-reference';
 
@@ -40,28 +37,6 @@ async function findReferencedInvoices(
   throw new ProblemError(createProblem('foreignAccount', { params }));
 }
 
-async function listUnconfirmedEntries(
-  store: StoreReader,
-  lines: StatementLine[],
-  transactions: BankTransaction[],
-): Promise<LedgerEntry[]> {
-  const confirmedIds = new Set(
-    transactions.flatMap((transaction) => [
-      transaction.ledgerEntryId,
-      transaction.confirmedEntryId,
-    ]),
-  );
-  const range = getNewestFirstRange(getSurroundingPeriod(lines));
-  const entries = (await store.list('ledgerEntries', 'byDate', range)).filter(
-    (entry) => !confirmedIds.has(entry.id),
-  );
-  const undoneIds = await findUndoneEntryIds(
-    store,
-    entries.map((entry) => entry.id),
-  );
-  return entries.filter((entry) => !undoneIds.has(entry.id));
-}
-
 /** Proposes what to do with each of `lines`. It writes nothing. */
 export async function previewImport(
   store: StoreReader,
@@ -69,8 +44,8 @@ export async function previewImport(
 ): Promise<LineProposal[]> {
   if (lines.length === 0) return [];
   const referencedInvoices = await findReferencedInvoices(store, lines);
-  const transactions = await listBookedTransactions(store, lines);
-  const bookedLines = createLineSet(transactions);
+  const transactions = await listNearbyTransactions(store, lines);
+  const bookedLines = createLineSet(await listBookedTransactions(store, lines, transactions));
   const proposePayment = createPaymentProposer(store);
   const suggestInvoices = createInvoiceSuggester(await listOpenInvoices(store));
   const unconfirmedEntries = await listUnconfirmedEntries(store, lines, transactions);
@@ -88,7 +63,8 @@ export async function previewImport(
     const fitsOpenInvoice = suggestions.some((invoice) => getOpenAmount(invoice) === line.amount);
     const entry = fitsOpenInvoice ? undefined : findManualEntry(line);
     if (!entry) return createProposal(line, { suggestions });
-    return createProposal(line, { suggestions, action: { type: 'confirmEntry', entry } });
+    const action = { type: 'confirmEntry', entry } as const;
+    return createProposal(line, { suggestions, action, matchedEntryId: entry.id });
   }
 
   async function proposeLine(line: StatementLine): Promise<LineProposal> {

@@ -9,7 +9,7 @@ type AnyRecord = RecordOf<CollectionName>;
 
 export interface Comparison {
   current: AnyRecord;
-  /** `current` with the values that lost, or the conflict copy. */
+  /** `current` with the values that lost, the conflict copy, or the possible duplicate. */
   other: AnyRecord;
   namesById: Record<string, string>;
 }
@@ -23,15 +23,17 @@ async function loadReferencedNames(
     .filter(([field]) => /Ids?$/.test(field))
     .flatMap(([, value]) => value as unknown)
     .filter((id) => typeof id === 'string');
-  const [customers, projects, workers, files] = await Promise.all([
+  const [customers, projects, workers, files, documents] = await Promise.all([
     store.getMany('customers', ids),
     store.getMany('projects', ids),
     store.getMany('workers', ids),
     store.getMany('files', ids),
+    store.getMany('documents', ids),
   ]);
   return Object.fromEntries([
     ...Array.from(customers.values(), (customer) => [customer.id, getCustomerName(customer)]),
     ...Array.from(projects.values(), ({ id, title }) => [id, title]),
+    ...Array.from(documents.values(), ({ id, number }) => [id, number ?? '']),
     ...[...workers.values(), ...files.values()].map(({ id, name }) => [id, name]),
   ]);
 }
@@ -44,6 +46,9 @@ export async function loadComparison(store: StoreReader, notice: Notice): Promis
   const namesById = await loadReferencedNames(store, [current, lost]);
 
   if (notice.type === 'frozenTwice') return { current, other: lost, namesById };
+  if (notice.type === 'possibleDuplicate') {
+    return { current, other: (await store.get(collection, lost.id)) ?? lost, namesById };
+  }
   const groups = listLostGroups(notice, current);
   const other = copyGroups(collection, { source: lost, target: current }, groups);
   return { current, other, namesById };

@@ -1,5 +1,6 @@
 import type { ReplacedValues } from '@craftsman/domain/merge/detect-concurrency';
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
+import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import type { Problem } from '@craftsman/domain/result';
 import type { CommittedConflict } from '@craftsman/domain/services/sync-transport';
 import type { Store, StoreReader } from '../store/store';
@@ -17,7 +18,17 @@ export interface Rejection {
   timeMs: number;
 }
 
-export type Notice = CommittedConflict | Rejection;
+/** A statement line created `lost`, whose money `kept` may book too. Each device finds this itself. */
+export interface PossibleDuplicate {
+  id: 'possibleDuplicate';
+  type: 'possibleDuplicate';
+  collection: 'ledgerEntries';
+  kept: LedgerEntry;
+  lost: LedgerEntry;
+  timeMs: number;
+}
+
+export type Notice = CommittedConflict | Rejection | PossibleDuplicate;
 
 export function getNoticeKey({ id, lost }: Pick<Notice, 'id'> & { lost: { id: string } }): string {
   return `${NOTICE_PREFIX}${lost.id}/${id}`;

@@ -3,12 +3,15 @@ import type { CollectionName, RecordOf } from '@craftsman/domain/records/collect
 import { deriveId } from '@craftsman/domain/records/derive-id';
 import type { Document } from '@craftsman/domain/records/document';
 import { copyGroups, isGroupLocked } from '@craftsman/domain/records/field-groups';
+import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import { listChangedGroups } from '@craftsman/domain/records/write-record';
 import { createReportFields } from '@craftsman/domain/reports/create-report-fields';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
+import { rebookLine } from '../bank/rebook-line';
 import { createDraft } from '../documents/drafts';
+import { getEffectiveAccount } from '../payments/load-invoice-account';
 import type { Store } from '../store/store';
 import { dismissNotices, type Notice } from './notices';
 
@@ -17,15 +20,25 @@ type AnyRecord = RecordOf<CollectionName>;
 /** Lists the groups in which the notice's losing version still differs from `current`. */
 export function listLostGroups(notice: Notice, current: AnyRecord): string[] {
   const differingGroups = listChangedGroups(notice.collection, current, notice.lost);
-  if (notice.type === 'frozenTwice') return differingGroups;
+  if (notice.type === 'frozenTwice' || notice.type === 'possibleDuplicate') return differingGroups;
   const groups =
     notice.type === 'rejected' ? Object.keys(notice.replacedValues ?? {}) : notice.groups;
   return differingGroups.filter((group) => groups.includes(group));
 }
 
+/** Returns the losing entry if two devices assigned one statement line to different invoices. */
+export function findLostAssignment(notice: Notice): LedgerEntry | null {
+  if (notice.type !== 'overwritten' || !notice.groups.includes('booking')) return null;
+  const { lost } = notice;
+  return 'vatSplit' in lost && lost.source === 'bank' ? lost : null;
+}
+
 /** An edit that lost to a frozen record comes back as a new draft. `null` if nothing can be restored. */
 export function getRestoreMode(notice: Notice, current: AnyRecord): 'inPlace' | 'asDraft' | null {
-  if (notice.type === 'frozenTwice' || notice.type === 'renumbered') return null;
+  if (notice.type !== 'overwritten' && notice.type !== 'rejected') return null;
+  if ('vatSplit' in current && current.source !== 'manual') {
+    return findLostAssignment(notice) ? 'inPlace' : null;
+  }
   const groups = listLostGroups(notice, current).filter(
     (group) => group !== 'deleted' || current.deleted,
   );
@@ -47,6 +60,11 @@ function createDocumentDraft(store: Store, lost: Document, id: string): Promise<
     'workStartDate',
     'workEndDate',
     'creditedInvoiceId',
+    'sourceQuoteId',
+    'workReportIds',
+    'invoiceType',
+    'chargesVat',
+    'deductions',
   ]);
   return createDraft(store, { ...copyWorkContent(lost), ...content }, id);
 }
@@ -77,8 +95,15 @@ async function writeLostVersion(store: Store, notice: Notice): Promise<AnyRecord
   const { collection, lost } = notice;
   const current = await store.get(collection, lost.id);
   if (!current) throw new ProblemError(createProblem('recordNotFound'));
-  const groups = listLostGroups(notice, current);
 
+  const assignment = findLostAssignment(notice);
+  if (assignment?.documentId) {
+    const { invoice } = await getEffectiveAccount(store, assignment.documentId);
+    await rebookLine(store, assignment, { type: 'payInvoice', invoice });
+    return invoice;
+  }
+
+  const groups = listLostGroups(notice, current);
   if (getRestoreMode(notice, current) !== 'asDraft') {
     return store.update(collection, lost.id, (target) => ({
       ...copyGroups(collection, { source: lost, target }, groups),

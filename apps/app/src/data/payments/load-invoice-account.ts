@@ -1,9 +1,9 @@
 import { isEffective } from '@craftsman/domain/documents/document-status';
 import {
   deriveReplacementId,
+  deriveUndoId,
   type InvoiceAccount,
 } from '@craftsman/domain/payments/invoice-account';
-import { deriveUndoId } from '@craftsman/domain/payments/payment-entries';
 import type { Document } from '@craftsman/domain/records/document';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
@@ -28,7 +28,7 @@ async function listReplacedInvoiceIds(store: StoreReader, invoice: Document): Pr
   return [replaced.id, ...(await listReplacedInvoiceIds(store, replaced))];
 }
 
-/** An undo counts wherever it was booked, because a sync can move its entry to another invoice. */
+/** An undo also counts if it was booked on a copy that a sync has detached from the invoice. */
 async function listAccountEntries(
   store: StoreReader,
   invoiceIds: string[],
@@ -38,7 +38,7 @@ async function listAccountEntries(
   );
   const entries = entryLists.flat();
   const entryIds = entries.map((entry) => entry.id);
-  const undoIds = entryIds.map(deriveUndoId).filter((id) => !entryIds.includes(id));
+  const undoIds = entries.map(deriveUndoId).filter((id) => !entryIds.includes(id));
   return [...entries, ...(await store.getMany('ledgerEntries', undoIds)).values()];
 }
 

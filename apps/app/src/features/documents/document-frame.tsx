@@ -1,7 +1,7 @@
 import type { Document } from '@craftsman/domain/records/document';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { findDoubleBilling } from '../../data/documents/billing';
+import { listBillingWarnings } from '../../data/documents/billing-warnings';
 import { getDocumentSection } from '../../data/documents/document-indexes';
 import { useQuery } from '../../data/store/use-query';
 import { Banner } from '../../ui/banner';
@@ -32,7 +32,7 @@ export function DocumentFrame({
   const { t, formats, translateProblem } = useLocalization();
   const FooterLayout = useTheme().hasSidebar ? Row : Column;
   const [isSigning, setIsSigning] = useState(false);
-  const billingProblems = useQuery(findDoubleBilling, document.id) ?? [];
+  const billingProblems = useQuery(listBillingWarnings, document.id) ?? [];
 
   async function runIfValid(action: () => void): Promise<void> {
     if (!editor || (await editor.validateAndFlush())) action();

@@ -10,7 +10,8 @@ import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCompany } from '../../data/company/use-company';
-import { createManualEntry, updateManualEntry } from '../../data/ledger/ledger-entries';
+import { updateManualEntry } from '../../data/ledger/ledger-entries';
+import { addManualEntry, deleteManualEntry } from '../../data/ledger/manual-entry-commands';
 import { useToday } from '../../data/store/use-today';
 import { useLocalization } from '../../ui/localization';
 import { goBack } from '../../ui/navigation/go-back';
@@ -53,7 +54,7 @@ export function NewEntryScreen(): ReactNode {
       projectId: recordId.allows(projectId) ? projectId : null,
       receiptFileId: null,
     },
-    save: (fields) => runCommand(createManualEntry, fields),
+    save: (fields) => runCommand(addManualEntry, fields),
     onSaved() {
       showToast({ message: t('common.saved') });
       goBack('/ledger');
@@ -70,7 +71,7 @@ function ManualEntryScreen({ entry }: { entry: LedgerEntry }): ReactNode {
   const { t, formats } = useLocalization();
   const runCommand = useCommand();
   const backHref = useListBackHref('/ledger');
-  const deleteWithUndo = useDeleteWithUndo('ledgerEntries');
+  const deleteWithUndo = useDeleteWithUndo('ledgerEntries', deleteManualEntry);
   const form = useCommandForm({
     draftKey: `ledgerEntries/${entry.id}`,
     definition: manualEntryForm,

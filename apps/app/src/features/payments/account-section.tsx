@@ -2,6 +2,7 @@ import { isPositive, isZero } from '@craftsman/domain/money/decimal';
 import {
   calculateDueSplit,
   calculateOpenAmount,
+  isOvercredited,
   type InvoiceAccount,
 } from '@craftsman/domain/payments/invoice-account';
 import { getDueDate } from '@craftsman/domain/payments/open-items';
@@ -45,6 +46,7 @@ export function AccountSection({ account }: { account: InvoiceAccount }): ReactN
   const { cancel, cancelAndCopy } = useCancellationActions(account.invoice);
   const openAmount = calculateOpenAmount(account);
   const isUnpaid = isPositive(openAmount);
+  const canSettle = !isZero(openAmount) && !isOvercredited(account);
   const OpenSheet = sheetName && SHEETS[sheetName].Sheet;
 
   function createSheetAction(name: SheetName): MenuAction {
@@ -59,7 +61,7 @@ export function AccountSection({ account }: { account: InvoiceAccount }): ReactN
     <ActionMenu
       title={t('payments.correct')}
       actions={[
-        !isZero(openAmount) && createSheetAction('writeOff'),
+        canSettle && createSheetAction('writeOff'),
         isPositive(calculateDueSplit(account).amount) && createSheetAction('creditNote'),
         cancelAndCopy,
         { ...cancel, destructive: true },
@@ -85,7 +87,7 @@ export function AccountSection({ account }: { account: InvoiceAccount }): ReactN
         <ButtonBar>
           {isUnpaid && <Button {...createSheetAction('reminder')} />}
           <Button {...createSheetAction('payment')} />
-          {!isZero(openAmount) && (
+          {canSettle && (
             <Button variant="primary" {...createSheetAction(isUnpaid ? 'markPaid' : 'refund')} />
           )}
         </ButtonBar>

@@ -1,6 +1,6 @@
 import { isEffective } from '@craftsman/domain/documents/document-status';
 import { deriveReplacementId } from '@craftsman/domain/payments/invoice-account';
-import type { Deduction, Document } from '@craftsman/domain/records/document';
+import type { Document } from '@craftsman/domain/records/document';
 import type { ReactNode } from 'react';
 import { loadInvoiceAccount } from '../../data/payments/load-invoice-account';
 import { useQuery } from '../../data/store/use-query';
@@ -27,19 +27,6 @@ function CancellationBanner({ document }: { document: Document }): ReactNode {
           ? { label: t('payments.openCopy'), href: getDocumentHref(replacement) }
           : undefined
       }
-    />
-  );
-}
-
-/** One device can cancel an invoice on account while another one issues the final invoice. */
-function CancelledDeductionBanner({ deduction }: { deduction: Deduction }): ReactNode {
-  const { t } = useLocalization();
-  const deductedInvoice = useRecord('documents', deduction.invoiceId);
-  if (deductedInvoice?.status !== 'cancelled') return null;
-  return (
-    <Banner
-      tone="warning"
-      message={t('payments.deductionCancelled', { number: deduction.number })}
     />
   );
 }
@@ -73,12 +60,5 @@ export function InvoicePaymentsSection({ invoice }: { invoice: Document }): Reac
       </>
     );
   }
-  return (
-    <>
-      {invoice.deductions.map((deduction) => (
-        <CancelledDeductionBanner key={deduction.invoiceId} deduction={deduction} />
-      ))}
-      <AccountSection account={account} />
-    </>
-  );
+  return <AccountSection account={account} />;
 }

@@ -1,6 +1,7 @@
 import { isPositive, negateAmount } from '@craftsman/domain/money/decimal';
 import {
   calculateOpenAmount,
+  isOvercredited,
   type InvoiceAccount,
 } from '@craftsman/domain/payments/invoice-account';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ export function OpenAmountRow({ account }: { account: InvoiceAccount }): ReactNo
   const { t, formats } = useLocalization();
   const openAmount = calculateOpenAmount(account);
   const overpaidAmount = negateAmount(openAmount);
-  const isOverpaid = isPositive(overpaidAmount);
+  const isOverpaid = isPositive(overpaidAmount) && !isOvercredited(account);
   return (
     <ValueRow
       bold

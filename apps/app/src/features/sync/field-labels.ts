@@ -8,6 +8,7 @@ export const FIELD_LABELS: Record<string, MessageKey> = {
   company: 'customers.company',
   title: 'fields.title',
   type: 'agenda.type',
+  documentId: 'create.invoice',
   customerId: 'fields.customer',
   projectId: 'fields.project',
   workerIds: 'navigation.team',

@@ -4,8 +4,14 @@ import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { discardConflictCopy, keepConflictCopy } from '../../data/notices/conflict-copies';
+import { discardDuplicateEntry, keepDuplicateEntry } from '../../data/notices/duplicate-entries';
 import { dismissNotices, type Notice } from '../../data/notices/notices';
-import { getRestoreMode, listLostGroups, restoreVersion } from '../../data/notices/restore-version';
+import {
+  findLostAssignment,
+  getRestoreMode,
+  listLostGroups,
+  restoreVersion,
+} from '../../data/notices/restore-version';
 import { syncNow } from '../../sync/records/sync-requests';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -15,26 +21,37 @@ import { useToast } from '../../ui/overlays/toast';
 import { useCommand } from '../common/use-command';
 import { describeRecord } from './describe-record';
 
-function ConflictCopyActions({ notice }: { notice: Notice }): ReactNode {
+interface KeepOrDiscardProps {
+  notice: Notice;
+  discardMessage: string;
+  onKeep: () => Promise<unknown>;
+  onDiscard: () => Promise<unknown>;
+}
+
+function KeepOrDiscardActions({
+  notice,
+  discardMessage,
+  onKeep,
+  onDiscard,
+}: KeepOrDiscardProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const runCommand = useCommand();
   const requestConfirmation = useConfirmation();
 
-  async function discardCopy(): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('notices.discardOther'),
-      message: t('notices.discardQuestion'),
+      message: discardMessage,
       confirmLabel: t('common.discard'),
       destructive: true,
     });
-    if (isConfirmed) await runCommand(discardConflictCopy, notice);
+    if (isConfirmed) await onDiscard();
   }
 
   return (
     <Row wrap>
-      <Button label={t('notices.keepBoth')} onPress={() => runCommand(keepConflictCopy, notice)} />
-      <Button variant="danger" label={t('notices.discardOther')} onPress={discardCopy} />
+      <Button label={t('notices.keepBoth')} onPress={onKeep} />
+      <Button variant="danger" label={t('notices.discardOther')} onPress={confirmDiscard} />
       <Button
         variant="plain"
         label={t('notices.showOther')}
@@ -63,14 +80,36 @@ export function NoticeActions({
   async function restoreOtherVersion(): Promise<void> {
     const result = await runCommand(restoreVersion, notice);
     if (!result.ok) return;
-    const { href } = describeRecord(notice.collection, result.value, localization);
+    const collection = findLostAssignment(notice) ? 'documents' : notice.collection;
+    const { href } = describeRecord(collection, result.value, localization);
     showToast({
       message: t('common.saved'),
       action: { label: t('notices.show'), onPress: () => router.navigate(href) },
     });
   }
 
-  if (notice.type === 'frozenTwice') return <ConflictCopyActions notice={notice} />;
+  if (notice.type === 'frozenTwice') {
+    return (
+      <KeepOrDiscardActions
+        notice={notice}
+        discardMessage={t('notices.discardQuestion')}
+        onKeep={() => runCommand(keepConflictCopy, notice)}
+        onDiscard={() => runCommand(discardConflictCopy, notice)}
+      />
+    );
+  }
+  if (notice.type === 'possibleDuplicate') {
+    const { title } = describeRecord(notice.collection, notice.lost, localization);
+    const amount = localization.formats.formatMoney(notice.lost.amount, notice.lost.currency);
+    return (
+      <KeepOrDiscardActions
+        notice={notice}
+        discardMessage={`${title}\n${amount}`}
+        onKeep={() => runCommand(keepDuplicateEntry, notice)}
+        onDiscard={() => runCommand(discardDuplicateEntry, notice)}
+      />
+    );
+  }
   return (
     <Row wrap>
       {restoreMode !== null && (

@@ -1,6 +1,11 @@
 /** Rules that span records, which the merge of a single record cannot keep. */
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import isDeepEqual from 'fast-deep-equal';
+import {
+  affectsLines,
+  queueLineReconciliation,
+  reconcileQueuedLines,
+} from '../../data/bank/reconcile-lines';
 import { listAffectedInvoiceIds } from '../../data/payments/list-affected-invoice-ids';
 import {
   queueReconciliation,
@@ -30,17 +35,20 @@ export async function queueRepairs(
 
   const invoiceIds = listAffectedInvoiceIds([...changedRecords, ...replacedRecords]);
   const parentIds = await listDeletedParentIds(store, collection, changedRecords);
-  if (invoiceIds.length === 0 && parentIds.length === 0) return;
+  const lineRecords = affectsLines(collection) ? changedRecords : [];
+  if (invoiceIds.length + parentIds.length + lineRecords.length === 0) return;
 
   const queuedIds = session.cursor.repair?.deletedParentIds ?? [];
   await updateCursor(session, { repair: { deletedParentIds: [...queuedIds, ...parentIds] } });
   await queueReconciliation(store, invoiceIds);
+  await queueLineReconciliation(store, lineRecords);
 }
 
 /** Call it only after every collection is pulled, because partial data would look inconsistent. */
 export async function repairRecords(session: SyncSession): Promise<void> {
   const { store } = session;
   await restoreUsedParents(store, session.cursor.repair?.deletedParentIds ?? []);
+  await reconcileQueuedLines(store);
   await reconcileQueuedInvoices(store);
   await updateCursor(session, { repair: null });
 }
