@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { isEffective } from '@craftsman/domain/documents/document-status';
 import { compareDecimals, isZero, sumAmounts } from '@craftsman/domain/money/decimal';
+import { deriveUndoId } from '@craftsman/domain/payments/invoice-account';
 import { limitAmount } from '@craftsman/domain/payments/limit-amount';
 import { splitIntoGroups } from '@craftsman/domain/records/field-groups';
 import { getFrozenContent, listTypedTexts, listVisibleTexts } from './journal';
@@ -98,6 +99,17 @@ function checkInvoiceLedger(invoice, { documents, ledgerEntries }) {
     );
   }
 
+  for (const credit of entries.filter(({ source }) => source === 'bank')) {
+    const isExplained = ledgerEntries.some(
+      ({ id, source, amount }) =>
+        id === deriveUndoId(credit) || (source === 'payment' && amount === credit.amount),
+    );
+    assert.ok(
+      isExplained || getBalance(credit) === credit.amount,
+      `The credit ${credit.id} is reversed without an undo or an equal payment`,
+    );
+  }
+
   const writtenOffAmount = sumEntries(entries.filter(({ kind }) => kind === 'writeOff'));
   assert.ok(
     isZero(writtenOffAmount) ||
@@ -120,18 +132,40 @@ function checkBankTransactions({ documents, ledgerEntries, bankTransactions }) {
     const bookings = ledgerEntries.filter(
       (entry) =>
         entry.id === transaction.confirmedEntryId ||
-        (entry.source === 'bank' && getKey(entry) === key),
+        (['bank', 'manual'].includes(entry.source) && getKey(entry) === key),
     );
     assert.ok(bookings.length > 0, `The bank transaction ${key} is not booked`);
 
     // "Mark paid" may stand for several transactions.
-    const bookingIds = bookings.filter(({ source }) => source !== 'markedPaid').map(({ id }) => id);
+    const bookingIds = bookings
+      .filter(({ source, deleted }) => source !== 'markedPaid' && !deleted)
+      .map(({ id }) => id);
     const bookedAmount = sumEntries(
       ledgerEntries.filter((entry) => bookingIds.includes(entry.originalEntryId ?? entry.id)),
     );
     assert.ok(
       compareDecimals(bookedAmount, transaction.amount) <= 0,
       `The bank transaction ${key} of ${transaction.amount} is booked as ${bookedAmount}`,
+    );
+  }
+}
+
+function checkConfirmations({ ledgerEntries, bankTransactions }) {
+  for (const { id, date, amount, confirmedEntryId, ledgerEntryId } of bankTransactions.filter(
+    ({ deleted }) => !deleted,
+  )) {
+    const undo = ledgerEntries.find(
+      ({ source, originalEntryId }) => source === 'undo' && originalEntryId === confirmedEntryId,
+    );
+    if (!undo || undo.knownEntryIds.includes(ledgerEntryId)) continue;
+    assert.ok(
+      ledgerEntries.some(
+        (entry) =>
+          ['bank', 'manual'].includes(entry.source) &&
+          entry.date === date &&
+          entry.amount === amount,
+      ),
+      `The bank transaction ${id} lost its amount to an undo that had not seen it`,
     );
   }
 }
@@ -171,4 +205,5 @@ export function checkInvariants(records, devices) {
   checkLedger(records, devices);
   checkEntryBalances(records);
   checkBankTransactions(records);
+  checkConfirmations(records);
 }

@@ -4,17 +4,20 @@ import { getOpenAmount, isOpenItem } from '@craftsman/domain/payments/open-items
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import { buildCustomerFields, buildLine } from '@craftsman/domain/test/record-builders';
 import { buildTimeEntry } from '@craftsman/domain/test/site-builders';
-import { buildPayment } from '@craftsman/paperwork/test/build-statement';
+import { buildEntry, buildPayment } from '@craftsman/paperwork/test/build-statement';
 import { updateCompany } from '../../src/data/company/company';
 import { deleteCustomer } from '../../src/data/customers/customers';
 import { createDraft, updateDraft } from '../../src/data/documents/drafts';
 import { issueDocument, signDocument } from '../../src/data/documents/issue-document';
 import { answerQuote, convertQuoteToInvoice } from '../../src/data/documents/quotes';
+import { deleteManualEntry } from '../../src/data/ledger/manual-entry-commands';
 import {
   discardConflictCopy,
   findCopyNotice,
   keepConflictCopy,
 } from '../../src/data/notices/conflict-copies';
+import { listNotices } from '../../src/data/notices/notices';
+import { findLostAssignment, restoreVersion } from '../../src/data/notices/restore-version';
 import { cancelAndCopyInvoice, cancelDocument } from '../../src/data/payments/cancellation';
 import { createCreditNote } from '../../src/data/payments/credit-notes';
 import {
@@ -28,7 +31,7 @@ import { prepareSigning, signReport } from '../../src/data/reports/sign-report';
 import { createReport, deleteReport, updateReport } from '../../src/data/reports/work-reports';
 import { deleteRecord, getToday } from '../../src/data/store/record-commands';
 import type { Store } from '../../src/data/store/store';
-import { assignEntry, importEntries } from '../bookkeeping-helpers';
+import { assignEntry, importAsNewEntry, importEntries } from '../bookkeeping-helpers';
 import { buildSignatureInput } from '../signature-builders';
 import type { Random } from './create-random';
 
@@ -54,11 +57,11 @@ const INSTALMENT_AMOUNT = '40.00';
 /** The date of the only bank transaction without a reference. */
 export const UNREFERENCED_DATE = '2027-01-10';
 
-const unreferencedCredit = buildPayment({
-  id: 'unreferenced',
-  date: UNREFERENCED_DATE,
-  amount: '95.00',
-});
+/** That transaction as a statement reports it with and without its details. */
+const UNREFERENCED_REPORTS = [
+  buildPayment({ id: 'unreferenced', date: UNREFERENCED_DATE, amount: '95.00' }),
+  buildEntry({ id: 'entry-unreferenced', date: UNREFERENCED_DATE, amount: '95.00' }),
+];
 const signature = buildSignatureInput();
 
 const isDraft = (document) => document.status === 'draft';
@@ -112,6 +115,11 @@ async function settleCopy({ store, pickItem }: User, copy) {
   );
 }
 
+async function restoreAssignment({ store }: User, entry) {
+  const notice = (await listNotices(store, entry.id)).find(findLostAssignment);
+  if (notice) await restoreVersion(store, notice);
+}
+
 function defineActions(
   collection: CollectionName,
   actions: Record<string, Omit<UserAction, 'name' | 'collection'>>,
@@ -127,6 +135,10 @@ const settleCopyAction = {
 
 export const USER_ACTIONS: UserAction[] = [
   ...defineActions('company', {
+    importAsIncome: {
+      weight: 1,
+      run: ({ store, pickItem }) => importAsNewEntry(store, pickItem(UNREFERENCED_REPORTS)),
+    },
     editCompany: {
       weight: 1,
       run: ({ store, typeText }) => updateCompany(store, { website: typeText() }),
@@ -198,9 +210,10 @@ export const USER_ACTIONS: UserAction[] = [
       run: importStatement,
     },
     assignTransaction: {
-      weight: 2,
+      weight: 3,
       isApplicable: isIssuedInvoice,
-      run: ({ store }, invoice) => assignEntry(store, unreferencedCredit, invoice),
+      run: ({ store, pickItem }, invoice) =>
+        assignEntry(store, pickItem(UNREFERENCED_REPORTS), invoice),
     },
     recordRefund: {
       weight: 3,
@@ -228,8 +241,19 @@ export const USER_ACTIONS: UserAction[] = [
     settleDocumentCopy: settleCopyAction,
   }),
   ...defineActions('ledgerEntries', {
+    deleteIncome: {
+      weight: 3,
+      isApplicable: ({ source }) => source === 'manual',
+      run: ({ store }, { id }) => deleteManualEntry(store, id),
+    },
+    restoreAssignment: {
+      weight: 1,
+      isApplicable: ({ source, date }) => source === 'bank' && date === UNREFERENCED_DATE,
+      run: restoreAssignment,
+    },
     undoPayment: {
-      weight: 2,
+      weight: 3,
+      isApplicable: ({ documentId }) => documentId !== null,
       run: ({ store }, { id, documentId }) => undoEntry(store, documentId, id),
     },
   }),
