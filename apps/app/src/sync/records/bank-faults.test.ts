@@ -1,3 +1,4 @@
+import { convertToManualEntry } from '@craftsman/domain/ledger/manual-entry';
 import { sumAmounts } from '@craftsman/domain/money/decimal';
 import {
   buildEntry,
@@ -15,7 +16,7 @@ import {
 import { createInvoice } from '../../../test/sync/device-commands';
 import { setUpSyncTests, syncInOrder } from '../../../test/sync/test-devices';
 import { bookImport } from '../../data/bank/book-import';
-import { deleteManualEntry } from '../../data/ledger/manual-entry-commands';
+import { addManualEntry, deleteManualEntry } from '../../data/ledger/manual-entry-commands';
 import { discardDuplicateEntry, keepDuplicateEntry } from '../../data/notices/duplicate-entries';
 import { listNotices } from '../../data/notices/notices';
 import { restoreVersion } from '../../data/notices/restore-version';
@@ -184,6 +185,15 @@ describe('a receipt on one device and its debit on another', () => {
 
     expect(await phone.run(listNotices)).toEqual([]);
   });
+});
+
+it('a receipt that is entered after its debit was imported gives a notice', async () => {
+  const { office } = await createFirm();
+  await office.run(importAsNewEntry, DEBIT);
+  const [imported] = await office.run(listEntries);
+  await office.run(addManualEntry, convertToManualEntry(imported));
+
+  expect(await office.run(listNotices)).toMatchObject([{ lost: { id: imported.id } }]);
 });
 
 describe('a credit that two devices assign to different invoices', () => {

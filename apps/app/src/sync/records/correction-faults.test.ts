@@ -111,6 +111,17 @@ describe('a final invoice', () => {
     expect(await phone.run(listBillingWarnings, id)).toMatchObject([{ code: 'deductionOutdated' }]);
   });
 
+  it('warns if a deducted invoice was cancelled', async () => {
+    const { phone, office, id, share } = await createFinalDraft();
+    await office.run(issueDocument, id);
+    await phone.run(cancelDocument, share.id);
+    await syncInOrder(office, phone);
+
+    expect(await phone.run(listBillingWarnings, id)).toMatchObject([
+      { code: 'deductionCancelled' },
+    ]);
+  });
+
   it('keeps its quote and deductions when it is restored as a new draft', async () => {
     const { phone, office, id, quote, share } = await createFinalDraft();
     await office.run(issueDocument, id);
