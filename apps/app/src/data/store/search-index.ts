@@ -15,7 +15,7 @@ import {
   dependsOnCustomers,
   type CompareEntries,
 } from './search-order';
-import { createQueryMatcher, narrowsQuery, type QueryMatcher } from './search-query';
+import { scanEntries } from './search-scan';
 import type { SearchOptions, SearchOrder } from './store';
 
 const PARENT_COLLECTIONS = ['customers', 'projects'] as const;
@@ -34,18 +34,11 @@ interface SortedView {
   entries: IndexedEntry[];
 }
 
-/** A scan that reached the last entry. A query that narrows `query` need only check `candidates`. */
-interface CompleteScan {
-  query: string;
-  candidates: IndexedEntry[];
-}
-
 /** Substring search cannot use a storage index, so it scans folded texts that are kept in memory. */
 export function createSearchIndex(database: Database): SearchIndex {
   const indexes = new Map<CollectionName, SearchEntries>();
   const currentCollections = new Set<CollectionName>();
   const views = new Map<string, SortedView>();
-  const scansByEntries = new Map<IndexedEntry[], CompleteScan>();
   const runExclusive = createLockManager();
 
   // The subscription ends when the database closes. It also reports the writes of other tabs.
@@ -57,7 +50,6 @@ export function createSearchIndex(database: Database): SearchIndex {
 
   async function updateIndex(collection: CollectionName, index: SearchEntries): Promise<void> {
     const changes = await updateSearchEntries(database, collection, index);
-    scansByEntries.clear();
     for (const [key, view] of views) {
       if (view.collection === collection)
         view.entries = applyChanges(view.entries, changes, view.compare);
@@ -100,37 +92,20 @@ export function createSearchIndex(database: Database): SearchIndex {
     return entries;
   }
 
-  async function createMatcher(collection: CollectionName, query: string): Promise<QueryMatcher> {
+  function listParentEntries(collection: CollectionName, query: string): Promise<IndexedEntry[][]> {
     const needsParents = query !== '' && !COLLECTIONS_WITHOUT_PARENTS.includes(collection);
-    const parentCollections = needsParents
-      ? PARENT_COLLECTIONS.filter((name) => name !== collection)
-      : [];
-    return createQueryMatcher(
-      query,
-      await Promise.all(parentCollections.map((name) => listEntries(name))),
-    );
+    const names = PARENT_COLLECTIONS.filter((name) => needsParents && name !== collection);
+    return Promise.all(names.map((name) => listEntries(name)));
   }
 
   return {
     prepare: (collection) => runExclusive(collection, () => refreshSnapshot(database, collection)),
     async findIds(collection, query, { tags = [], order, limit }) {
-      const [entries, { matches, isCandidate }] = await Promise.all([
+      const [entries, parentLists] = await Promise.all([
         listEntries(collection, order),
-        createMatcher(collection, query),
+        listParentEntries(collection, query),
       ]);
-      const hasTags = (entry: IndexedEntry): boolean =>
-        tags.every((tag) => entry.details.tags?.includes(tag));
-      const scan = scansByEntries.get(entries);
-      const candidates: IndexedEntry[] = [];
-      const ids: string[] = [];
-      for (const entry of scan && narrowsQuery(query, scan.query) ? scan.candidates : entries) {
-        if (ids.length >= limit) return ids;
-        if (!isCandidate(entry)) continue;
-        candidates.push(entry);
-        if (matches(entry) && hasTags(entry)) ids.push(entry.id);
-      }
-      scansByEntries.set(entries, { query, candidates });
-      return ids;
+      return scanEntries(entries, { query, parentLists, tags, limit });
     },
   };
 }

@@ -39,7 +39,7 @@ function listSpellings(query: string): string[] {
   return [...spellings];
 }
 
-export interface QueryMatcher {
+interface QueryMatcher {
   /** Holds if each word of the query occurs in the entry or in one of its parents. */
   matches: EntryMatcher;
   /** Holds for each entry that matches this query or one that narrows it. */
@@ -83,8 +83,11 @@ function createSpellingsMatcher(
 
 export function createQueryMatcher(query: string, parentLists: SearchedEntry[][]): QueryMatcher {
   const spellings = listSpellings(query);
+  const isCandidate = createSpellingsMatcher(spellings, parentLists, createSubstringMatcher);
+  const words = spellings.flatMap((spelling) => spelling.split(' '));
+  if (!words.some((word) => SHORT_NUMBER.test(word))) return { isCandidate, matches: isCandidate };
   return {
+    isCandidate,
     matches: createSpellingsMatcher(spellings, parentLists, createWordMatcher),
-    isCandidate: createSpellingsMatcher(spellings, parentLists, createSubstringMatcher),
   };
 }
