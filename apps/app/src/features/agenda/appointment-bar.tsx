@@ -2,17 +2,15 @@ import { isTimeSlot } from '@craftsman/domain/agenda/appointment-time';
 import type { Bar } from '@craftsman/domain/agenda/layout-bars';
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { useLocalization } from '../../ui/localization';
-import { Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { useTheme } from '../../ui/theme';
 import { APPOINTMENT_APPEARANCES } from './appointment-appearances';
+import { BarView } from './bar-view';
+import type { BarViewProps } from './bar-view-props';
 import { formatAppointmentLabel } from './format-appointment';
 
 const LANE_GAP = 2;
-const BAR_RADIUS = 5;
 
 interface AppointmentBarProps {
   bar: Bar;
@@ -33,76 +31,40 @@ export const AppointmentBar = memo(function AppointmentBar({
   const localization = useLocalization();
   const { appointment } = bar;
   const { tone, icon } = APPOINTMENT_APPEARANCES[appointment.type];
-  const toneColors = useTheme().tones[tone];
-  const frameStyle: ViewStyle = {
+  const color = useTheme().tones[tone].text;
+  const isDeadline = appointment.type === 'deadline';
+  const frame: BarViewProps['frame'] = {
     top: bar.laneIndex * laneHeight,
     height: laneHeight - LANE_GAP,
     start: `${(100 * bar.dayIndex) / columnCount}%`,
     end: `${100 - (100 * (bar.dayIndex + bar.dayCount)) / columnCount}%`,
-    backgroundColor: toneColors.background,
   };
-  const barStyle = [
-    styles.bar,
-    !bar.continuesBefore && styles.roundedStart,
-    !bar.continuesAfter && styles.roundedEnd,
-    frameStyle,
-  ];
 
   if (compact) {
     return (
-      <View aria-hidden testID="appointment-bar" style={[barStyle, styles.compactBar]}>
-        {appointment.type === 'deadline' && <Icon glyph={icon} color={toneColors.text} size={9} />}
-        <Text tone={tone} bold style={styles.compactTitle}>
-          {appointment.title}
-        </Text>
-      </View>
+      <BarView
+        bar={bar}
+        tone={tone}
+        frame={frame}
+        icon={isDeadline && <Icon glyph={icon} color={color} size={9} />}
+      />
     );
   }
 
-  const showsTime = isTimeSlot(appointment) && appointment.type !== 'deadline';
-  const time = showsTime && localization.formats.formatTime(appointment.start);
+  const time =
+    isTimeSlot(appointment) && !isDeadline && localization.formats.formatTime(appointment.start);
+  const link = {
+    href: `/appointments/${appointment.id}`,
+    'aria-label': formatAppointmentLabel(appointment, [time, appointment.title], localization),
+  };
   return (
-    <Touchable
-      testID="appointment-bar"
-      href={`/appointments/${appointment.id}`}
-      aria-label={formatAppointmentLabel(appointment, [time, appointment.title], localization)}
-      style={barStyle}
-    >
-      {showsTime ? (
-        <Text variant="caption" tone={tone} numeric>
-          {time}
-        </Text>
-      ) : (
-        <Icon glyph={icon} color={toneColors.text} size={13} />
-      )}
-      <Text variant="caption" tone={tone} bold numberOfLines={1}>
-        {appointment.title}
-      </Text>
-    </Touchable>
+    <BarView
+      bar={bar}
+      tone={tone}
+      frame={frame}
+      link={link}
+      time={time}
+      icon={!time && <Icon glyph={icon} color={color} size={13} />}
+    />
   );
 }, isDeepEqual);
-
-const styles = StyleSheet.create({
-  bar: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 6,
-    overflow: 'hidden',
-    outlineOffset: -2,
-  },
-  roundedStart: {
-    marginStart: LANE_GAP,
-    borderTopStartRadius: BAR_RADIUS,
-    borderBottomStartRadius: BAR_RADIUS,
-  },
-  roundedEnd: {
-    marginEnd: LANE_GAP,
-    borderTopEndRadius: BAR_RADIUS,
-    borderBottomEndRadius: BAR_RADIUS,
-  },
-  compactBar: { gap: 2, paddingHorizontal: 3, pointerEvents: 'none' },
-  // The bar clips the title after its first line. An ellipsis would take a third of a day's width.
-  compactTitle: { alignSelf: 'flex-start', minWidth: 0, fontSize: 11, lineHeight: 15 },
-});
