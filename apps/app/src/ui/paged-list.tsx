@@ -11,6 +11,7 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   emptyState: ReactElement;
   header?: ReactElement;
+  estimatedRowHeight?: number;
 }
 
 /** A virtualised `ListCard` that fills a `Screen` with `scrolls={false}`. */
@@ -20,6 +21,7 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   emptyState,
   header,
+  estimatedRowHeight,
 }: PagedListProps<Item>): ReactNode {
   const styles = useStyles();
   const contentStyle = useScreenContentStyle();
@@ -41,6 +43,7 @@ export function PagedList<Item extends { id: string }>({
       )}
       onEndReached={loadMore}
       header={header}
+      estimatedRowHeight={estimatedRowHeight}
       emptyState={items && emptyState}
       contentStyle={contentStyle}
     />

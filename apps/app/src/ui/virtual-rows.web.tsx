@@ -80,7 +80,9 @@ export function VirtualRows<Item>({
   const rows = virtualizer.getVirtualItems();
   const end = { index: items.length, start: scrollMargin + virtualizer.getTotalSize() };
   const lastRow = rows.at(-1);
-  const isNearEnd = !!lastRow && end.start - lastRow.end < (virtualizer.scrollRect?.height ?? 0);
+  // A list that has not been scrolled loads nothing ahead.
+  const lookahead = Math.min(virtualizer.scrollRect?.height ?? 0, virtualizer.scrollOffset ?? 0);
+  const isNearEnd = !!lastRow && end.start - lastRow.end <= lookahead;
 
   // What stands above the rows can change its height, so each scroll gesture measures it again.
   useLayoutEffect(() => {

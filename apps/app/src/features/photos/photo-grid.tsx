@@ -14,6 +14,7 @@ import { VirtualList } from '../../ui/virtual-list';
 import { PhotoTile } from './photo-tile';
 
 const MIN_TILE_WIDTHS = { phone: 108, desktop: 160 };
+const CAPTION_HEIGHT = 20;
 
 /** Receives a function, because the list may change before the update is applied. */
 export type ChangePhotoIds = (updateIds: (photoIds: string[]) => string[]) => void;
@@ -56,7 +57,7 @@ export function PhotoGrid({ photos: { items, loadMore }, selection }: PhotoGridP
           items={splitIntoRows(items, columnCount)}
           getKey={(row, index) => String(index)}
           renderRow={(row) => <View style={styles.row}>{row.map(renderCell)}</View>}
-          estimatedRowHeight={width / columnCount}
+          estimatedRowHeight={Math.round(width / columnCount) + CAPTION_HEIGHT}
           onEndReached={loadMore}
           emptyState={
             <EmptyState

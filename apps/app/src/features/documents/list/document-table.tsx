@@ -32,6 +32,8 @@ const COLUMNS = [
   { name: 'stage', width: 10, isSecondary: false },
 ] as const;
 
+const ROW_HEIGHT = 47;
+
 type ColumnName = (typeof COLUMNS)[number]['name'];
 
 const useColumnStyles = createStyles(({ fontSizes }) =>
@@ -159,6 +161,7 @@ export function DocumentTable({
         {...documents}
         renderRow={(document) => <MemoizedRow document={document} />}
         emptyState={<View />}
+        estimatedRowHeight={ROW_HEIGHT}
       />
     </Column>
   );
