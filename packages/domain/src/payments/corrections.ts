@@ -6,16 +6,24 @@ import { pickFields } from '../records/pick-fields';
 import { createProblem, type Problem } from '../result';
 import { calculateDueSplit, type InvoiceAccount } from './invoice-account';
 
+/** Lists a problem for each of `quoteInvoices` that counts and deducts the invoice `invoiceId`. */
+export function listDeductedInvoiceProblems(
+  invoiceId: string,
+  quoteInvoices: Document[],
+): Problem[] {
+  return quoteInvoices
+    .filter(isEffective)
+    .filter((invoice) => invoice.deductions.some((deduction) => deduction.invoiceId === invoiceId))
+    .map(({ number }) => createProblem('invoiceDeducted', { params: { number: number ?? '' } }));
+}
+
 /** `quoteInvoices` are the invoices of the quote that `document`, or its credited invoice, bills. */
 export function listCancellationProblems(document: Document, quoteInvoices: Document[]): Problem[] {
   if (document.kind === 'quote' || document.status === 'draft') {
     return [createProblem('statusForbids')];
   }
-  const invoiceId = document.creditedInvoiceId ?? document.id;
-  return quoteInvoices
-    .filter((invoice) => isEffective(invoice) && isEffective(document))
-    .filter((invoice) => invoice.deductions.some((deduction) => deduction.invoiceId === invoiceId))
-    .map(({ number }) => createProblem('invoiceDeducted', { params: { number: number ?? '' } }));
+  if (!isEffective(document)) return [];
+  return listDeductedInvoiceProblems(document.creditedInvoiceId ?? document.id, quoteInvoices);
 }
 
 /** The content of the draft that replaces the cancelled `invoice`. It bills the same work. */

@@ -1,15 +1,14 @@
-import { listCreditNoteProblems } from '@craftsman/domain/payments/corrections';
 import type { Document } from '@craftsman/domain/records/document';
-import { assertNoProblems } from '@craftsman/domain/result';
 import { getDocument } from '../documents/drafts';
 import type { Store } from '../store/store';
+import { assertCreditNoteAllowed } from './credit-notes';
 import { listAffectedInvoiceIds } from './list-affected-invoice-ids';
 import { getEffectiveAccount } from './load-invoice-account';
 import { changeInvoiceAccounts } from './reconcile-invoice';
 
 /**
  * Runs `write`, which stores the issued `document`, and updates the account of its invoice.
- * Rejects a credit note for more than the invoice. Returns the stored document.
+ * Rejects a credit note that its invoice does not allow. Returns the stored document.
  */
 export async function issueIntoAccount(
   store: Store,
@@ -22,9 +21,7 @@ export async function issueIntoAccount(
   await changeInvoiceAccounts(store, [invoiceId], async () => {
     const { kind, status } = await getDocument(store, document.id);
     if (kind === 'creditNote' && status === 'draft') {
-      assertNoProblems(
-        listCreditNoteProblems(await getEffectiveAccount(store, invoiceId), document),
-      );
+      await assertCreditNoteAllowed(store, await getEffectiveAccount(store, invoiceId), document);
     }
     await write();
   });

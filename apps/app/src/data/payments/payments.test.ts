@@ -265,6 +265,19 @@ describe('invoices on account', () => {
     await expect(cancelDocument(store, onAccountInvoice.id)).rejects.toThrow('invoiceDeducted');
   });
 
+  test('a deducted invoice gets no credit note', async () => {
+    const { id } = await issueOnAccount('percent', '40');
+    await issueFinalInvoice();
+    await expect(createCreditNote(store, id, '100.00')).rejects.toThrow('invoiceDeducted');
+  });
+
+  test('a draft credit note cannot be issued once its invoice is deducted', async () => {
+    const { id } = await issueOnAccount('percent', '40');
+    const draft = await createCreditNote(store, id, '100.00');
+    await issueFinalInvoice();
+    await expect(issueDocument(store, draft.id)).rejects.toThrow('invoiceDeducted');
+  });
+
   test('a whole credit note of the final invoice leaves the VAT on account', async () => {
     await cancelDocument(store, invoice.id);
     await issueOnAccount('percent', '40');
