@@ -13,7 +13,7 @@ import {
 import { createCompany } from '../../src/data/company/company';
 import { issueDocument } from '../../src/data/documents/issue-document';
 import { listNotices } from '../../src/data/notices/notices';
-import { reconcileQueuedInvoices } from '../../src/data/payments/reconcile-invoice';
+import { resumeReconciliation } from '../../src/sync/records/resume-reconciliation';
 import { openStore } from '../../src/data/store/open-store';
 import { createSqliteStorage } from '../../src/platform/sqlite/sqlite-storage';
 import { countUnsentRecords } from '../../src/sync/records/unsent-records';
@@ -67,7 +67,7 @@ export async function createSimulatedDevice(name: string, seed: number, session:
       hashFunction,
     };
     const openedStore = await openStore(options, environment);
-    await reconcileQueuedInvoices(openedStore);
+    await resumeReconciliation(openedStore);
     return openedStore;
   }
 

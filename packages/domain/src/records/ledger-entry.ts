@@ -9,7 +9,7 @@ import {
   shortText,
   vatAmount,
 } from './field-types';
-import type { RecordDefinition, StoredRecord } from './record-definition';
+import type { RecordDefinition, RecordMetadata, StoredRecord } from './record-definition';
 
 /** Sources of the entries that a user books on an invoice. */
 const ORIGINAL_SOURCES = ['markedPaid', 'payment', 'bank', 'refund', 'writeOff'] as const;
@@ -48,6 +48,10 @@ export const ledgerEntryFields = bookingFields.merge({
 
 export type LedgerEntryFields = typeof ledgerEntryFields.infer;
 export type LedgerEntry = StoredRecord<LedgerEntryFields>;
+
+export function isLedgerEntry(record: RecordMetadata): record is LedgerEntry {
+  return 'vatSplit' in record;
+}
 
 export const ledgerEntryDefinition: RecordDefinition<LedgerEntryFields> = {
   fields: ledgerEntryFields,

@@ -2,9 +2,8 @@ import { deriveLineEntryId } from '@craftsman/domain/bank/line-identity';
 import type { LineState } from '@craftsman/domain/bank/line-state';
 import { deriveUndoId } from '@craftsman/domain/payments/invoice-account';
 import type { BankTransaction } from '@craftsman/domain/records/bank-transaction';
-import type { Document } from '@craftsman/domain/records/document';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
-import { findReplacement } from '../payments/load-invoice-account';
+import { listReplacements } from '../payments/load-invoice-account';
 import type { StoreReader } from '../store/store';
 
 /** Maps the id of each of `entries` to its undo, or to the entry itself if it is deleted. */
@@ -47,11 +46,6 @@ async function loadOwnEntries(
   );
 }
 
-async function isVoidInvoice(store: StoreReader, invoice: Document): Promise<boolean> {
-  const replacement = await findReplacement(store, invoice);
-  return replacement ? isVoidInvoice(store, replacement) : invoice.status === 'cancelled';
-}
-
 async function findVoidInvoiceIds(
   store: StoreReader,
   entries: LedgerEntry[],
@@ -62,7 +56,8 @@ async function findVoidInvoiceIds(
   );
   const voidIds = new Set<string>();
   for (const invoice of invoices.values()) {
-    if (await isVoidInvoice(store, invoice)) voidIds.add(invoice.id);
+    const latestInvoice = (await listReplacements(store, invoice)).pop() ?? invoice;
+    if (latestInvoice.status === 'cancelled') voidIds.add(invoice.id);
   }
   return voidIds;
 }

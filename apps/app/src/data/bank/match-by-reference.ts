@@ -14,13 +14,8 @@ import {
 import { planBankPayment } from '@craftsman/domain/payments/payment-entries';
 import { getReferenceKey } from '@craftsman/domain/qr-bill/reference';
 import type { Document } from '@craftsman/domain/records/document';
-import { findReplacement, loadInvoiceAccount } from '../payments/load-invoice-account';
+import { listReplacements, loadInvoiceAccount } from '../payments/load-invoice-account';
 import type { StoreReader } from '../store/store';
-
-async function followReplacements(store: StoreReader, invoice: Document): Promise<Document> {
-  const replacement = await findReplacement(store, invoice);
-  return replacement && isPosted(replacement) ? followReplacements(store, replacement) : invoice;
-}
 
 /** The reference of a cancelled invoice finds the copy that replaced it. */
 export async function findReferencedInvoice(
@@ -30,7 +25,8 @@ export async function findReferencedInvoice(
   if (line.reference === '' || !isIncomeLine(line)) return undefined;
   const prefix = [getReferenceKey(line.reference)];
   const [invoice] = await store.list('documents', 'byReference', { prefix, limit: 1 });
-  return invoice && followReplacements(store, invoice);
+  if (!invoice) return undefined;
+  return (await listReplacements(store, invoice)).filter(isPosted).pop() ?? invoice;
 }
 
 function describeOpenAmount(account: InvoiceAccount): LineProposal['remark'] {

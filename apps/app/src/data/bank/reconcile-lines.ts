@@ -22,19 +22,13 @@ import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { saveNotices } from '../notices/notices';
 import { loadInvoiceAccount } from '../payments/load-invoice-account';
 import { changeInvoiceAccounts, insertEntries } from '../payments/reconcile-invoice';
+import { drainQueue, enqueueIds } from '../payments/reconciliation-queue';
 import { deleteRecord, restoreRecord } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
 import { BANK_IMPORT_LOCK } from './book-import';
 import { getSurroundingPeriod, listNearbyTransactions } from './booked-transactions';
 import { loadLineStates } from './load-line-states';
 import { listPossibleDuplicates } from './possible-duplicates';
-
-const QUEUE_KEY_PREFIX = 'lineReconciliationQueue/';
-
-interface QueueItem {
-  key: string;
-  recordIds: string[];
-}
 
 /** Lists all transactions of each day on which one of `recordIds` can affect a line. */
 async function listAffectedTransactions(
@@ -157,17 +151,10 @@ export async function queueLineReconciliation(
   store: Store,
   records: { id: string }[],
 ): Promise<void> {
-  if (records.length === 0) return;
-  const key = QUEUE_KEY_PREFIX + store.createId();
-  await store.setLocal(key, { key, recordIds: records.map(({ id }) => id) } satisfies QueueItem);
+  const recordIds = records.map(({ id }) => id);
+  await enqueueIds(store, 'lines', recordIds);
 }
 
-export async function reconcileQueuedLines(store: Store): Promise<void> {
-  const items = await store.listLocal<QueueItem>(QUEUE_KEY_PREFIX);
-  if (items.length === 0) return;
-  await reconcileLines(
-    store,
-    items.flatMap((item) => item.recordIds),
-  );
-  for (const { key } of items) await store.removeLocal(key);
+export function reconcileQueuedLines(store: Store): Promise<void> {
+  return drainQueue(store, 'lines', reconcileLines);
 }

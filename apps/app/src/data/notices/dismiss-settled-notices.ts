@@ -1,6 +1,6 @@
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import { getStamp, isConflictCopy } from '@craftsman/domain/records/field-groups';
-import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
+import { isLedgerEntry, type LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import type { Store } from '../store/store';
 import { dismissNotices, listNotices, type Notice } from './notices';
 import { findLostAssignment, listLostGroups } from './restore-version';
@@ -43,7 +43,7 @@ export async function dismissSettledNotices(
   serverRecords: AnyRecord[],
 ): Promise<void> {
   const recordsById = new Map(serverRecords.map((record) => [record.id, record]));
-  const entries = serverRecords.filter((record) => 'vatSplit' in record);
+  const entries = serverRecords.filter(isLedgerEntry);
   const settledNotices = (await listNotices(store)).filter((notice) => {
     if (entries.some((entry) => isSettledByEntry(notice, entry))) return true;
     const record = recordsById.get(notice.lost.id);

@@ -3,7 +3,7 @@ import type { CollectionName, RecordOf } from '@craftsman/domain/records/collect
 import { deriveId } from '@craftsman/domain/records/derive-id';
 import type { Document } from '@craftsman/domain/records/document';
 import { copyGroups, isGroupLocked } from '@craftsman/domain/records/field-groups';
-import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
+import { isLedgerEntry, type LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
 import type { WorkReport } from '@craftsman/domain/records/work-report';
 import { listChangedGroups } from '@craftsman/domain/records/write-record';
@@ -30,13 +30,13 @@ export function listLostGroups(notice: Notice, current: AnyRecord): string[] {
 export function findLostAssignment(notice: Notice): LedgerEntry | null {
   if (notice.type !== 'overwritten' || !notice.groups.includes('booking')) return null;
   const { lost } = notice;
-  return 'vatSplit' in lost && lost.source === 'bank' ? lost : null;
+  return isLedgerEntry(lost) && lost.source === 'bank' ? lost : null;
 }
 
 /** An edit that lost to a frozen record comes back as a new draft. `null` if nothing can be restored. */
 export function getRestoreMode(notice: Notice, current: AnyRecord): 'inPlace' | 'asDraft' | null {
   if (notice.type !== 'overwritten' && notice.type !== 'rejected') return null;
-  if ('vatSplit' in current && current.source !== 'manual') {
+  if (isLedgerEntry(current) && current.source !== 'manual') {
     return findLostAssignment(notice) ? 'inPlace' : null;
   }
   const groups = listLostGroups(notice, current).filter(

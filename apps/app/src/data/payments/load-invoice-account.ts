@@ -20,6 +20,12 @@ export async function findReplacement(
   return findRecord(store, 'documents', deriveReplacementId(invoice.id));
 }
 
+/** Lists the replacement of `invoice`, the replacement of that, and so on. The last may be a draft. */
+export async function listReplacements(store: StoreReader, invoice: Document): Promise<Document[]> {
+  const replacement = await findReplacement(store, invoice);
+  return replacement ? [replacement, ...(await listReplacements(store, replacement))] : [];
+}
+
 async function listReplacedInvoiceIds(store: StoreReader, invoice: Document): Promise<string[]> {
   const { id, replacedInvoiceId } = invoice;
   if (replacedInvoiceId === null || deriveReplacementId(replacedInvoiceId) !== id) return [];

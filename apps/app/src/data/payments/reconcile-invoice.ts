@@ -14,14 +14,9 @@ import { unwrapResult } from '@craftsman/domain/result';
 import { reconcileBilledReports } from '../reports/unbilled-reports';
 import type { Store } from '../store/store';
 import { findReplacement, loadInvoiceAccount } from './load-invoice-account';
+import { drainQueue, enqueueIds } from './reconciliation-queue';
 
 const LOCK_NAME = 'invoiceAccounts';
-const QUEUE_KEY_PREFIX = 'reconciliationQueue/';
-
-interface QueueItem {
-  key: string;
-  invoiceIds: string[];
-}
 
 /** Writes in one transaction. An entry whose id exists stays unchanged. */
 export function insertEntries(store: Store, entries: AccountEntry[]): Promise<void> {
@@ -74,24 +69,20 @@ async function reconcileAccount(store: Store, invoiceId: string): Promise<void> 
   await store.update('documents', invoiceId, (invoice) => (isEffective(invoice) ? status : {}));
 }
 
-/** Makes the invoice's status and its ledger entries agree. It writes nothing if they already do. */
-function reconcileInvoice(store: Store, invoiceId: string): Promise<void> {
-  return store.runExclusive(LOCK_NAME, () => reconcileAccount(store, invoiceId));
+/** Makes each invoice's status and its ledger entries agree. It writes nothing if they already do. */
+async function reconcileInvoices(store: Store, invoiceIds: string[]): Promise<void> {
+  for (const invoiceId of invoiceIds) {
+    await store.runExclusive(LOCK_NAME, () => reconcileAccount(store, invoiceId));
+  }
 }
 
 /** Notes on the device that `invoiceIds` need reconciling. Returns the local key of the note. */
-export async function queueReconciliation(store: Store, invoiceIds: string[]): Promise<string> {
-  const key = QUEUE_KEY_PREFIX + store.createId();
-  if (invoiceIds.length > 0) await store.setLocal(key, { key, invoiceIds } satisfies QueueItem);
-  return key;
+export function queueReconciliation(store: Store, invoiceIds: string[]): Promise<string> {
+  return enqueueIds(store, 'invoices', invoiceIds);
 }
 
-/** Runs at start-up and after each sync. An empty queue costs one read. */
-export async function reconcileQueuedInvoices(store: Store): Promise<void> {
-  for (const { key, invoiceIds } of await store.listLocal<QueueItem>(QUEUE_KEY_PREFIX)) {
-    for (const invoiceId of new Set(invoiceIds)) await reconcileInvoice(store, invoiceId);
-    await store.removeLocal(key);
-  }
+export function reconcileQueuedInvoices(store: Store): Promise<void> {
+  return drainQueue(store, 'invoices', reconcileInvoices);
 }
 
 /**

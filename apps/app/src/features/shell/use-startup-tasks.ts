@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { reconcileQueuedInvoices } from '../../data/payments/reconcile-invoice';
+import { resumeReconciliation } from '../../sync/records/resume-reconciliation';
 import { useCommand } from '../common/use-command';
 import { useCachePreload } from './use-cache-preload';
 
@@ -8,6 +8,6 @@ export function useStartupTasks(): void {
   const runCommand = useCommand();
   useCachePreload();
   useEffect(() => {
-    void runCommand(reconcileQueuedInvoices);
+    void runCommand(resumeReconciliation);
   }, [runCommand]);
 }

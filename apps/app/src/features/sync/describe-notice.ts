@@ -1,3 +1,4 @@
+import { isLedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { isolateLeftToRight } from '@craftsman/i18n/isolate-left-to-right';
 import type { Localization } from '@craftsman/i18n/localization';
 import type { Notice } from '../../data/notices/notices';
@@ -28,7 +29,7 @@ export function describeNotice(
   if (groups.includes('deleted')) return t(kept.deleted ? 'notices.deleted' : 'notices.notDeleted');
   if ('paidAt' in lost && lost.status === 'paid' && groups.includes('status'))
     return t('notices.paidAndCancelled');
-  if ('vatSplit' in kept && kept.source === 'bank') return t('notices.assignedTwice');
+  if (isLedgerEntry(kept) && kept.source === 'bank') return t('notices.assignedTwice');
   if ('snapshot' in kept && kept.snapshot !== null) return t('notices.locked');
   return t('notices.overwritten');
 }
