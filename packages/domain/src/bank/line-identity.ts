@@ -49,11 +49,21 @@ function listOverlapKeys(line: LineIdentity): { asDetail: string[]; asSummary: s
     : { asDetail: [...asDetail, ...positionKeys], asSummary: [] };
 }
 
-interface Overlap {
+export interface Overlap {
   summaryId: string;
   detailIds: string[];
   /** False if the details are only a part of the batch that the summary stands for. */
   isComplete: boolean;
+  /** False if only day, direction and amount are equal, which can be a coincidence. */
+  hasEqualReference: boolean;
+}
+
+function isSameStatementEntry(left: LineIdentity, right: LineIdentity): boolean {
+  return (
+    left.entryReference !== '' &&
+    left.entryReference === right.entryReference &&
+    getEntryKey(left) === getEntryKey(right)
+  );
 }
 
 /** Lists the lines that others of `lines` report in more detail, equally on every device. */
@@ -64,20 +74,28 @@ export function listOverlaps(lines: LineIdentity[]): Overlap[] {
   );
   const detailsByKey = groupBy(sortedLines, (line) => listOverlapKeys(line).asDetail);
   const usedLines = new Set<LineIdentity>();
-  const overlaps: Overlap[] = [];
-  for (const summary of sortedLines) {
+  const overlaps = new Map<LineIdentity, Overlap>();
+
+  function addOverlap(summary: LineIdentity, hasEqualReference: boolean): void {
     const matches = listOverlapKeys(summary).asSummary.flatMap(
       (key) => detailsByKey.get(key) ?? [],
     );
-    const details = [...new Set(matches)].filter((line) => !usedLines.has(line));
-    if (details.length === 0) continue;
+    const details = [...new Set(matches)].filter(
+      (line) => !usedLines.has(line) && isSameStatementEntry(line, summary) === hasEqualReference,
+    );
+    if (details.length === 0 || overlaps.has(summary)) return;
+    const detailIds = details.map((line) => line.id);
     const detailAmount = sumAmounts(details.map((line) => line.amount));
     const isComplete = compareDecimals(detailAmount, summary.amount) >= 0;
-    overlaps.push({ summaryId: summary.id, detailIds: details.map((line) => line.id), isComplete });
+    overlaps.set(summary, { summaryId: summary.id, detailIds, isComplete, hasEqualReference });
     // One batch does not account for two equal sums, and one payment counts once in its batch.
     for (const line of summary.position === null ? details : [summary]) usedLines.add(line);
   }
-  return overlaps;
+
+  // A summary with the entry reference of the details takes precedence over any other.
+  for (const summary of sortedLines) addOverlap(summary, true);
+  for (const summary of sortedLines) addOverlap(summary, false);
+  return [...overlaps.values()];
 }
 
 interface LineSet {

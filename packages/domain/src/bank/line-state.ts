@@ -1,7 +1,8 @@
 import { compareDecimals } from '../money/decimal';
 import type { BankTransaction } from '../records/bank-transaction';
+import { getStamp } from '../records/field-groups';
 import type { LedgerEntry } from '../records/ledger-entry';
-import { listOverlaps } from './line-identity';
+import { listOverlaps, type Overlap } from './line-identity';
 import { getSignedAmount } from './statement-line';
 
 /** Everything that any device has booked for one statement line. */
@@ -16,15 +17,21 @@ export interface LineState {
   voidInvoiceIds: Set<string | null>;
 }
 
-/** `entry` was created for a line whose money `keptEntry` books too. */
+/** `entry` books the money of `transaction`, which `keptEntry` books too. */
 export interface DuplicateEntry {
+  transaction: BankTransaction;
   entry: LedgerEntry;
   keptEntry: LedgerEntry;
   /** False if only the user can tell which entry has to go. */
   isCertain: boolean;
+  /** True if `keptEntry` belongs to another line, which reports the money in more or less detail. */
+  isOverlap: boolean;
 }
 
-function isValidEntry({ removals, voidInvoiceIds }: LineState, entry: LedgerEntry): boolean {
+export function isValidEntry(
+  { removals, voidInvoiceIds }: Pick<LineState, 'removals' | 'voidInvoiceIds'>,
+  entry: LedgerEntry,
+): boolean {
   return !removals.has(entry.id) && !voidInvoiceIds.has(entry.documentId);
 }
 
@@ -68,6 +75,15 @@ export function findLostConfirmedEntry(state: LineState): LedgerEntry | undefine
   return wasBookedInFull ? undefined : confirmedEntry;
 }
 
+/** Whether `entry` was deleted without knowing of the line that confirms it, and then restored. */
+export function isRestoredEntry({ transaction }: LineState, entry: LedgerEntry): boolean {
+  return (
+    !entry.deleted &&
+    getStamp(entry, 'deleted') > 0 &&
+    !entry.knownEntryIds.includes(transaction.ledgerEntryId)
+  );
+}
+
 function listRemainingEntries({ ownEntries, removals }: LineState): LedgerEntry[] {
   return ownEntries.filter((entry) => !removals.has(entry.id));
 }
@@ -76,15 +92,16 @@ function listRemainingEntries({ ownEntries, removals }: LineState): LedgerEntry[
 export function listSupersededEntries(state: LineState): DuplicateEntry[] {
   const keptEntry = findValidEntry(state);
   if (!keptEntry) return [];
+  const { transaction } = state;
   const entries = listBookedEntries(state);
   return listRemainingEntries(state)
     .filter((entry) => entries.indexOf(entry) < entries.indexOf(keptEntry))
-    .map((entry) => ({ entry, keptEntry, isCertain: true }));
+    .map((entry) => ({ transaction, entry, keptEntry, isCertain: true, isOverlap: false }));
 }
 
 /**
  * Compares lines that report the same money. A summary is superseded once all its details are
- * booked. If only some are, the user has to decide.
+ * booked under its entry reference. Otherwise the user has to decide.
  */
 export function compareOverlappingLines(states: LineState[]): {
   supersededLines: BankTransaction[];
@@ -103,9 +120,10 @@ export function compareOverlappingLines(states: LineState[]): {
     const keptState = statesById.get(keptLineId);
     const keptEntry = keptState && findValidEntry(keptState);
     if (!state || !keptEntry) return [];
+    const { transaction } = state;
     return listRemainingEntries(state)
-      .filter((entry) => entry.id !== keptEntry.id)
-      .map((entry) => ({ entry, keptEntry, isCertain }));
+      .filter((entry) => entry.id !== keptEntry.id && (isCertain || isValidEntry(state, entry)))
+      .map((entry) => ({ transaction, entry, keptEntry, isCertain, isOverlap: true }));
   }
 
   /** A payment on an invoice says more than the sum of its batch, so it is the one to keep. */
@@ -117,16 +135,44 @@ export function compareOverlappingLines(states: LineState[]): {
       : listDuplicates(summaryId, detailId, false);
   }
 
+  function isDistinctFrom(lineId: string, otherLineId: string): boolean {
+    const distinctIds = statesById.get(lineId)?.transaction.distinctEntryIds ?? [];
+    const otherState = statesById.get(otherLineId);
+    const otherEntries = otherState ? listBookedEntries(otherState) : [];
+    return otherEntries.some(({ id }) => distinctIds.includes(id));
+  }
+
+  /** "Keep both" for one detail answers the question for its whole batch. */
+  function isDeclaredDistinct({ summaryId, detailIds }: Overlap): boolean {
+    return detailIds.some((id) => isDistinctFrom(summaryId, id) || isDistinctFrom(id, summaryId));
+  }
+
+  function listOverlapDuplicates(overlap: Overlap): DuplicateEntry[] {
+    const { summaryId, detailIds, isComplete, hasEqualReference } = overlap;
+    const isCertain = isComplete && hasEqualReference;
+    if (!isCertain && isDeclaredDistinct(overlap)) return [];
+    return isComplete
+      ? listDuplicates(summaryId, detailIds[0] ?? '', isCertain)
+      : detailIds.flatMap((detailId) => listPartialDuplicates(summaryId, detailId));
+  }
+
+  function confirmsSameEntry({ summaryId, detailIds }: Overlap): boolean {
+    const entry = statesById.get(summaryId)?.confirmedEntry;
+    return (
+      entry !== undefined &&
+      detailIds.some((id) => statesById.get(id)?.confirmedEntry?.id === entry.id)
+    );
+  }
+
   const overlaps = listOverlaps(transactions);
   const supersededIds = new Set(
-    overlaps.filter(({ isComplete }) => isComplete).map(({ summaryId }) => summaryId),
+    overlaps
+      .filter((overlap) => overlap.isComplete)
+      .filter((overlap) => overlap.hasEqualReference || confirmsSameEntry(overlap))
+      .map((overlap) => overlap.summaryId),
   );
   return {
     supersededLines: transactions.filter(({ id }) => supersededIds.has(id)),
-    duplicates: overlaps.flatMap(({ summaryId, detailIds, isComplete }) =>
-      isComplete
-        ? listDuplicates(summaryId, detailIds[0] ?? '', true)
-        : detailIds.flatMap((detailId) => listPartialDuplicates(summaryId, detailId)),
-    ),
+    duplicates: overlaps.flatMap(listOverlapDuplicates),
   };
 }

@@ -13,17 +13,19 @@ const MANUAL_SOURCES: LedgerEntry['source'][] = ['manual', 'markedPaid', 'paymen
 /** Returns a function that finds the entry that booked a line's money by hand. Each is found once. */
 export function createManualEntryMatcher(
   unconfirmedEntries: LedgerEntry[],
-): (line: LineIdentity & { currency: string }) => LedgerEntry | undefined {
+): (line: LineIdentity & { currency: string }, excludedIds?: string[]) => LedgerEntry | undefined {
   const entriesByAmount = groupBy(
     unconfirmedEntries.filter((entry) => MANUAL_SOURCES.includes(entry.source)),
     (entry) => [entry.currency + getSignedEntryAmount(entry)],
   );
-  return (line) => {
+  return (line, excludedIds = []) => {
     const entries = entriesByAmount.get(line.currency + getSignedAmount(line));
     if (!entries) return undefined;
     const minDate = addDays(line.date, -MAX_PAYMENT_DELAY_DAYS);
     const maxDate = addDays(line.date, MAX_BOOKING_DELAY_DAYS);
-    const index = entries.findIndex(({ date }) => date >= minDate && date <= maxDate);
+    const index = entries.findIndex(
+      ({ id, date }) => date >= minDate && date <= maxDate && !excludedIds.includes(id),
+    );
     return index === -1 ? undefined : entries.splice(index, 1)[0];
   };
 }

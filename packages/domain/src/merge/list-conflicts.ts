@@ -15,7 +15,7 @@ import type { MergeResult } from './merge-records';
 import { createRenumbering } from './renumber-documents';
 
 /** Groups that no user types. A lost number is reported as a renumbering. */
-const DERIVED_GROUPS = ['number', 'invoiceId', 'conflictOfId'];
+const DERIVED_GROUPS = ['number', 'invoiceId', 'conflictOfId', 'knownEntryIds'];
 
 /** By lost status, the kept statuses that contradict it. Any other pair is progress, or follows from the ledger. */
 const CONTRADICTING_STATUSES: Partial<Record<Document['status'], Document['status'][]>> = {

@@ -1,5 +1,5 @@
 import { isEffective } from '../documents/document-status';
-import { isPositive, isZero, subtractAmount, sumAmounts } from '../money/decimal';
+import { compareDecimals, isPositive, isZero, subtractAmount, sumAmounts } from '../money/decimal';
 import { calculateConfirmedAmount, isSamePayment } from './bank-confirmation';
 import {
   calculateDueSplit,
@@ -57,6 +57,26 @@ function removeDuplicateImports(calculation: Calculation): void {
   }
 }
 
+/**
+ * One device recorded a refund again while a debit confirmed the first one on another, so that the
+ * debit got an entry of its own. A bank reversal has confirmed nothing, and always counts.
+ */
+function removeDuplicateDebits({ account, entries }: Calculation): void {
+  const confirmationIds = account.bankTransactions
+    .filter((transaction) => transaction.confirmedEntryId !== null)
+    .map((transaction) => transaction.ledgerEntryId);
+  for (const refund of entries.filter((entry) => entry.source === 'refund')) {
+    if (!isZero(calculateConfirmedAmount(account, refund.id))) continue;
+    const duplicate = entries.find(
+      (entry) =>
+        confirmationIds.includes(entry.id) &&
+        areConcurrent(entry, refund) &&
+        compareDecimals(entry.amount, refund.amount) === 0,
+    );
+    if (duplicate) duplicate.amount = '0.00';
+  }
+}
+
 /** "Mark paid" booked what seemed open, so it yields to the payments that its device had not seen. */
 function removeMarkedPaidExcess({ account, entries }: Calculation): void {
   for (const markedPaid of entries.filter((entry) => entry.source === 'markedPaid')) {
@@ -103,6 +123,7 @@ export function calculateValidAmounts(account: InvoiceAccount): Map<string, stri
     .map((entry) => ({ ...entry }));
 
   removeDuplicateImports({ account, entries });
+  removeDuplicateDebits({ account, entries });
   removeMarkedPaidExcess({ account, entries });
   limitWriteOffs({ account, entries });
   return new Map(entries.map((entry) => [entry.id, entry.amount]));

@@ -1,9 +1,8 @@
 import { type } from '../arktype';
 import { decimal, optionalRecordId, plainDate, recordId, shortText } from './field-types';
-import type { RecordDefinition, StoredRecord } from './record-definition';
+import type { RecordDefinition, RecordMetadata, StoredRecord } from './record-definition';
 
-/** A booked statement line. Its id derives from the bank's identifier, so it exists once. */
-const bankTransactionFields = type({
+const bookingFields = type({
   date: plainDate,
   direction: "'credit' | 'debit'",
   amount: decimal,
@@ -23,10 +22,20 @@ const bankTransactionFields = type({
   undoCount: 'number.integer >= 0',
 });
 
+/** A booked statement line. Its id derives from the bank's identifier, so it exists once. */
+const bankTransactionFields = bookingFields.merge({
+  /** The ledger entries that the user declared to be other payments than this line. */
+  distinctEntryIds: recordId.array(),
+});
+
 export type BankTransactionFields = typeof bankTransactionFields.infer;
 export type BankTransaction = StoredRecord<BankTransactionFields>;
 
+export function isBankTransaction(record: RecordMetadata): record is BankTransaction {
+  return 'confirmedEntryId' in record;
+}
+
 export const bankTransactionDefinition: RecordDefinition<BankTransactionFields> = {
   fields: bankTransactionFields,
-  groups: { booking: bankTransactionFields.props.map((property) => property.key) },
+  groups: { booking: bookingFields.props.map((property) => property.key) },
 };

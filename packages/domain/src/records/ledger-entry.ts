@@ -29,15 +29,15 @@ const bookingFields = type({
   documentId: optionalRecordId,
   /** The entry that an `undo`, a `reversal` or a `transfer` corrects. */
   originalEntryId: optionalRecordId,
-  /**
-   * Reveals concurrent bookings. An invoice's entry lists the invoice's original entries on its
-   * device, and an undo or a deleted entry the `ledgerEntryId` of the lines that confirmed it. An
-   * imported `manual` entry lists the entries that the user declared to be other payments.
-   */
-  knownEntryIds: recordId.array(),
 });
 
 export const ledgerEntryFields = bookingFields.merge({
+  /**
+   * Reveals concurrent bookings. An invoice's entry lists the invoice's original entries on its
+   * device, and an undo or a deleted entry the `ledgerEntryId` of the lines that confirmed it.
+   * It is outside `booking`, so that a concurrent edit cannot overwrite what a deletion recorded.
+   */
+  knownEntryIds: recordId.array(),
   category: shortText,
   /** The other party: the supplier of an expense, or the payer of income. */
   supplier: shortText,

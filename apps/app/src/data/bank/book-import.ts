@@ -2,6 +2,7 @@ import { createLineSet } from '@craftsman/domain/bank/line-identity';
 import type { LineProposal } from '@craftsman/domain/bank/line-proposal';
 import { createRecord, updateRecord } from '@craftsman/domain/records/write-record';
 import { unwrapResult } from '@craftsman/domain/result';
+import { dismissDisprovedDuplicates } from '../notices/disproved-duplicates';
 import { changeInvoiceAccounts, insertEntries } from '../payments/reconcile-invoice';
 import type { Store } from '../store/store';
 import { listBookedTransactions, listNearbyTransactions } from './booked-transactions';
@@ -34,6 +35,8 @@ export function bookBatch(store: Store, proposals: LineProposal[]): Promise<void
     const entries = bookings.flatMap((booking) => booking.entries);
     await insertEntries(store, entries);
     await saveTransactions(store, bookings);
+    const transactions = bookings.map((booking) => booking.transaction);
+    await dismissDisprovedDuplicates(store, transactions);
   });
 }
 

@@ -8,7 +8,7 @@ import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { addDays } from '@craftsman/domain/time/plain-date';
 import { getNewestFirstRange } from '../ledger/ledger-entries';
 import type { StoreReader } from '../store/store';
-import { loadLineStates, loadRemovals } from './load-line-states';
+import { filterValidEntries, loadLineStates } from './load-line-states';
 
 /** The days on which records that concern `items` can be dated. `items` must not be empty. */
 export function getSurroundingPeriod(items: { date: string }[]): Period {
@@ -45,7 +45,7 @@ export async function listBookedTransactions(
   return states.filter(isLineBooked).map((state) => state.transaction);
 }
 
-/** Lists the entries around `lines` that none of `transactions` has created or confirmed. */
+/** Lists the valid entries around `lines` that none of `transactions` has created or confirmed. */
 export async function listUnconfirmedEntries(
   store: StoreReader,
   lines: { date: string }[],
@@ -61,6 +61,5 @@ export async function listUnconfirmedEntries(
   const entries = (await store.list('ledgerEntries', 'byDate', range)).filter(
     (entry) => !confirmedIds.has(entry.id),
   );
-  const removals = await loadRemovals(store, entries);
-  return entries.filter((entry) => !removals.has(entry.id));
+  return filterValidEntries(store, entries);
 }

@@ -1,5 +1,5 @@
 import { deriveLineEntryId } from '@craftsman/domain/bank/line-identity';
-import type { LineState } from '@craftsman/domain/bank/line-state';
+import { isValidEntry, type LineState } from '@craftsman/domain/bank/line-state';
 import { deriveUndoId } from '@craftsman/domain/payments/invoice-account';
 import type { BankTransaction } from '@craftsman/domain/records/bank-transaction';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
@@ -7,7 +7,7 @@ import { listReplacements } from '../payments/load-invoice-account';
 import type { StoreReader } from '../store/store';
 
 /** Maps the id of each of `entries` to its undo, or to the entry itself if it is deleted. */
-export async function loadRemovals(
+async function loadRemovals(
   store: StoreReader,
   entries: LedgerEntry[],
 ): Promise<Map<string, LedgerEntry>> {
@@ -60,6 +60,16 @@ async function findVoidInvoiceIds(
     if (latestInvoice.status === 'cancelled') voidIds.add(invoice.id);
   }
   return voidIds;
+}
+
+/** Omits the entries that are deleted or undone, or whose invoice is cancelled without a copy. */
+export async function filterValidEntries(
+  store: StoreReader,
+  entries: LedgerEntry[],
+): Promise<LedgerEntry[]> {
+  const removals = await loadRemovals(store, entries);
+  const voidInvoiceIds = await findVoidInvoiceIds(store, entries);
+  return entries.filter((entry) => isValidEntry({ removals, voidInvoiceIds }, entry));
 }
 
 export async function loadLineStates(

@@ -55,7 +55,7 @@ export function createPaymentProposer(
     });
     const links = { documentId: invoice.id, ledgerEntryId: line.id, confirmedEntryId };
     account.entries.push(...entries);
-    account.bankTransactions.push({ ...line, ...links, undoCount: 0 });
+    account.bankTransactions.push({ ...line, ...links, undoCount: 0, distinctEntryIds: [] });
     accounts.set(invoice.id, account);
 
     const action = { type: 'payInvoice', invoice } as const;

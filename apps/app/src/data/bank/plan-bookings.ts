@@ -31,6 +31,7 @@ function createTransaction(line: StatementLine, undoCount: number): Booking['tra
     ledgerEntryId: deriveLineEntryId(line.id, undoCount),
     confirmedEntryId: null,
     undoCount,
+    distinctEntryIds: [],
   };
 }
 
@@ -94,9 +95,9 @@ export async function planBookings(
   for (const { line, action, matchedEntryId, transaction } of items) {
     if (action.type === 'createEntry') {
       const fields = createManualEntryFields(convertLineToEntry(line, action));
-      const knownEntryIds = matchedEntryId ? [matchedEntryId] : [];
-      const entry = { ...fields, id: transaction.ledgerEntryId, knownEntryIds };
-      bookings.push({ transaction, entries: [entry] });
+      const distinctEntryIds = matchedEntryId ? [matchedEntryId] : [];
+      const entry = { ...fields, id: transaction.ledgerEntryId };
+      bookings.push({ transaction: { ...transaction, distinctEntryIds }, entries: [entry] });
     } else if (action.type === 'confirmEntry') {
       const { id: confirmedEntryId, documentId } = action.entry;
       bookings.push({ transaction: { ...transaction, documentId, confirmedEntryId }, entries: [] });

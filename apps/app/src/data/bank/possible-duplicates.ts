@@ -1,5 +1,7 @@
 import {
   findValidEntry,
+  isRestoredEntry,
+  isValidEntry,
   type DuplicateEntry,
   type LineState,
 } from '@craftsman/domain/bank/line-state';
@@ -11,20 +13,21 @@ import {
   listUnconfirmedEntries,
 } from './booked-transactions';
 
-/** Finds the lines that became a new expense or income, although they could confirm another entry. */
+/** Finds the lines that created or restored a manual entry, although they could confirm another one. */
 export async function listPossibleDuplicates(
   store: StoreReader,
   states: LineState[],
 ): Promise<DuplicateEntry[]> {
   const imports = states.flatMap((state) => {
     const entry = findValidEntry(state);
-    return entry?.source === 'manual' && state.ownEntries.includes(entry)
-      ? [{ ...state, entry }]
+    if (entry?.source !== 'manual') return [];
+    return state.ownEntries.includes(entry) || isRestoredEntry(state, entry)
+      ? [{ state, entry }]
       : [];
   });
   if (imports.length === 0) return [];
 
-  const lines = imports.map(({ transaction }) => transaction);
+  const lines = imports.map(({ state }) => state.transaction);
   // An entry near these lines can have been confirmed by a line that is twice as far away.
   const { startDate, endDate } = getSurroundingPeriod(lines);
   const transactions = await listNearbyTransactions(store, [
@@ -35,11 +38,16 @@ export async function listPossibleDuplicates(
     await listUnconfirmedEntries(store, lines, transactions),
   );
 
-  return imports.flatMap(({ transaction, entry, confirmedEntry, removals }) => {
-    const isConfirming = confirmedEntry && !removals.has(confirmedEntry.id);
-    const keptEntry = isConfirming
+  return imports.flatMap(({ state, entry }) => {
+    const { transaction, confirmedEntry } = state;
+    const confirmsOtherEntry =
+      confirmedEntry && confirmedEntry.id !== entry.id && isValidEntry(state, confirmedEntry);
+    const keptEntry = confirmsOtherEntry
       ? confirmedEntry
-      : findManualEntry({ ...transaction, currency: entry.currency });
-    return keptEntry && keptEntry.id !== entry.id ? [{ entry, keptEntry, isCertain: false }] : [];
+      : findManualEntry({ ...transaction, currency: entry.currency }, [
+          entry.id,
+          ...transaction.distinctEntryIds,
+        ]);
+    return keptEntry ? [{ transaction, entry, keptEntry, isCertain: false, isOverlap: false }] : [];
   });
 }

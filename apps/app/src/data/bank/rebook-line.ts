@@ -25,7 +25,9 @@ export async function rebookLine(
 ): Promise<void> {
   await store.runExclusive(BANK_IMPORT_LOCK, async () => {
     const states = await loadLineStates(store, await listNearbyTransactions(store, [entry]));
-    const state = states.find(({ ownEntries }) => ownEntries.some(({ id }) => id === entry.id));
+    const state =
+      states.find(({ ownEntries }) => ownEntries.some(({ id }) => id === entry.id)) ??
+      states.find(({ confirmedEntry }) => confirmedEntry?.id === entry.id);
     if (!state) throw new ProblemError(createProblem('recordNotFound'));
     if (isAlreadyBooked(state, action)) return;
 

@@ -19,7 +19,7 @@ import { createUndoEntry } from '@craftsman/domain/payments/payment-entries';
 import type { BankTransaction } from '@craftsman/domain/records/bank-transaction';
 import type { CollectionName } from '@craftsman/domain/records/collections';
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
-import { saveNotices } from '../notices/notices';
+import { getNoticeKey, saveNotices } from '../notices/notices';
 import { loadInvoiceAccount } from '../payments/load-invoice-account';
 import { changeInvoiceAccounts, insertEntries } from '../payments/reconcile-invoice';
 import { drainQueue, enqueueIds } from '../payments/reconciliation-queue';
@@ -81,18 +81,27 @@ async function restoreLineAmount(
   );
 }
 
-/** An entry that a user has edited is never removed without a question. */
-async function settleDuplicate(
-  store: Store,
-  { entry, keptEntry, isCertain }: DuplicateEntry,
-): Promise<void> {
-  if (isCertain && entry.documentId !== null) {
+/** Deletes a manual `entry`, and undoes an automatic one on its own date. */
+export async function removeDuplicateEntry(store: Store, entry: LedgerEntry): Promise<void> {
+  if (entry.documentId === null) {
+    await deleteRecord(store, 'ledgerEntries', entry.id);
+  } else {
     await addAccountEntry(store, entry.documentId, (account) =>
       createUndoEntry(account, entry, entry.date),
     );
-  } else if (isCertain && Object.keys(entry.stamps).length === 0) {
-    await deleteRecord(store, 'ledgerEntries', entry.id);
-  } else if (entry.source === 'manual' && !entry.knownEntryIds.includes(keptEntry.id)) {
+  }
+}
+
+/** An entry that a user has edited is never removed without a question. */
+async function settleDuplicate(
+  store: Store,
+  { transaction, entry, keptEntry, isCertain, isOverlap }: DuplicateEntry,
+): Promise<void> {
+  const isEdited = entry.documentId === null && Object.keys(entry.stamps).length > 0;
+  if (isCertain && !isEdited) {
+    await removeDuplicateEntry(store, entry);
+    await store.removeLocal(getNoticeKey({ id: 'possibleDuplicate', lost: entry }));
+  } else if (!transaction.distinctEntryIds.includes(keptEntry.id)) {
     await saveNotices(store, [
       {
         id: 'possibleDuplicate',
@@ -100,6 +109,8 @@ async function settleDuplicate(
         collection: 'ledgerEntries',
         kept: keptEntry,
         lost: entry,
+        lineId: transaction.id,
+        isOverlap,
         timeMs: store.getTime(),
       },
     ]);

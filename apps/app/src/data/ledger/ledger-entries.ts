@@ -57,7 +57,8 @@ export function updateManualEntry(
   entryId: string,
   changes: Partial<ManualEntry>,
 ): Promise<LedgerEntry> {
-  return store.update('ledgerEntries', entryId, (entry) =>
-    createManualEntryFields({ ...convertToManualEntry(entry), ...changes }),
-  );
+  return store.update('ledgerEntries', entryId, (entry) => ({
+    ...createManualEntryFields({ ...convertToManualEntry(entry), ...changes }),
+    knownEntryIds: entry.knownEntryIds,
+  }));
 }

@@ -1,7 +1,9 @@
+import { isBankTransaction } from '@craftsman/domain/records/bank-transaction';
 import type { CollectionName, RecordOf } from '@craftsman/domain/records/collections';
 import { getStamp, isConflictCopy } from '@craftsman/domain/records/field-groups';
 import { isLedgerEntry, type LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import type { Store } from '../store/store';
+import { dismissDisprovedDuplicates } from './disproved-duplicates';
 import { dismissNotices, listNotices, type Notice } from './notices';
 import { findLostAssignment, listLostGroups } from './restore-version';
 
@@ -9,11 +11,7 @@ type AnyRecord = RecordOf<CollectionName>;
 
 function isSettledBy(notice: Notice, record: AnyRecord): boolean {
   if (notice.type === 'frozenTwice') return record.deleted || !isConflictCopy(record);
-  if (notice.type === 'possibleDuplicate') {
-    return (
-      record.deleted || ('knownEntryIds' in record && record.knownEntryIds.includes(notice.kept.id))
-    );
-  }
+  if (notice.type === 'possibleDuplicate') return record.deleted;
   if (notice.type !== 'overwritten') return false;
   // A restored server can send the losing values too, but with their old stamps.
   const isRewritten = (group: string): boolean =>
@@ -25,7 +23,10 @@ function isSettledBy(notice: Notice, record: AnyRecord): boolean {
 function isSettledByEntry(notice: Notice, entry: LedgerEntry): boolean {
   if (notice.type === 'possibleDuplicate') {
     if (entry.id === notice.kept.id) return entry.deleted;
-    return entry.source === 'undo' && entry.originalEntryId === notice.kept.id;
+    return (
+      entry.source === 'undo' &&
+      [notice.kept, notice.lost].some(({ id }) => id === entry.originalEntryId)
+    );
   }
   const lost = findLostAssignment(notice);
   if (!lost || entry.id === lost.id) return false;
@@ -50,4 +51,5 @@ export async function dismissSettledNotices(
     return record !== undefined && isSettledBy(notice, record);
   });
   await dismissNotices(store, settledNotices);
+  await dismissDisprovedDuplicates(store, serverRecords.filter(isBankTransaction));
 }

@@ -18,13 +18,16 @@ export interface Rejection {
   timeMs: number;
 }
 
-/** A statement line created `lost`, whose money `kept` may book too. Each device finds this itself. */
+/** `lost` books the line `lineId`, whose money `kept` may book too. Each device finds this itself. */
 export interface PossibleDuplicate {
   id: 'possibleDuplicate';
   type: 'possibleDuplicate';
   collection: 'ledgerEntries';
   kept: LedgerEntry;
   lost: LedgerEntry;
+  lineId: string;
+  /** True if `kept` belongs to another line, which may report the money in more or less detail. */
+  isOverlap: boolean;
   timeMs: number;
 }
 
