@@ -8,7 +8,7 @@ import { repairRecords } from './repair-records';
 import { replicateTable } from './replicate-table';
 import { sendRequest, ServerRestoredError, updateCursor, type SyncSession } from './sync-session';
 import type { SyncProgress } from './sync-status';
-import { countQueuedRecords } from './unsent-records';
+import { countUnsentRows } from './unsent-records';
 
 interface SynchronizerListener {
   /** A record was written, in any tab. */
@@ -52,6 +52,14 @@ export function createSynchronizer(
     progress = { doneCount, totalCount: Math.max(doneCount, progress.totalCount) };
   }
 
+  /** Also unmarks a table that has not changed. A write during the count marks it again. */
+  async function countQueuedRows(tableName: RecordTableName): Promise<number> {
+    changedTables.delete(tableName);
+    const count = await countUnsentRows(store.database[tableName]);
+    if (count !== null) changedTables.add(tableName);
+    return count ?? 0;
+  }
+
   async function pollServer(): Promise<void> {
     flags.needsPoll = false;
     flags.hasPulledSincePoll = false;
@@ -61,7 +69,8 @@ export function createSynchronizer(
     );
     if (!counts.company) await updateCursor(session, { hasPulledCompany: true });
 
-    let totalCount = progress.doneCount + (await countQueuedRecords(store, [...changedTables]));
+    const queuedCounts = await Promise.all([...changedTables].map(countQueuedRows));
+    let totalCount = queuedCounts.reduce((sum, count) => sum + count, progress.doneCount);
     for (const collection of COLLECTION_NAMES) {
       if (counts[collection]) staleCollections.add(collection);
       totalCount += counts[collection] ?? 0;

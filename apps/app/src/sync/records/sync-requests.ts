@@ -3,7 +3,7 @@ import { observeQuery } from '../../data/store/observe-query';
 import type { Store, StoreReader } from '../../data/store/store';
 import { retryFileTransfers } from '../files/upload-queue';
 import { getSyncStatus } from './sync-status';
-import { countQueuedRecords } from './unsent-records';
+import { countUnsentRows } from './unsent-records';
 
 const REQUEST_KEY = 'sync/request';
 const PUSH_TIMEOUT_MS = 5_000;
@@ -47,5 +47,5 @@ export async function syncNow(store: Store): Promise<void> {
 
 /** Online, waits until the server has confirmed or changed the numbers of this device's documents. */
 export async function settleNumbers(store: Store): Promise<void> {
-  if ((await countQueuedRecords(store, ['documents'])) > 0) await requestPushAndWait(store);
+  if (await countUnsentRows(store.database.documents)) await requestPushAndWait(store);
 }
