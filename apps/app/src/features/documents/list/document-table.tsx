@@ -45,8 +45,13 @@ const useColumnStyles = createStyles(({ fontSizes }) =>
   ),
 );
 
+interface TableColumn {
+  column: ColumnName;
+  style?: Pick<ViewStyle, 'flex' | 'width'>;
+}
+
 /** A narrow window has no room for the secondary columns. */
-function useColumns(): { column: ColumnName; style?: ViewStyle }[] {
+function useColumns(): TableColumn[] {
   const { hasPreviewPane } = useTheme();
   const columnStyles = useColumnStyles();
   return COLUMNS.filter(({ isSecondary }) => hasPreviewPane || !isSecondary).map(({ name }) => ({
@@ -113,37 +118,53 @@ function BodyRow({ document }: { document: DocumentListItem }): ReactNode {
   const { t, formats } = useLocalization();
   const columns = useColumns();
   const href = getDocumentHref(document);
-  const cells: Record<ColumnName, ReactNode> = {
-    number: (
-      <Touchable href={href}>
-        <Text bold color="primary">
-          {document.number ?? t('documents.status.draft')}
-        </Text>
-      </Touchable>
-    ),
-    date: <Text numeric>{formats.formatDate(document.date)}</Text>,
-    'customer.name': <Text numberOfLines={1}>{document.customerName}</Text>,
-    title: <Text numberOfLines={1}>{getListedTitle(document, t)}</Text>,
-    dueDate: <Text numeric>{document.dueDate && formats.formatDate(document.dueDate)}</Text>,
-    total: (
-      <Text numeric align="end">
-        {formats.formatMoney(getListedAmount(document, 'total'), document.currency)}
-      </Text>
-    ),
-    stage: (
-      <Column gap="xs">
-        <DocumentStatusBadge document={document} />
-        <RejectionBadge recordId={document.id} />
-      </Column>
-    ),
+  const texts = {
+    date: formats.formatDate(document.date),
+    'customer.name': document.customerName,
+    title: getListedTitle(document, t),
+    dueDate: document.dueDate && formats.formatDate(document.dueDate),
+    total: formats.formatMoney(getListedAmount(document, 'total'), document.currency),
   };
+
+  function renderCell({ column, style }: TableColumn): ReactNode {
+    const cellProps = { role: 'cell' as const, style: [styles.cell, style] };
+    switch (column) {
+      case 'number':
+        return (
+          <View key={column} {...cellProps}>
+            <Touchable href={href}>
+              <Text bold color="primary">
+                {document.number ?? t('documents.status.draft')}
+              </Text>
+            </Touchable>
+          </View>
+        );
+      case 'stage':
+        return (
+          <Column key={column} gap="xs" {...cellProps}>
+            <DocumentStatusBadge document={document} />
+            <RejectionBadge recordId={document.id} />
+          </Column>
+        );
+      case 'customer.name':
+      case 'title':
+        return (
+          <Text key={column} numberOfLines={1} {...cellProps}>
+            {texts[column]}
+          </Text>
+        );
+      default:
+        return (
+          <Text key={column} numeric align={column === 'total' ? 'end' : 'start'} {...cellProps}>
+            {texts[column]}
+          </Text>
+        );
+    }
+  }
+
   return (
     <Touchable role="row" tabIndex={-1} onPress={() => router.push(href)} style={styles.row}>
-      {columns.map(({ column, style }) => (
-        <View key={column} role="cell" style={[styles.cell, style]}>
-          {cells[column]}
-        </View>
-      ))}
+      {columns.map(renderCell)}
     </Touchable>
   );
 }
