@@ -13,7 +13,7 @@ import { getSyncStatus } from '../../sync/records/sync-status';
 import { useNameOrder } from '../common/use-list-filter';
 
 /** The caches wait for this pause in the screens' queries, so that they delay none of them. */
-const IDLE_DURATION_MS = 2_000;
+const IDLE_DURATION_MS = 5_000;
 
 async function hasSyncedOnce(store: StoreReader): Promise<boolean> {
   return (await getSyncStatus(store)).lastSyncMs !== null;
