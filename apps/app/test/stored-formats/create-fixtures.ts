@@ -14,6 +14,7 @@ import { createSqlJsDriverFactory } from '../sql-js-driver';
 import { connectTransport } from '../sync/test-devices';
 import { syncOnce } from '../sync/sync-once';
 import { createTestEnvironment } from '../test-environment';
+import { bookCorrections } from './book-corrections';
 import { FIXTURE_EMAIL, writeFixture } from './fixture-files';
 
 async function createServerDump(store) {
@@ -52,6 +53,7 @@ const store = await openStore(
   createTestEnvironment(),
 );
 await insertSampleFirm(store);
+await bookCorrections(store);
 const backup = await createBackupBytes(store);
 
 writeFixture(version, 'backup.zip', backup);

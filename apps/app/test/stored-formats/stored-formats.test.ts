@@ -3,15 +3,24 @@ import { createTestBackend } from '@craftsman/server/test/create-test-backend';
 import { startTestServer } from '@craftsman/server/test/start-test-server';
 import initSqlJs from 'sql.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { changeInvoiceAccounts } from '../../src/data/payments/reconcile-invoice';
 import { dumpStore, restoreBackupBytes } from '../backup-helpers';
+import { describeLedger, previewEntries } from '../bookkeeping-helpers';
 import { openTestStore } from '../open-test-store';
 import { createSqlJsDriverFactory } from '../sql-js-driver';
 import { connectTransport } from '../sync/test-devices';
 import { syncOnce } from '../sync/sync-once';
+import { FIXTURE_CREDIT } from './book-corrections';
 import { FIXTURE_EMAIL, listFixtureVersions, readFixture } from './fixture-files';
 
 describe.each(listFixtureVersions())('data stored by version %s', (version) => {
   const expected = JSON.parse(readFixture(version, 'expected.json'));
+
+  async function openRestoredStore() {
+    const store = await openTestStore();
+    await restoreBackupBytes(store, readFixture(version, 'backup.zip'));
+    return store;
+  }
 
   it('opens from a phone database', async () => {
     const { Database } = await initSqlJs();
@@ -21,9 +30,19 @@ describe.each(listFixtureVersions())('data stored by version %s', (version) => {
   });
 
   it('restores from a backup file', async () => {
-    const store = await openTestStore();
-    await restoreBackupBytes(store, readFixture(version, 'backup.zip'));
-    expect(await dumpStore(store)).toMatchObject(expected);
+    expect(await dumpStore(await openRestoredStore())).toMatchObject(expected);
+  });
+
+  it('needs no correction of its ledger', async () => {
+    const store = await openRestoredStore();
+    const ledger = await describeLedger(store);
+    await changeInvoiceAccounts(store, Object.keys(expected.records), async () => undefined);
+    expect(await describeLedger(store)).toEqual(ledger);
+  });
+
+  it('recognises the statement line that it has imported', async () => {
+    const proposals = await previewEntries(await openRestoredStore(), [FIXTURE_CREDIT]);
+    expect(proposals).toMatchObject([{ blocker: 'imported' }]);
   });
 
   it('syncs from a server dump', async () => {
