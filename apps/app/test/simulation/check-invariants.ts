@@ -152,7 +152,7 @@ function checkBankTransactions({ documents, ledgerEntries, bankTransactions }) {
 
 function checkConfirmations({ ledgerEntries, bankTransactions }) {
   for (const { id, date, amount, confirmedEntryId, ledgerEntryId } of bankTransactions.filter(
-    ({ deleted }) => !deleted,
+    ({ isSuperseded }) => !isSuperseded,
   )) {
     const undo = ledgerEntries.find(
       ({ source, originalEntryId }) => source === 'undo' && originalEntryId === confirmedEntryId,

@@ -38,7 +38,7 @@ export function isValidEntry(
 /** Lists the line's entries in the order of their booking. A confirmation precedes its excess. */
 function listBookedEntries({ transaction, ownEntries, confirmedEntry }: LineState): LedgerEntry[] {
   const entries = [...ownEntries];
-  if (confirmedEntry && !transaction.deleted)
+  if (confirmedEntry && !transaction.isSuperseded)
     entries.splice(transaction.undoCount, 0, confirmedEntry);
   return entries;
 }
@@ -64,7 +64,7 @@ export function isLineBooked(state: LineState): boolean {
 export function findLostConfirmedEntry(state: LineState): LedgerEntry | undefined {
   const { transaction, ownEntries, confirmedEntry, removals } = state;
   const removal = confirmedEntry && removals.get(confirmedEntry.id);
-  if (!removal || transaction.deleted) return undefined;
+  if (!removal || transaction.isSuperseded) return undefined;
   if (removal.knownEntryIds.includes(transaction.ledgerEntryId)) return undefined;
   const wasBookedInFull = ownEntries
     .slice(transaction.undoCount)

@@ -26,6 +26,8 @@ const bookingFields = type({
 const bankTransactionFields = bookingFields.merge({
   /** The ledger entries that the user declared to be other payments than this line. */
   distinctEntryIds: recordId.array(),
+  /** True if more detailed lines report the same money. `confirmedEntryId` then does not count. */
+  isSuperseded: 'boolean',
 });
 
 export type BankTransactionFields = typeof bankTransactionFields.infer;

@@ -4,6 +4,7 @@ import type { IndexDefinition } from '../store/index-definition';
 export const bankTransactionIndexes = {
   indexes: {
     byDate: ({ date }) => [date],
-    byDocument: ({ documentId }) => (documentId === null ? null : [documentId]),
+    byDocument: ({ documentId, isSuperseded }) =>
+      documentId === null || isSuperseded ? null : [documentId],
   },
 } satisfies IndexDefinition<BankTransaction>;

@@ -19,7 +19,7 @@ function saveTransactions(store: Store, bookings: Booking[]): Promise<void> {
     if (!fields) return current;
     return unwrapResult(
       current
-        ? updateRecord('bankTransactions', current, { ...fields, deleted: false }, store.getTime())
+        ? updateRecord('bankTransactions', current, fields, store.getTime())
         : createRecord('bankTransactions', id, fields, store.getTime()),
     );
   });

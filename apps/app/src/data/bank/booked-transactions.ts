@@ -54,7 +54,7 @@ export async function listUnconfirmedEntries(
   const confirmedIds = new Set(
     transactions.flatMap((transaction) => [
       transaction.ledgerEntryId,
-      transaction.confirmedEntryId,
+      transaction.isSuperseded ? null : transaction.confirmedEntryId,
     ]),
   );
   const range = getNewestFirstRange(getSurroundingPeriod(lines));

@@ -55,7 +55,13 @@ export function createPaymentProposer(
     });
     const links = { documentId: invoice.id, ledgerEntryId: line.id, confirmedEntryId };
     account.entries.push(...entries);
-    account.bankTransactions.push({ ...line, ...links, undoCount: 0, distinctEntryIds: [] });
+    account.bankTransactions.push({
+      ...line,
+      ...links,
+      undoCount: 0,
+      distinctEntryIds: [],
+      isSuperseded: false,
+    });
     accounts.set(invoice.id, account);
 
     const action = { type: 'payInvoice', invoice } as const;

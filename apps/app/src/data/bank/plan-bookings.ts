@@ -32,6 +32,7 @@ function createTransaction(line: StatementLine, undoCount: number): Booking['tra
     confirmedEntryId: null,
     undoCount,
     distinctEntryIds: [],
+    isSuperseded: false,
   };
 }
 

@@ -41,7 +41,10 @@ export async function listPossibleDuplicates(
   return imports.flatMap(({ state, entry }) => {
     const { transaction, confirmedEntry } = state;
     const confirmsOtherEntry =
-      confirmedEntry && confirmedEntry.id !== entry.id && isValidEntry(state, confirmedEntry);
+      confirmedEntry &&
+      !transaction.isSuperseded &&
+      confirmedEntry.id !== entry.id &&
+      isValidEntry(state, confirmedEntry);
     const keptEntry = confirmsOtherEntry
       ? confirmedEntry
       : findManualEntry({ ...transaction, currency: entry.currency }, [

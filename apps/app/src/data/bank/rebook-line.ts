@@ -27,7 +27,10 @@ export async function rebookLine(
     const states = await loadLineStates(store, await listNearbyTransactions(store, [entry]));
     const state =
       states.find(({ ownEntries }) => ownEntries.some(({ id }) => id === entry.id)) ??
-      states.find(({ confirmedEntry }) => confirmedEntry?.id === entry.id);
+      states.find(
+        ({ transaction, confirmedEntry }) =>
+          !transaction.isSuperseded && confirmedEntry?.id === entry.id,
+      );
     if (!state) throw new ProblemError(createProblem('recordNotFound'));
     if (isAlreadyBooked(state, action)) return;
 

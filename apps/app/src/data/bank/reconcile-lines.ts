@@ -123,9 +123,9 @@ async function removeConfirmation(
   { id, documentId, confirmedEntryId }: BankTransaction,
 ): Promise<void> {
   if (confirmedEntryId === null) return;
-  await changeInvoiceAccounts(store, documentId === null ? [] : [documentId], () =>
-    deleteRecord(store, 'bankTransactions', id),
-  );
+  await changeInvoiceAccounts(store, documentId === null ? [] : [documentId], async () => {
+    await store.update('bankTransactions', id, { isSuperseded: true });
+  });
 }
 
 /** Checks the lines that the ledger entries or bank transactions `recordIds` can affect. */

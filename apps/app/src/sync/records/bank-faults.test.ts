@@ -14,7 +14,7 @@ import {
   previewEntries,
 } from '../../../test/bookkeeping-helpers';
 import { createInvoice } from '../../../test/sync/device-commands';
-import { setUpSyncTests, syncInOrder } from '../../../test/sync/test-devices';
+import { createDevice, setUpSyncTests, syncInOrder } from '../../../test/sync/test-devices';
 import { bookImport } from '../../data/bank/book-import';
 import { addManualEntry, deleteManualEntry } from '../../data/ledger/manual-entry-commands';
 import { discardDuplicateEntry, keepDuplicateEntry } from '../../data/notices/duplicate-entries';
@@ -112,6 +112,20 @@ describe('a line that two devices book under different entry ids', () => {
     await office.run(importAsNewEntry, DEBIT);
     await phone.run(importAsNewEntry, DEBIT_SUMMARY);
     await syncInOrder(office, phone, office);
+
+    expect(await office.run(sumEntries)).toBe(AMOUNT);
+  });
+
+  it('counts once if a third device booked a summary that has been superseded', async () => {
+    const { session, phone, office, customerId } = await createFirm();
+    const tablet = createDevice(session);
+    const invoice = await office.run(createInvoice, customerId);
+    await office.run(markInvoicePaid, invoice.id);
+    await syncInOrder(office, phone, tablet);
+    await tablet.run(importAsNewEntry, CREDIT_SUMMARY);
+    await phone.run(assignEntry, CREDIT_SUMMARY, invoice);
+    await office.run(assignEntry, CREDIT, invoice);
+    await syncInOrder(office, phone, tablet, office);
 
     expect(await office.run(sumEntries)).toBe(AMOUNT);
   });
