@@ -6,6 +6,7 @@ import {
 } from '@craftsman/paperwork/test/build-statement';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
+  assignEntry,
   bookManualEntry,
   describeLedger,
   importEntries,
@@ -202,20 +203,34 @@ test('a statement of several batches is booked in full', async () => {
   expect((await getDocument(store, invoice.id)).settledAmount).toBe('101.00');
 });
 
+function createCrashingStore(crashCollection) {
+  const injectCrash =
+    (write) =>
+    (collection, ...args) =>
+      collection === crashCollection
+        ? Promise.reject(new Error('crash'))
+        : write(collection, ...args);
+  return {
+    ...store,
+    modifyMany: injectCrash(store.modifyMany),
+    update: injectCrash(store.update),
+  };
+}
+
+test('a credit whose import crashed is not booked again from a less detailed statement', async () => {
+  const credit = buildCredit({ id: 'T1', amount: '400.00' });
+  await expect(importEntries(createCrashingStore('bankTransactions'), credit)).rejects.toThrow(
+    'crash',
+  );
+  await assignEntry(store, buildEntry({ id: 'entry-T1', amount: '400.00' }), invoice);
+
+  expect(await describeLedger(store)).toEqual(['bank 400.00']);
+});
+
 test.each(['ledgerEntries', 'bankTransactions', 'documents'])(
   'an import that crashed before writing %s is completed by repeating it',
   async (crashCollection) => {
-    const injectCrash =
-      (write) =>
-      (collection, ...args) =>
-        collection === crashCollection
-          ? Promise.reject(new Error('crash'))
-          : write(collection, ...args);
-    const crashingStore = {
-      ...store,
-      modifyMany: injectCrash(store.modifyMany),
-      update: injectCrash(store.update),
-    };
+    const crashingStore = createCrashingStore(crashCollection);
     await recordPayment(store, invoice.id, { date: '2027-01-10', amount: '400.00' });
     const credits = [
       buildCredit({ id: 'T1', amount: '400.00', date: '2027-02-10' }),

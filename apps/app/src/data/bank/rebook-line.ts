@@ -3,10 +3,11 @@ import { findValidEntry, type LineState } from '@craftsman/domain/bank/line-stat
 import type { LedgerEntry } from '@craftsman/domain/records/ledger-entry';
 import { createProblem, ProblemError } from '@craftsman/domain/result';
 import type { Store } from '../store/store';
-import { BANK_IMPORT_LOCK, bookBatch } from './book-import';
+import { bookBatch } from './book-import';
 import { listNearbyTransactions } from './booked-transactions';
 import { loadLineStates } from './load-line-states';
 import { queueLineReconciliation, reconcileQueuedLines } from './reconcile-lines';
+import { BANK_IMPORT_LOCK } from './save-bookings';
 
 type RebookAction = LineAction & { type: 'payInvoice' | 'confirmEntry' };
 

@@ -25,10 +25,10 @@ import { changeInvoiceAccounts, insertEntries } from '../payments/reconcile-invo
 import { drainQueue, enqueueIds } from '../payments/reconciliation-queue';
 import { deleteRecord, restoreRecord } from '../store/record-commands';
 import type { Store, StoreReader } from '../store/store';
-import { BANK_IMPORT_LOCK } from './book-import';
 import { getSurroundingPeriod, listNearbyTransactions } from './booked-transactions';
 import { loadLineStates } from './load-line-states';
 import { listPossibleDuplicates } from './possible-duplicates';
+import { BANK_IMPORT_LOCK } from './save-bookings';
 
 /** Lists all transactions of each day on which one of `recordIds` can affect a line. */
 async function listAffectedTransactions(
