@@ -1,3 +1,4 @@
+import type { LineAction } from '@craftsman/domain/bank/line-proposal';
 import type { Document } from '@craftsman/domain/records/document';
 import { unwrapResult } from '@craftsman/domain/result';
 import { buildLine, ORDINARY_IBAN } from '@craftsman/domain/test/record-builders';
@@ -70,9 +71,7 @@ export async function importEntries(store: Store, ...entries: string[]) {
   await bookImport(store, await previewEntries(store, entries));
 }
 
-/** Imports the statement entry `entry`, for which the user has picked `invoice`. */
-export async function assignEntry(store: Store, entry: string, invoice: Document) {
-  const action = { type: 'payInvoice', invoice } as const;
+async function importWithAction(store: Store, entry: string, action: LineAction) {
   const proposals = await previewEntries(store, [entry]);
   await bookImport(
     store,
@@ -80,12 +79,16 @@ export async function assignEntry(store: Store, entry: string, invoice: Document
   );
 }
 
+/** Imports the statement entry `entry`, for which the user has picked `invoice`. */
+export function assignEntry(store: Store, entry: string, invoice: Document) {
+  return importWithAction(store, entry, { type: 'payInvoice', invoice });
+}
+
 /** Imports the statement entry `entry` as an expense, or as income without an invoice. */
-export async function importAsNewEntry(store: Store, entry: string) {
-  const action = { type: 'createEntry', category: 'materials', vatRate: '8.1' } as const;
-  const proposals = await previewEntries(store, [entry]);
-  await bookImport(
-    store,
-    proposals.map((proposal) => ({ ...proposal, action })),
-  );
+export function importAsNewEntry(store: Store, entry: string) {
+  return importWithAction(store, entry, {
+    type: 'createEntry',
+    category: 'materials',
+    vatRate: '8.1',
+  });
 }

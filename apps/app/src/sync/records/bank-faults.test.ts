@@ -1,5 +1,4 @@
 import { convertToManualEntry } from '@craftsman/domain/ledger/manual-entry';
-import { sumAmounts } from '@craftsman/domain/money/decimal';
 import {
   buildEntry,
   buildPayment,
@@ -13,50 +12,30 @@ import {
   importEntries,
   previewEntries,
 } from '../../../test/bookkeeping-helpers';
+import {
+  addSyncedInvoices,
+  AMOUNT,
+  CREDIT,
+  DEBIT,
+  getBlocker,
+  listEntries,
+  sumEntries,
+  undoPayment,
+} from '../../../test/sync/bank-helpers';
 import { createInvoice } from '../../../test/sync/device-commands';
 import { createDevice, setUpSyncTests, syncInOrder } from '../../../test/sync/test-devices';
 import { bookImport } from '../../data/bank/book-import';
 import { addManualEntry, deleteManualEntry } from '../../data/ledger/manual-entry-commands';
 import { discardDuplicateEntry, keepDuplicateEntry } from '../../data/notices/duplicate-entries';
 import { listNotices } from '../../data/notices/notices';
-import { restoreVersion } from '../../data/notices/restore-version';
-import { cancelAndCopyInvoice, cancelDocument } from '../../data/payments/cancellation';
-import { markInvoicePaid, recordPayment, undoEntry } from '../../data/payments/payments';
+import { markInvoicePaid, recordPayment } from '../../data/payments/payments';
 
 const { createFirm } = setUpSyncTests();
 
-const AMOUNT = '108.10';
-const CREDIT = buildPayment({ id: 'credit', amount: AMOUNT });
 const CREDIT_SUMMARY = buildEntry({ id: 'entry-credit', amount: AMOUNT });
-const DEBIT = buildPayment({ id: 'debit', amount: AMOUNT, direction: 'DBIT' });
 const DEBIT_SUMMARY = buildEntry({ id: 'entry-debit', amount: AMOUNT, direction: 'DBIT' });
 
-async function createFirmWithInvoices() {
-  const { phone, office, customerId } = await createFirm();
-  const invoice = await office.run(createInvoice, customerId);
-  const otherInvoice = await office.run(createInvoice, customerId);
-  await syncInOrder(office, phone);
-  return { phone, office, invoice, otherInvoice };
-}
-
-const listEntries = (store) => store.list('ledgerEntries', 'byDate');
-
-/** Sums the entries of `invoice`, or else the whole ledger. */
-async function sumEntries(store, invoice) {
-  const entries = (await listEntries(store)).filter(
-    ({ documentId }) => !invoice || documentId === invoice.id,
-  );
-  return sumAmounts(entries.map(({ amount }) => amount));
-}
-
-async function undoPayment(store, invoice, source) {
-  const entries = await store.list('ledgerEntries', 'byDocument', { prefix: [invoice.id] });
-  await undoEntry(store, invoice.id, entries.findLast((entry) => entry.source === source).id);
-}
-
-async function getBlocker(store, entry) {
-  return (await previewEntries(store, [entry]))[0].blocker;
-}
+const createFirmWithInvoices = () => createFirm().then(addSyncedInvoices);
 
 it.each([
   ['"mark paid"', (store, id) => markInvoicePaid(store, id)],
@@ -208,61 +187,6 @@ it('a receipt that is entered after its debit was imported gives a notice', asyn
   await office.run(addManualEntry, convertToManualEntry(imported));
 
   expect(await office.run(listNotices)).toMatchObject([{ lost: { id: imported.id } }]);
-});
-
-describe('a credit that two devices assign to different invoices', () => {
-  async function assignOnBothDevices() {
-    const firm = await createFirmWithInvoices();
-    await firm.office.run(assignEntry, CREDIT, firm.invoice);
-    await firm.phone.run(assignEntry, CREDIT, firm.otherInvoice);
-    return firm;
-  }
-
-  it('is not affected by the undo of the losing assignment', async () => {
-    const { phone, office, invoice, otherInvoice } = await assignOnBothDevices();
-    await phone.run(undoPayment, otherInvoice, 'bank');
-    await syncInOrder(office, phone, office);
-
-    expect(await office.run(sumEntries, invoice)).toBe(AMOUNT);
-    expect(await office.run(sumEntries, otherInvoice)).toBe('0.00');
-  });
-
-  it('can still be undone after the losing assignment was', async () => {
-    const { phone, office, invoice, otherInvoice } = await assignOnBothDevices();
-    await phone.run(undoPayment, otherInvoice, 'bank');
-    await syncInOrder(office, phone);
-    await phone.run(undoPayment, invoice, 'bank');
-
-    expect(await phone.run(sumEntries)).toBe('0.00');
-  });
-
-  it('can be booked again if the winning invoice is cancelled', async () => {
-    const { phone, office, invoice, otherInvoice } = await assignOnBothDevices();
-    await phone.run(cancelDocument, otherInvoice.id);
-    await syncInOrder(phone, office);
-    await office.run(assignEntry, CREDIT, invoice);
-
-    expect(await office.run(sumEntries, invoice)).toBe(AMOUNT);
-  });
-
-  it('stays booked while the cancelled invoice has a copy', async () => {
-    const { phone, office, otherInvoice } = await assignOnBothDevices();
-    await phone.run(cancelAndCopyInvoice, otherInvoice.id);
-    await syncInOrder(phone, office);
-
-    expect(await office.run(getBlocker, CREDIT)).toBe('imported');
-  });
-
-  it('moves to the other invoice when its notice is restored', async () => {
-    const { phone, office, invoice, otherInvoice } = await assignOnBothDevices();
-    await syncInOrder(phone, office, phone);
-    await office.run(restoreVersion, (await office.run(listNotices))[0]);
-    await syncInOrder(office, phone);
-
-    expect(await phone.run(sumEntries, invoice)).toBe(AMOUNT);
-    expect(await phone.run(sumEntries, otherInvoice)).toBe('0.00');
-    expect(await phone.run(listNotices)).toEqual([]);
-  });
 });
 
 describe('an entry that one device removes while a line confirms it on another', () => {

@@ -1,5 +1,4 @@
 import { convertToManualEntry } from '@craftsman/domain/ledger/manual-entry';
-import { sumAmounts } from '@craftsman/domain/money/decimal';
 import {
   buildEntry,
   buildPayment,
@@ -12,6 +11,7 @@ import {
   importAsNewEntry,
   importEntries,
 } from '../../../test/bookkeeping-helpers';
+import { AMOUNT, CREDIT, DEBIT, listEntries, sumEntries } from '../../../test/sync/bank-helpers';
 import { createInvoice } from '../../../test/sync/device-commands';
 import { setUpSyncTests, syncInOrder } from '../../../test/sync/test-devices';
 import { queueLineReconciliation } from '../../data/bank/reconcile-lines';
@@ -30,14 +30,8 @@ import { resumeReconciliation } from './resume-reconciliation';
 
 const { createFirm } = setUpSyncTests();
 
-const AMOUNT = '108.10';
 const DATE = '2027-01-08';
-const CREDIT = buildPayment({ id: 'credit', amount: AMOUNT });
-const DEBIT = buildPayment({ id: 'debit', amount: AMOUNT, direction: 'DBIT' });
 
-const listEntries = (store) => store.list('ledgerEntries', 'byDate');
-const sumEntries = async (store) =>
-  sumAmounts((await listEntries(store)).map(({ amount }) => amount));
 const keepBoth = async (store) => keepDuplicateEntry(store, (await listNotices(store))[0]);
 const discardOther = async (store) => discardDuplicateEntry(store, (await listNotices(store))[0]);
 
