@@ -4,6 +4,7 @@ import { findCompany } from '../../data/company/company';
 import { CompanyContext } from '../../data/company/use-company';
 import { useQuery } from '../../data/store/use-query';
 import { Navigator } from '../../ui/navigation/navigator';
+import { SyncProblemsProvider } from '../sync/sync-problems';
 import { LocalizedUi } from './localized-ui';
 import { StoreProvider } from './store-provider';
 import { UpdateBanner } from './update-banner';
@@ -25,7 +26,9 @@ function LocalizedApp(): ReactNode {
 export function RootLayout(): ReactNode {
   return (
     <StoreProvider>
-      <LocalizedApp />
+      <SyncProblemsProvider>
+        <LocalizedApp />
+      </SyncProblemsProvider>
     </StoreProvider>
   );
 }

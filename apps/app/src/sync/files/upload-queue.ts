@@ -10,12 +10,16 @@ import { RETRY_REQUEST_KEY } from './run-batch-loop';
 
 const PAGE_SIZE = 500;
 
+export function countFailedUploads(store: StoreReader): Promise<number> {
+  return store.countLocal(getQueuePrefix('upload/failed'));
+}
+
 export async function countUploads(
   store: StoreReader,
 ): Promise<{ waitingCount: number; failedCount: number }> {
   const [waitingCount, failedCount] = await Promise.all([
     store.countLocal(getQueuePrefix('upload/waiting')),
-    store.countLocal(getQueuePrefix('upload/failed')),
+    countFailedUploads(store),
   ]);
   return { waitingCount, failedCount };
 }
