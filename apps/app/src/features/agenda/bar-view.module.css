@@ -35,7 +35,8 @@
 }
 
 .bar bdi {
-  overflow: hidden;
+  min-width: 0;
+  overflow: clip;
   font-weight: 600;
 }
 
