@@ -10,7 +10,7 @@ export interface DraftFieldsProps {
   getFieldError: (field: string) => string | undefined;
 }
 
-/** Rows are memoised by deep equality of these props, so a keystroke renders only its own row. */
+/** `line` and `total` are settled. Rows are memoised by deep equality of these props. */
 export interface LineEditorProps extends LineWithTotal {
   invalidTexts: InvalidLineTexts;
   options: { chargesVat: boolean; allowsOptional: boolean };

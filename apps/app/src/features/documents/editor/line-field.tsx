@@ -9,6 +9,7 @@ import { useLocalization } from '../../../ui/localization';
 import { UnitField, VatRateField } from '../../forms/option-fields';
 import type { LineEditorProps } from './editor-props';
 import { LINE_TYPES } from './line-types';
+import { useLiveLineField } from './live-draft';
 
 const NUMBER_FIELDS = {
   qty: { labelKey: 'fields.quantity', numberFormat: NUMBER_FORMATS.quantity },
@@ -26,10 +27,11 @@ interface LineFieldProps extends Pick<
 
 function LineControl({
   field,
-  editor: { line, invalidTexts, actions },
+  editor: { line: settledLine, invalidTexts, actions },
   ...props
 }: LineFieldProps): ReactNode {
   const { t } = useLocalization();
+  const line = { ...settledLine, [field]: useLiveLineField(settledLine, field) };
   const changeValue = (value: string | boolean): void =>
     actions.changeLine(line.id, { [field]: value });
 
@@ -80,7 +82,7 @@ function listUsedValues({
   editor: { line, invalidTexts, actions },
   ...props
 }: LineFieldProps): unknown[] {
-  return [props, line.id, line[props.field], invalidTexts, actions];
+  return [props, line.id, invalidTexts, actions];
 }
 
 /** The control of one field of a line. A change of another field does not render it again. */

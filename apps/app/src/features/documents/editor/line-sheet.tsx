@@ -13,10 +13,9 @@ import { ListRow } from '../../../ui/list-row';
 import { useLocalization } from '../../../ui/localization';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { formatUnitPrice } from '../../catalog/format-unit-price';
-import { LineTotal } from '../line-row';
 import type { LineEditorProps } from './editor-props';
 import { LineField } from './line-field';
-import { useLiveLine } from './live-draft';
+import { LiveLineTotal } from './live-line-total';
 import { useCatalogSuggestions } from './use-catalog-suggestions';
 
 /** More would be hidden by the keyboard. */
@@ -53,13 +52,15 @@ function PricingFields({ quantityProps, ...editor }: PricingFieldsProps): ReactN
   );
 }
 
-function LineForm({ isNew, ...settledEditor }: Omit<LineSheetProps, 'onClose'>): ReactNode {
+function LineForm({ isNew, ...editor }: Omit<LineSheetProps, 'onClose'>): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const editor = useLiveLine(settledEditor);
   const { line, actions } = editor;
-  const { suggestions, changeDescription, applySuggestion } = useCatalogSuggestions(line, actions);
-  const hasDescription = line.description !== '';
+  const { description, suggestions, changeDescription, applySuggestion } = useCatalogSuggestions(
+    line,
+    actions,
+  );
+  const hasDescription = description !== '';
   const quantityRef = useRef<TextInput>(null);
 
   function selectItem(item: CatalogItem): void {
@@ -74,7 +75,7 @@ function LineForm({ isNew, ...settledEditor }: Omit<LineSheetProps, 'onClose'>):
         autoFocus={isNew && !hasDescription}
         maxLength={MAX_LONG_TEXT_LENGTH}
         label={t('fields.description')}
-        value={line.description}
+        value={description}
         onChange={changeDescription}
       />
       <ListCard>
@@ -98,10 +99,6 @@ function LineForm({ isNew, ...settledEditor }: Omit<LineSheetProps, 'onClose'>):
   );
 }
 
-function LiveTotal(editor: LineEditorProps): ReactNode {
-  return <LineTotal {...useLiveLine(editor)} />;
-}
-
 export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactNode {
   const { t } = useLocalization();
 
@@ -123,7 +120,7 @@ export function LineSheet({ isNew, onClose, ...editor }: LineSheetProps): ReactN
             onPress={deleteLine}
           />
           <Column flex={1}>
-            <LiveTotal {...editor} />
+            <LiveLineTotal {...editor} />
           </Column>
           <Button
             variant="primary"

@@ -3,7 +3,7 @@
  * receives the settled draft as props, and follows when the user pauses.
  */
 import { calculateLineTotal, isPricedLine } from '@craftsman/domain/money/totals';
-import type { Document } from '@craftsman/domain/records/document';
+import type { Document, DocumentLine } from '@craftsman/domain/records/document';
 import {
   createContext,
   startTransition,
@@ -13,7 +13,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import type { RecordSource } from '../../../data/store/create-autosaver';
-import type { LineEditorProps } from './editor-props';
+import type { LineWithTotal } from '../line-row';
 
 const SETTLE_DELAY_MS = 300;
 
@@ -27,22 +27,37 @@ export function useLiveDraft<Value>(select: (draft: Document) => Value): Value {
   return useSyncExternalStore(source.subscribe, () => select(source.getState().record));
 }
 
-/** Replaces the settled line and total of `editor` with the live ones. */
-export function useLiveLine(editor: LineEditorProps): LineEditorProps {
-  const line = useLiveDraft(({ lines }) => lines.find(({ id }) => id === editor.line.id));
-  if (!line || line === editor.line) return editor;
-  return { ...editor, line, total: isPricedLine(line) ? calculateLineTotal(line) : editor.total };
+function findLiveLine({ lines }: Document, settledLine: DocumentLine): DocumentLine {
+  return lines.find(({ id }) => id === settledLine.id) ?? settledLine;
+}
+
+/** Returns the live value of one field of the settled `line`. */
+export function useLiveLineField<Field extends keyof DocumentLine>(
+  line: DocumentLine,
+  field: Field,
+): DocumentLine[Field] {
+  return useLiveDraft((draft) => findLiveLine(draft, line)[field]);
+}
+
+/** Returns the live total of a priced line, and the settled subtotal of a heading. */
+export function useLiveLineTotal({ line, total }: LineWithTotal): string | undefined {
+  const liveLine = useLiveDraft((draft) => findLiveLine(draft, line));
+  return liveLine !== line && isPricedLine(liveLine) ? calculateLineTotal(liveLine) : total;
+}
+
+function hasSameControls(left: DocumentLine, right: DocumentLine | undefined): boolean {
+  return left.id === right?.id && left.type === right.type && left.optional === right.optional;
 }
 
 function hasSameStructure(left: Document, right: Document): boolean {
   return (
     left.docDiscountPct === right.docDiscountPct &&
     left.lines.length === right.lines.length &&
-    left.lines.every((line, index) => line.id === right.lines[index]?.id)
+    left.lines.every((line, index) => hasSameControls(line, right.lines[index]))
   );
 }
 
-/** Follows `draft` after a pause, or at once if the discount or the sequence of lines has changed. */
+/** Follows `draft` after a pause, or at once if the discount or the lines' sequence or controls have changed. */
 export function useSettledDraft(draft: Document): Document {
   const [settledDraft, setSettledDraft] = useState(draft);
   if (!hasSameStructure(settledDraft, draft)) setSettledDraft(draft);

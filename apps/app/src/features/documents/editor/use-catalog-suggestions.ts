@@ -5,6 +5,7 @@ import { convertCatalogItemToLine } from '@craftsman/domain/documents/lines';
 import { listCatalogItems } from '../../../data/catalog/catalog-items';
 import type { StoreReader } from '../../../data/store/store';
 import { usePagedQuery } from '../../../data/store/use-query';
+import { useLiveLineField } from './live-draft';
 import type { LineActions } from './use-line-actions';
 
 const MIN_SEARCH_LENGTH = 2;
@@ -12,6 +13,8 @@ const MAX_SEARCH_LENGTH = 40;
 const MAX_SUGGESTION_COUNT = 5;
 
 interface CatalogSuggestions {
+  /** The live value, as typed. */
+  description: string;
   suggestions: CatalogItem[];
   changeDescription: (description: string) => void;
   applySuggestion: (item: CatalogItem) => void;
@@ -30,6 +33,7 @@ export function useCatalogSuggestions(
   const [search, setSearch] = useState('');
   const { items = [] } = usePagedQuery(listSuggestions, search);
   return {
+    description: useLiveLineField(line, 'description'),
     suggestions: search === '' ? [] : items,
     closeSuggestions: () => setSearch(''),
     changeDescription(description) {

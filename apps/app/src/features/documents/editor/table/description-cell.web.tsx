@@ -18,7 +18,7 @@ export function DescriptionCell({ line, actions }: LineEditorProps): ReactNode {
   const { t } = localization;
   const styles = useStyles();
   const listId = useId();
-  const { suggestions, changeDescription, applySuggestion, closeSuggestions } =
+  const { description, suggestions, changeDescription, applySuggestion, closeSuggestions } =
     useCatalogSuggestions(line, actions);
   const [highlightedIndex, setHighlightedIndex] = useState(-1);
   const highlightedItem = suggestions[highlightedIndex];
@@ -53,10 +53,10 @@ export function DescriptionCell({ line, actions }: LineEditorProps): ReactNode {
         aria-autocomplete="list"
         aria-controls={isOpen ? listId : undefined}
         aria-activedescendant={highlightedItem && `${listId}-${highlightedItem.id}`}
-        value={line.description}
-        onChange={(description) => {
+        value={description}
+        onChange={(text) => {
           setHighlightedIndex(-1);
-          changeDescription(description);
+          changeDescription(text);
         }}
         onBlur={closeSuggestions}
       />

@@ -1,21 +1,19 @@
 import { isPricedLine } from '@craftsman/domain/money/totals';
 import { pickFields } from '@craftsman/domain/records/pick-fields';
-import isDeepEqual from 'fast-deep-equal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocalization } from '../../../../ui/localization';
 import { Text } from '../../../../ui/text';
 import { createStyles } from '../../../../ui/theme';
-import { LineTotal } from '../../line-row';
 import type { LineEditorProps } from '../editor-props';
 import { LineField } from '../line-field';
-import { useLiveLine } from '../live-draft';
+import { LiveLineTotal } from '../live-line-total';
 import { getCellId } from './cell-focus.web';
 import { DescriptionCell } from './description-cell.web';
 import { LineMenu } from './line-menu';
 import { TableRowLayout } from './table-layout.web';
 
-function RowControls(editor: LineEditorProps): ReactNode {
+export function LineTableRow(editor: LineEditorProps): ReactNode {
   const { t } = useLocalization();
   const styles = useStyles();
   const { line, total, options, actions } = editor;
@@ -36,7 +34,7 @@ function RowControls(editor: LineEditorProps): ReactNode {
         vatRate: isPriced && options.chargesVat && <LineField {...inputProps} field="vatRate" />,
         total: (
           <View style={styles.total}>
-            <LineTotal line={line} total={total} />
+            <LiveLineTotal line={line} total={total} />
             {line.optional && (
               <Text variant="caption" color="secondaryText" align="end">
                 {t('documents.lines.optional')}
@@ -54,12 +52,6 @@ function RowControls(editor: LineEditorProps): ReactNode {
       }}
     />
   );
-}
-
-const MemoizedControls = memo(RowControls, isDeepEqual);
-
-export function LineTableRow(editor: LineEditorProps): ReactNode {
-  return <MemoizedControls {...useLiveLine(editor)} />;
 }
 
 const useStyles = createStyles(({ controlHeight, textAlign }) => ({
