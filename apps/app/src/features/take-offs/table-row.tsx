@@ -3,23 +3,18 @@ import { View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { useLocalization } from '../../ui/localization';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { createStyles } from '../../ui/theme';
 
 const COLUMNS = [
-  { name: 'type', heading: 'takeOffs.type', style: { width: 116 } },
-  { name: 'label', heading: 'fields.description', style: { flex: 4 } },
-  { name: 'a', heading: 'takeOffs.factors.a', style: { width: 72 }, align: 'end' },
-  { name: 'b', heading: 'takeOffs.factors.b', style: { width: 72 }, align: 'end' },
-  { name: 'count', heading: 'takeOffs.factors.count', style: { width: 60 }, align: 'end' },
-  {
-    name: 'quantity',
-    heading: 'fields.quantity',
-    style: { width: 104, paddingEnd: 8 },
-    align: 'end',
-  },
-  { name: 'item', heading: 'takeOffs.catalogItem', style: { flex: 5 } },
-  { name: 'price', heading: 'fields.unitPrice', style: { width: 68 }, align: 'end' },
-  { name: 'total', heading: 'fields.total', style: { width: 88 }, align: 'end' },
+  { name: 'type', heading: 'takeOffs.type' },
+  { name: 'label', heading: 'fields.description' },
+  { name: 'a', heading: 'takeOffs.factors.a', align: 'end' },
+  { name: 'b', heading: 'takeOffs.factors.b', align: 'end' },
+  { name: 'count', heading: 'takeOffs.factors.count', align: 'end' },
+  { name: 'quantity', heading: 'fields.quantity', align: 'end' },
+  { name: 'item', heading: 'takeOffs.catalogItem' },
+  { name: 'price', heading: 'fields.unitPrice', align: 'end' },
+  { name: 'total', heading: 'fields.total', align: 'end' },
 ] as const;
 
 export type Cells = Partial<Record<(typeof COLUMNS)[number]['name'] | 'actions', ReactNode>>;
@@ -28,15 +23,15 @@ export function TableRow({
   cellRole = 'cell',
   ...cells
 }: Cells & { cellRole?: 'cell' | 'columnheader' }): ReactNode {
-  const { controlHeight } = useTheme();
+  const styles = useStyles();
   return (
     <Row role="row" gap="xs" align="flex-start">
-      {COLUMNS.map(({ name, style }) => (
-        <View key={name} role={cellRole} style={style}>
+      {COLUMNS.map(({ name }) => (
+        <View key={name} role={cellRole} style={styles[name]}>
           {cells[name]}
         </View>
       ))}
-      <View role="cell" style={{ width: 2 * controlHeight }}>
+      <View role="cell" style={styles.actions}>
         {cells.actions}
       </View>
     </Row>
@@ -63,10 +58,23 @@ export function TableHeader(): ReactNode {
 
 /** A value that is centred on the inputs beside it. */
 export function CellText(props: ComponentProps<typeof Text>): ReactNode {
-  const { controlHeight } = useTheme();
   return (
-    <Column justify="center" style={{ minHeight: controlHeight }}>
+    <Column justify="center" style={useStyles().cellText}>
       <Text numeric align="end" color={props.bold ? 'text' : 'secondaryText'} {...props} />
     </Column>
   );
 }
+
+const useStyles = createStyles(({ controlHeight }) => ({
+  type: { width: 116 },
+  label: { flex: 4 },
+  a: { width: 72 },
+  b: { width: 72 },
+  count: { width: 60 },
+  quantity: { width: 104, paddingEnd: 8 },
+  item: { flex: 5 },
+  price: { width: 68 },
+  total: { width: 88 },
+  actions: { width: 2 * controlHeight },
+  cellText: { minHeight: controlHeight },
+}));

@@ -30,10 +30,8 @@ import { RouteRecord } from '../common/route-record';
 import { useDeleteWithUndo } from '../common/use-delete-with-undo';
 import { useAutosave } from '../forms/use-autosave';
 import { RoomsContext } from './line-actions';
-import { PositionList } from './position-list';
 import { PositionSheet } from './position-sheet';
-import { PositionTable } from './position-table';
-import { RoomCard } from './room-card';
+import { RoomList } from './room-list';
 import { TakeOffFooter } from './take-off-footer';
 import { hasInvalidInput, useTakeOffEditor } from './use-take-off-editor';
 
@@ -107,15 +105,12 @@ function TakeOffForm({ storedTakeOff }: { storedTakeOff: TakeOff }): ReactNode {
         />
       </Row>
       <RoomsContext value={takeOff.rooms}>
-        {calculation.rooms.map((room) => (
-          <RoomCard key={room.id} room={room} editor={editor} isNew={room.id === activeId}>
-            {showsTable ? (
-              <PositionTable room={room} editor={editor} activeId={activeId} />
-            ) : (
-              <PositionList positions={room.positions} editor={editor} onOpen={setActiveId} />
-            )}
-          </RoomCard>
-        ))}
+        <RoomList
+          rooms={calculation.rooms}
+          editor={editor}
+          activeId={activeId}
+          onOpenLine={setActiveId}
+        />
       </RoomsContext>
       <Button
         icon={Plus}
