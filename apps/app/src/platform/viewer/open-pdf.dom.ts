@@ -18,7 +18,15 @@ function startLoading(bytes: Uint8Array, BinaryDataFactory?: object): PDFDocumen
   worker ??= PDFWorker.create({ port: GlobalWorkerOptions.workerPort ?? undefined, verbosity });
   // pdf.js takes over the buffer, so it gets a copy.
   const data = bytes.slice();
-  return getDocument({ data, worker, verbosity, BinaryDataFactory, isEvalSupported: false });
+  return getDocument({
+    data,
+    worker,
+    verbosity,
+    BinaryDataFactory,
+    isEvalSupported: false,
+    // Draws glyphs as paths. Adding or removing a font face lays out all text of the page again.
+    disableFontFace: true,
+  });
 }
 
 function createViewerPage(page: PDFPageProxy): ViewerPage {
