@@ -1,5 +1,6 @@
 import { ALL_CATEGORIES } from '@craftsman/domain/ledger/manual-entry';
 import { getCalendarPeriod } from '@craftsman/domain/ledger/period';
+import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 import type { Localization } from '@craftsman/i18n/localization';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +17,6 @@ import { Sheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/text';
 import { RecordSearchField } from '../common/record-search-field';
 import { ProjectField } from '../projects/project-field';
-import { joinNonEmpty } from '@craftsman/domain/text/join-non-empty';
 
 const PERIOD_OPTION_COUNT = 12;
 
@@ -33,20 +33,22 @@ function listTypeOptions({ t }: Localization): Option<string>[] {
   ];
 }
 
+/** `datePrefix` is a month such as `2027-01`, a year, or empty. */
+function formatDatePrefix(datePrefix: string, { formats }: Localization): string {
+  return datePrefix.includes('-') ? formats.formatMonthAndYear(`${datePrefix}-01`) : datePrefix;
+}
+
 /** The most recent months, then the most recent years. */
-function listPeriodOptions({ formats }: Localization, today: string): Option<string>[] {
+function listPeriodOptions(localization: Localization, today: string): Option<string>[] {
   const listStartDates = (unit: 'month' | 'year'): string[] =>
     Array.from(
       { length: PERIOD_OPTION_COUNT },
       (_, index) => getCalendarPeriod(unit, today, -index).startDate,
     );
   return [
-    ...listStartDates('month').map((date) => ({
-      value: date.slice(0, 7),
-      label: formats.formatMonthAndYear(date),
-    })),
-    ...listStartDates('year').map((date) => ({ value: date.slice(0, 4), label: date.slice(0, 4) })),
-  ];
+    ...listStartDates('month').map((date) => date.slice(0, 7)),
+    ...listStartDates('year').map((date) => date.slice(0, 4)),
+  ].map((value) => ({ value, label: formatDatePrefix(value, localization) }));
 }
 
 export function LedgerFilterBar({ filter, onChange }: LedgerFilterBarProps): ReactNode {
@@ -56,10 +58,10 @@ export function LedgerFilterBar({ filter, onChange }: LedgerFilterBarProps): Rea
   const project = useRecord('projects', filter.projectId || null);
   const allOption = { value: '', label: t('common.all') };
   const typeOptions = listTypeOptions(localization);
-  const periodOptions = listPeriodOptions(localization, useToday());
+  const today = useToday();
   const filterDescription = joinNonEmpty([
     typeOptions.find((option) => option.value === filter.type)?.label,
-    periodOptions.find((option) => option.value === filter.datePrefix)?.label,
+    formatDatePrefix(filter.datePrefix, localization),
     project?.title,
   ]);
   const closeSheet = (): void => setIsSheetOpen(false);
@@ -108,7 +110,7 @@ export function LedgerFilterBar({ filter, onChange }: LedgerFilterBarProps): Rea
           />
           <SelectField
             label={t('summary.period')}
-            options={[allOption, ...periodOptions]}
+            options={[allOption, ...listPeriodOptions(localization, today)]}
             value={filter.datePrefix}
             onChange={(datePrefix) => onChange({ datePrefix })}
           />
