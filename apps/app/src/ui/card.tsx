@@ -27,6 +27,29 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+interface ListCardRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a `ListCard`, for a virtual list, in which the rows have no common parent. */
+export function ListCardRow({ isFirst, isLast, children }: ListCardRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.row,
+        (isFirst || isLast) && styles.clipped,
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface SectionProps {
   title: string;
   /** Stands at the end of the title's line. */
@@ -57,4 +80,16 @@ const useStyles = createStyles(({ colors }) => ({
   },
   padded: { padding: SPACING.lg, gap: SPACING.lg },
   clipped: { overflow: 'hidden' },
+  row: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.divider,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopStartRadius: RADIUS.card,
+    borderTopEndRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
 }));

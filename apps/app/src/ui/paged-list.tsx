@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles, RADIUS } from './theme';
+import { ListCardRow } from './card';
 import { useScreenContentStyle } from './screen';
 import { VirtualList } from './virtual-list';
 
@@ -23,7 +22,6 @@ export function PagedList<Item extends { id: string }>({
   header,
   estimatedRowHeight,
 }: PagedListProps<Item>): ReactNode {
-  const styles = useStyles();
   const contentStyle = useScreenContentStyle();
   const lastIndex = (items?.length ?? 0) - 1;
   return (
@@ -31,15 +29,9 @@ export function PagedList<Item extends { id: string }>({
       items={items ?? []}
       getKey={(item) => item.id}
       renderRow={(item, index) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === lastIndex && styles.lastRow,
-          ]}
-        >
+        <ListCardRow isFirst={index === 0} isLast={index === lastIndex}>
           {renderRow(item)}
-        </View>
+        </ListCardRow>
       )}
       onEndReached={loadMore}
       header={header}
@@ -49,19 +41,3 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.divider,
-    overflow: 'hidden',
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopStartRadius: RADIUS.card,
-    borderTopEndRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
-}));

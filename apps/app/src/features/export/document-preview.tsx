@@ -3,9 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { loadDocumentPdfSource, type DocumentPdfSource } from '../../data/pdf/document-pdf';
 import { useQuery } from '../../data/store/use-query';
 import { useToday } from '../../data/store/use-today';
+import { useDebouncedValue } from '../common/use-debounced-value';
 import { PdfPreview } from '../pdf/pdf-preview';
 import { usePdf } from '../pdf/use-pdf';
-import { useDebouncedValue } from './use-debounced-value';
 
 /** Drawing a page blocks the main thread, so it waits for a longer pause in typing than a save does. */
 const RENDER_DELAY_MS = 500;

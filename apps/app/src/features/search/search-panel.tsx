@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import {
   preloadSearchIndexes,
@@ -14,16 +14,16 @@ import { useLocalization } from '../../ui/localization';
 import { Spinner } from '../../ui/progress';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useLatestCallback } from '../../ui/use-latest-callback';
-import { NoSearchResults } from '../common/no-search-results';
 import { useCommand } from '../common/use-command';
+import { useDebouncedValue } from '../common/use-debounced-value';
 import { getHitHref } from './search-hit-row';
 import { listResultRows, SearchResultList } from './search-result-list';
 import { useSearchResults } from './use-search-results';
 
 const ARROW_KEY_STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 const MORE_HIT_COUNT = 20;
-/** How far below the top of the list the highlighted row is kept. */
-const HIGHLIGHT_OFFSET = 200;
+/** Results usually arrive sooner, and a spinner would only flash. */
+const SPINNER_DELAY_MS = 300;
 
 interface SearchPanelProps {
   initialQuery?: string;
@@ -38,19 +38,11 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
   const [query, setQuery] = useState(initialQuery);
   const [limits, setLimits] = useState<SearchLimits>({});
   const [highlightedIndex, setHighlightedIndex] = useState(0);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const highlightRef = useRef<View>(null);
+  const debouncedQuery = useDebouncedValue(query, SPINNER_DELAY_MS);
   const results = useSearchResults(query, limits);
   const rowCount = listResultRows(results.groups).length;
 
   useEffect(() => void runCommand(preloadSearchIndexes), [runCommand]);
-  useEffect(() => {
-    if (!contentRef.current) return;
-    highlightRef.current?.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - HIGHLIGHT_OFFSET, animated: false }),
-    );
-  }, [highlightedIndex]);
 
   const openHit = useLatestCallback((hit: SearchHit) => onOpen(getHitHref(hit), query));
   const showMoreHits = useCallback(({ collection, hits }: SearchGroup) => {
@@ -80,21 +72,22 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
   }
 
   function renderResults(): ReactNode {
-    if (query.trim() === '') {
-      return <EmptyState icon={Search} title={t('search.title')} message={t('search.hint')} />;
-    }
-    if (results.query.trim() === '') return <Spinner />;
-    return (
-      <>
-        {results.groups.every(({ hits }) => hits.length === 0) && <NoSearchResults />}
+    const hasQuery = query.trim() !== '';
+    if (hasQuery && results.query.trim() !== '') {
+      return (
         <SearchResultList
           groups={results.groups}
-          highlightedIndex={hasSidebar ? highlightedIndex : -1}
-          highlightRef={highlightRef}
+          highlightedIndex={hasSidebar ? highlightedIndex : undefined}
           onOpenHit={openHit}
           onShowMore={showMoreHits}
         />
-      </>
+      );
+    }
+    if (hasQuery && debouncedQuery.trim() !== '') return <Spinner />;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <EmptyState icon={Search} title={t('search.title')} message={t('search.hint')} />
+      </ScrollView>
     );
   }
 
@@ -110,21 +103,14 @@ export function SearchPanel({ initialQuery = '', onOpen }: SearchPanelProps): Re
           blurOnSubmit={!hasSidebar}
         />
       </View>
-      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-        <View
-          ref={contentRef}
-          collapsable={false}
-          aria-busy={results.query !== query}
-          style={styles.content}
-        >
-          {renderResults()}
-        </View>
-      </ScrollView>
+      <View aria-busy={results.query !== query} style={styles.results}>
+        {renderResults()}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  content: { padding: SPACING.lg, paddingBottom: 2 * SPACING.xxl, gap: SPACING.lg },
+  results: { flex: 1 },
 });

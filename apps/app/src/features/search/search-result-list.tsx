@@ -1,12 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactNode, type Ref } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SearchGroup, SearchHit } from '../../data/search/search-everything';
-import { ListCard, Section } from '../../ui/card';
+import { ListCardRow } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useLocalization } from '../../ui/localization';
-import { useTheme } from '../../ui/theme';
+import { Text } from '../../ui/text';
+import { createStyles, SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { NoSearchResults } from '../common/no-search-results';
 import { SearchHitRow } from './search-hit-row';
 
 const GROUP_TITLE_KEYS = {
@@ -26,9 +29,8 @@ interface ResultRow {
 
 interface SearchResultListProps {
   groups: SearchGroup[];
-  /** An index into `listResultRows(groups)`, or -1 for no highlight. */
-  highlightedIndex: number;
-  highlightRef: Ref<View>;
+  /** An index into `listResultRows(groups)`. */
+  highlightedIndex: number | undefined;
   onOpenHit: (hit: SearchHit) => void;
   onShowMore: (group: SearchGroup) => void;
 }
@@ -44,40 +46,56 @@ export function listResultRows(groups: SearchGroup[]): ResultRow[] {
 export const SearchResultList = memo(function SearchResultList({
   groups,
   highlightedIndex,
-  highlightRef,
   onOpenHit,
   onShowMore,
 }: SearchResultListProps): ReactNode {
   const { t } = useLocalization();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const rows = listResultRows(groups);
+  const hasHits = rows.some((row) => row.hit);
 
-  // Keys by position let the next results reuse the mounted rows.
-  function renderRow(row: ResultRow, index: number): ReactNode {
-    const isSearched = row.group.hits.length > 0;
-    const isHighlighted = row === rows[highlightedIndex];
+  function renderRow({ group, hit }: ResultRow, index: number): ReactElement {
+    const isFirst = rows[index - 1]?.group !== group;
+    const isSearched = group.hits.length > 0;
     return (
-      <View
-        key={index}
-        ref={isHighlighted ? highlightRef : undefined}
-        style={isHighlighted && { backgroundColor: colors.selected }}
-      >
-        {row.hit ? (
-          <SearchHitRow hit={row.hit} onOpen={onOpenHit} />
-        ) : (
-          <ListRow
-            icon={isSearched ? ChevronDown : Search}
-            title={t(isSearched ? 'common.showMore' : 'common.search')}
-            onPress={() => onShowMore(row.group)}
-          />
+      <>
+        {isFirst && (
+          <Text bold role="heading" aria-level={2} style={styles.title}>
+            {t(GROUP_TITLE_KEYS[group.collection])}
+          </Text>
         )}
-      </View>
+        <ListCardRow isFirst={isFirst} isLast={rows[index + 1]?.group !== group}>
+          <View style={index === highlightedIndex && styles.highlighted}>
+            {hit ? (
+              <SearchHitRow hit={hit} onOpen={onOpenHit} />
+            ) : (
+              <ListRow
+                icon={isSearched ? ChevronDown : Search}
+                title={t(isSearched ? 'common.showMore' : 'common.search')}
+                onPress={() => onShowMore(group)}
+              />
+            )}
+          </View>
+        </ListCardRow>
+      </>
     );
   }
 
-  return groups.map((group) => (
-    <Section key={group.collection} title={t(GROUP_TITLE_KEYS[group.collection])}>
-      <ListCard>{rows.filter((row) => row.group === group).map(renderRow)}</ListCard>
-    </Section>
-  ));
+  return (
+    <VirtualList
+      items={rows}
+      // The index as key lets the next results reuse the mounted rows.
+      getKey={(_row, index) => String(index)}
+      renderRow={renderRow}
+      header={hasHits ? undefined : <NoSearchResults />}
+      highlightedIndex={highlightedIndex}
+      contentStyle={styles.content}
+    />
+  );
 });
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: 2 * SPACING.xxl },
+  title: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  highlighted: { backgroundColor: colors.selected },
+}));
