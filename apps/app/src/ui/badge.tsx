@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
-import { SPACING, useTheme, type Tone } from './theme';
+import { createStyles, SPACING, useTheme, type Tone } from './theme';
 
 export interface BadgeAppearance {
   tone: Tone;
@@ -12,9 +12,10 @@ export interface BadgeAppearance {
 /** A status, always as icon plus word. */
 export function Badge({ label, tone, icon }: BadgeAppearance & { label: string }): ReactNode {
   const { tones, fontSizes } = useTheme();
+  const toneStyles = useToneStyles();
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
+      <View style={[styles.badge, toneStyles[tone]]}>
         <Icon glyph={icon} color={tones[tone].text} size={fontSizes.caption} />
         <Text variant="caption" tone={tone} bold>
           {label}
@@ -23,6 +24,12 @@ export function Badge({ label, tone, icon }: BadgeAppearance & { label: string }
     </View>
   );
 }
+
+const useToneStyles = createStyles(({ tones }) =>
+  Object.fromEntries(
+    Object.entries(tones).map(([name, { background }]) => [name, { backgroundColor: background }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   // Keeps the badge as wide as its content in both a row and a column.

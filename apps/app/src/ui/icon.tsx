@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme';
 
 export type IconGlyph = LucideIcon;
@@ -23,9 +23,13 @@ interface IconProps {
 export const Icon = memo(function Icon({ glyph: Glyph, color, size }: IconProps): ReactNode {
   const { colors, iconSize, direction } = useTheme();
   const isMirrored = direction === 'rtl' && DIRECTIONAL_GLYPHS.has(Glyph);
-  return (
-    <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
-      <Glyph color={color ?? colors.secondaryText} size={size ?? iconSize} />
-    </View>
+  const icon = (
+    <Glyph color={color ?? colors.secondaryText} size={size ?? iconSize} style={styles.icon} />
   );
+  return isMirrored ? <View style={styles.mirrored}>{icon}</View> : icon;
+});
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });

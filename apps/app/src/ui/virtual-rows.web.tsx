@@ -3,6 +3,7 @@ import {
   Fragment,
   memo,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -58,6 +59,8 @@ export function VirtualRows<Item>({
   const containerRef = useRef<HTMLDivElement>(null);
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const [scrollMargin, setScrollMargin] = useState(0);
+  // The first frame mounts only the visible rows.
+  const overscan = useDeferredValue(Math.ceil(OVERSCAN_HEIGHT / estimatedRowHeight), 0);
   const virtualizer = useVirtualizer({
     count: items.length,
     getItemKey: useCallback(
@@ -71,7 +74,7 @@ export function VirtualRows<Item>({
     estimateSize: () => estimatedRowHeight,
     // react-native-web replaces the element's `scrollTo` with one that takes other arguments.
     scrollToFn: (offset, { adjustments = 0 }) => scroller?.scroll({ top: offset + adjustments }),
-    overscan: Math.ceil(OVERSCAN_HEIGHT / estimatedRowHeight),
+    overscan,
     rangeExtractor: (range) =>
       [...new Set([...defaultRangeExtractor(range), ...pinnedIndexes])]
         .filter((index) => index in items)
