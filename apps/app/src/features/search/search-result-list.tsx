@@ -58,7 +58,7 @@ export const SearchResultList = memo(function SearchResultList({
     const isFirst = rows[index - 1]?.group !== group;
     const isSearched = group.hits.length > 0;
     return (
-      <>
+      <View>
         {isFirst && (
           <Text bold role="heading" aria-level={2} style={styles.title}>
             {t(GROUP_TITLE_KEYS[group.collection])}
@@ -77,7 +77,7 @@ export const SearchResultList = memo(function SearchResultList({
             )}
           </View>
         </ListCardRow>
-      </>
+      </View>
     );
   }
 
