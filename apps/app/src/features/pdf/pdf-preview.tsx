@@ -15,7 +15,7 @@ export function PdfPreview({
   pdf: PdfState;
 }): ReactNode {
   const { t, translateProblem } = useLocalization();
-  if (file) return <Viewer file={file} />;
+  if (file) return <Viewer file={file} embedsAllFonts />;
   return (
     <Column flex={1} justify="center" style={styles.status}>
       {problems.length > 0 ? (

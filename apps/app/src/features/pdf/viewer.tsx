@@ -21,12 +21,14 @@ const ZOOM_STEP = 1.5;
 
 interface ViewerProps {
   file: OutgoingFile;
+  embedsAllFonts?: boolean;
   zoomsOnWheel?: boolean;
 }
 
 /** A PDF or an image with controls for pages and zoom. It fills its parent. */
 export function Viewer({
   file: { name, mime, bytes },
+  embedsAllFonts = false,
   zoomsOnWheel = false,
 }: ViewerProps): ReactNode {
   const { t } = useLocalization();
@@ -43,6 +45,7 @@ export function Viewer({
         bytes={bytes}
         mime={mime}
         label={name}
+        embedsAllFonts={embedsAllFonts}
         zoomsOnWheel={zoomsOnWheel}
         onPageChange={setPosition}
         onError={() => setFailedBytes(bytes)}

@@ -13,20 +13,17 @@ import type { PdfCondition, ViewerDocument, ViewerPage } from './viewer-types';
 /** Shared by all documents. A document that starts its own worker also ends it when it closes. */
 let worker: PDFWorker | undefined;
 
-function startLoading(bytes: Uint8Array, BinaryDataFactory?: object): PDFDocumentLoadingTask {
+interface LoadingOptions {
+  BinaryDataFactory?: object;
+  disableFontFace?: boolean;
+}
+
+function startLoading(bytes: Uint8Array, options: LoadingOptions = {}): PDFDocumentLoadingTask {
   const verbosity = VerbosityLevel.ERRORS;
   worker ??= PDFWorker.create({ port: GlobalWorkerOptions.workerPort ?? undefined, verbosity });
   // pdf.js takes over the buffer, so it gets a copy.
   const data = bytes.slice();
-  return getDocument({
-    data,
-    worker,
-    verbosity,
-    BinaryDataFactory,
-    isEvalSupported: false,
-    // Draws glyphs as paths. Adding or removing a font face lays out all text of the page again.
-    disableFontFace: true,
-  });
+  return getDocument({ data, worker, verbosity, isEvalSupported: false, ...options });
 }
 
 function createViewerPage(page: PDFPageProxy): ViewerPage {
@@ -48,7 +45,11 @@ function createViewerPage(page: PDFPageProxy): ViewerPage {
   };
 }
 
-export async function openPdf(bytes: Uint8Array, loadAsset: LoadAsset): Promise<ViewerDocument> {
+export async function openPdf(
+  bytes: Uint8Array,
+  loadAsset: LoadAsset,
+  { embedsAllFonts = false } = {},
+): Promise<ViewerDocument> {
   /** Provides the standard fonts and the decoders of scanned pages. */
   class BundledDataFactory {
     fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -56,7 +57,11 @@ export async function openPdf(bytes: Uint8Array, loadAsset: LoadAsset): Promise<
     }
   }
 
-  const task = startLoading(bytes, BundledDataFactory);
+  const task = startLoading(bytes, {
+    BinaryDataFactory: BundledDataFactory,
+    // A font face makes the browser lay out the whole page again. Only a missing font needs one.
+    disableFontFace: embedsAllFonts,
+  });
   try {
     const pdf = await task.promise;
     const pages = await Promise.all(

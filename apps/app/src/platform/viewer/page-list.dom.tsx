@@ -46,15 +46,17 @@ interface PageListProps extends FileViewerProps {
 function useViewerDocument({
   bytes,
   mime,
+  embedsAllFonts,
   loadAsset,
   onError,
-}: Pick<PageListProps, 'bytes' | 'mime' | 'loadAsset' | 'onError'>): ViewerDocument | undefined {
+}: Pick<PageListProps, 'bytes' | 'mime' | 'embedsAllFonts' | 'loadAsset' | 'onError'>):
+  ViewerDocument | undefined {
   const [viewerDocument, setViewerDocument] = useState<ViewerDocument>();
 
   const openDocument = useEffectEvent(async (signal: AbortSignal) => {
     try {
       const opened = await (mime === 'application/pdf'
-        ? openPdf(bytes, loadAsset)
+        ? openPdf(bytes, loadAsset, { embedsAllFonts })
         : openImage(bytes));
       if (signal.aborted) opened.close();
       else setViewerDocument(opened);

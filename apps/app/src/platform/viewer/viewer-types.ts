@@ -36,6 +36,8 @@ export interface FileViewerProps {
   bytes: Uint8Array;
   mime: string;
   label: string;
+  /** True for the app's own PDFs, whose text can therefore be drawn as paths. */
+  embedsAllFonts: boolean;
   /** Lets the plain wheel zoom a single page. With the control key it always zooms. */
   zoomsOnWheel: boolean;
   onPageChange: (position: PagePosition) => void;
