@@ -3,7 +3,9 @@ import { createTestBackend } from '@craftsman/server/test/create-test-backend';
 import { startTestServer } from '@craftsman/server/test/start-test-server';
 import initSqlJs from 'sql.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { listMissingContent } from '../../src/data/files/file-content';
 import { changeInvoiceAccounts } from '../../src/data/payments/reconcile-invoice';
+import { countUploads } from '../../src/sync/files/upload-queue';
 import { dumpStore, restoreBackupBytes } from '../backup-helpers';
 import { describeLedger, previewEntries } from '../bookkeeping-helpers';
 import { openTestStore } from '../open-test-store';
@@ -22,11 +24,24 @@ describe.each(listFixtureVersions())('data stored by version %s', (version) => {
     return store;
   }
 
-  it('opens from a phone database', async () => {
+  async function openPhoneStore() {
     const { Database } = await initSqlJs();
     const databases = new Map([['test', new Database(readFixture(version, 'phone.sqlite'))]]);
-    const store = await openTestStore({ openDriver: createSqlJsDriverFactory(databases) });
-    expect((await dumpStore(store)).records).toMatchObject(expected.records);
+    return openTestStore({ openDriver: createSqlJsDriverFactory(databases) });
+  }
+
+  it('opens from a phone database', async () => {
+    expect((await dumpStore(await openPhoneStore())).records).toMatchObject(expected.records);
+  });
+
+  it('keeps the uploads that a phone has queued', async () => {
+    const { waitingCount } = await countUploads(await openPhoneStore());
+    expect(waitingCount).toBe(Object.keys(expected.contents).length);
+  });
+
+  it('knows which file contents a phone holds', async () => {
+    const fileIds = Object.keys(expected.contents);
+    expect(await listMissingContent(await openPhoneStore(), fileIds)).toEqual([]);
   });
 
   it('restores from a backup file', async () => {
