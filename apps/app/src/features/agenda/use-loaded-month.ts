@@ -6,6 +6,7 @@ import {
   type DateRange,
 } from '@craftsman/domain/agenda/calendar-days';
 import type { Appointment } from '@craftsman/domain/records/appointment';
+import { useState } from 'react';
 import { listAppointments } from '../../data/agenda/appointments';
 import type { StoreReader } from '../../data/store/store';
 import { useLatestQuery } from '../../data/store/use-query';
@@ -48,6 +49,8 @@ export function useLoadedMonth(
 ): LoadedMonth {
   const month = getMonthRange(date);
   const loaded = useLatestQuery(loadWithAdjacentMonths, month, firstDayOfWeek, workerId);
-  if (!loaded) return { month, appointments: [] };
-  return isInRange(date, addAdjacentMonths(loaded.month)) ? { ...loaded, month } : loaded;
+  const [shownMonth, setShownMonth] = useState(month);
+  const canShowMonth = !loaded || isInRange(date, addAdjacentMonths(loaded.month));
+  if (canShowMonth && shownMonth.firstDay !== month.firstDay) setShownMonth(month);
+  return { month: shownMonth, appointments: loaded?.appointments ?? [] };
 }
