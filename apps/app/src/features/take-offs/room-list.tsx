@@ -1,4 +1,4 @@
-import type { CalculatedRoom } from '@craftsman/domain/take-offs/calculate-take-off';
+import type { CalculatedRoom, Position } from '@craftsman/domain/take-offs/calculate-take-off';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTheme } from '../../ui/theme';
 import { PositionList } from './position-list';
@@ -17,28 +17,33 @@ interface RoomListProps {
   onOpenLine: (lineId: string) => void;
 }
 
-function limitPositions(rooms: CalculatedRoom[], maxPositionCount: number): CalculatedRoom[] {
-  const limitedRooms: CalculatedRoom[] = [];
+interface ShownRoom {
+  room: CalculatedRoom;
+  positions: Position[];
+}
+
+function limitPositions(rooms: CalculatedRoom[], maxPositionCount: number): ShownRoom[] {
+  const shownRooms: ShownRoom[] = [];
   let remainingCount = maxPositionCount;
   for (const room of rooms) {
     if (remainingCount <= 0) break;
-    limitedRooms.push({ ...room, positions: room.positions.slice(0, remainingCount) });
+    shownRooms.push({ room, positions: room.positions.slice(0, remainingCount) });
     remainingCount -= room.positions.length;
   }
-  return limitedRooms;
+  return shownRooms;
 }
 
 export function RoomList({ rooms, editor, activeId, onOpenLine }: RoomListProps): ReactNode {
   const { hasSplitView } = useTheme();
   const maxPositionCount = useDeferredValue(Infinity, INITIAL_POSITION_COUNT);
   // A line that the user adds before the background render has finished must appear at once.
-  const shownRooms = activeId === undefined ? limitPositions(rooms, maxPositionCount) : rooms;
-  return shownRooms.map((room) => (
+  const shownRooms = limitPositions(rooms, activeId === undefined ? maxPositionCount : Infinity);
+  return shownRooms.map(({ room, positions }) => (
     <RoomCard key={room.id} room={room} editor={editor} isNew={room.id === activeId}>
       {hasSplitView ? (
-        <PositionTable room={room} editor={editor} activeId={activeId} />
+        <PositionTable room={{ ...room, positions }} editor={editor} activeId={activeId} />
       ) : (
-        <PositionList positions={room.positions} editor={editor} onOpen={onOpenLine} />
+        <PositionList positions={positions} editor={editor} onOpen={onOpenLine} />
       )}
     </RoomCard>
   ));
