@@ -24,7 +24,12 @@ export const Icon = memo(function Icon({ glyph: Glyph, color, size }: IconProps)
   const { colors, iconSize, direction } = useTheme();
   const isMirrored = direction === 'rtl' && DIRECTIONAL_GLYPHS.has(Glyph);
   const icon = (
-    <Glyph color={color ?? colors.secondaryText} size={size ?? iconSize} style={styles.icon} />
+    <Glyph
+      aria-hidden
+      color={color ?? colors.secondaryText}
+      size={size ?? iconSize}
+      style={styles.icon}
+    />
   );
   return isMirrored ? <View style={styles.mirrored}>{icon}</View> : icon;
 });

@@ -14,4 +14,6 @@ export interface VirtualListProps<Item> {
   estimatedRowHeight?: number;
   /** The row that the arrow keys have reached. The web keeps it in view. */
   highlightedIndex?: number;
+  /** Rows that the web keeps mounted outside the viewport. */
+  pinnedIndexes?: number[];
 }

@@ -23,8 +23,6 @@ interface VirtualRowsProps<Item> extends Omit<
   VirtualListProps<Item>,
   'header' | 'emptyState' | 'contentStyle'
 > {
-  /** Rows that stay mounted outside the viewport. */
-  pinnedIndexes?: number[];
   /** Fills the space of consecutive rows that are not mounted. */
   renderGap?: (items: Item[], rowHeight: number) => ReactNode;
 }

@@ -89,6 +89,8 @@ export const SearchResultList = memo(function SearchResultList({
       renderRow={renderRow}
       header={hasHits ? undefined : <NoSearchResults />}
       highlightedIndex={highlightedIndex}
+      // A screen reader can thus jump to each group's heading.
+      pinnedIndexes={groups.map((group) => rows.findIndex((row) => row.group === group))}
       contentStyle={styles.content}
     />
   );
