@@ -168,3 +168,10 @@ test("one tap on today's appointment opens the route to the site @phone", async 
     'directions?to=Lindenweg 5b, 3600 Thun',
   );
 });
+
+test('stepping beyond the adjacent months shows their appointments @phone', async ({ page }) => {
+  await seedDevice(page, insertBookedFirm);
+  await page.goto('/?date=2026-10-08');
+  await getControl(page, 'Later').click({ clickCount: 3 });
+  await expectBarToSpan(page, '8 January', '8 January');
+});

@@ -34,12 +34,17 @@ async function findPlanCenter(page: Page) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+async function decodeScreenshot(screenshot: Buffer) {
+  const image = await loadImage(screenshot);
+  const context = createCanvas(image.width, image.height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  return context.getImageData(0, 0, image.width, image.height);
+}
+
 async function measureRedFraction(page: Page, origin: { x: number; y: number }) {
   const size = 100;
-  const context = createCanvas(size, size).getContext('2d');
   const screenshot = await page.screenshot({ clip: { ...origin, width: size, height: size } });
-  context.drawImage(await loadImage(screenshot), 0, 0);
-  return countPixels(context.getImageData(0, 0, size, size), [255, 0, 0], 5) / size ** 2;
+  return countPixels(await decodeScreenshot(screenshot), [255, 0, 0], 5) / size ** 2;
 }
 
 offlineTest(
@@ -124,4 +129,20 @@ test('an A0 plan is sharp after a pinch', { tag: '@phone' }, async ({ page, cont
   await sendTouches('touchEnd', []);
 
   await expect.poll(() => measureRedFraction(page, { x, y })).toBeGreaterThan(0.3);
+});
+
+test('an umlaut in a font that the PDF lacks is drawn correctly @phone', async ({ page }) => {
+  const bytes = buildPlanPdf([
+    'BT /F 2000 Tf 800 400 Td (\\374) Tj ET',
+    'BT /Cid 2000 Tf 800 400 Td <0081> Tj ET',
+  ]);
+  await page.goto((await seedFile(page, { ...PLAN, bytes })).viewerPath);
+  await expect(page.locator('canvas')).toHaveCount(2);
+
+  const [expectedCount, actualCount] = await Promise.all(
+    (await page.locator('canvas').all()).map(async (canvas) =>
+      countPixels(await decodeScreenshot(await canvas.screenshot()), [0, 0, 0], 5),
+    ),
+  );
+  expect(actualCount / expectedCount).toBeCloseTo(1, 1);
 });

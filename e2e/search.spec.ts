@@ -1,4 +1,8 @@
-import { buildLine } from '@craftsman/domain/test/record-builders';
+import {
+  buildCustomerFields,
+  buildLine,
+  buildProjectFields,
+} from '@craftsman/domain/test/record-builders';
 import { createDraft } from '../apps/app/src/data/documents/drafts';
 import { issueDocument } from '../apps/app/src/data/documents/issue-document';
 import { getControl, getField, pressControl } from './support/actions';
@@ -31,4 +35,19 @@ test('finds an invoice by its amount, and returns to the results @phone', async 
   await expect(page).toHaveURL(`/invoices/${invoice.id}`);
   await page.goBack();
   await expect(getControl(page, new RegExp(invoice.number))).toBeVisible();
+});
+
+test('the arrow keys reach a result below the visible ones @desktop', async ({ page }) => {
+  await seedDevice(page, async (store) => {
+    await insertMinimalFirm(store);
+    for (let index = 0; index < 6; index += 1) {
+      const { id } = await store.insert('customers', buildCustomerFields());
+      await store.insert('projects', buildProjectFields({ customerId: id }));
+    }
+  });
+  await page.goto('/search?query=regula');
+  await expect(page.getByRole('main').getByRole('heading', { name: 'Agenda' })).toBeAttached();
+  await page.getByRole('searchbox').press('ArrowUp');
+
+  await expect(getControl(page, 'Search').last()).toBeInViewport();
 });

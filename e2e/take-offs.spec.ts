@@ -1,3 +1,4 @@
+import { createTakeOffLine } from '@craftsman/domain/take-offs/take-off-line';
 import { buildWallWithWindows, WALL_PAINT } from '@craftsman/domain/test/take-off-builders';
 import { extractPdfText } from '@craftsman/paperwork/test/read-pdf';
 import { createTakeOff } from '../apps/app/src/data/take-offs/take-offs';
@@ -91,4 +92,21 @@ test('Enter adds a line, and Tab moves through it @desktop', async ({ page }) =>
     await page.keyboard.press('Tab');
   }
   await expect(getTotal(page)).toContainText('418.10');
+});
+
+test('a long take-off shows the lines of all rooms @phone', async ({ page }) => {
+  const takeOff = await seedDevice(page, async (store) => {
+    const { project } = await insertMinimalFirm(store);
+    const { id } = await createTakeOff(store, project.id);
+    const rooms = ['Bad', 'Küche'].map((name) => ({ id: store.createId(), name }));
+    const lines = rooms.flatMap((room) =>
+      Array.from({ length: 15 }, () =>
+        createTakeOffLine(store.createId(), room.id, { label: 'Wand' }),
+      ),
+    );
+    return store.update('takeOffs', id, { rooms, lines });
+  });
+  await page.goto(`/take-offs/${takeOff.id}`);
+
+  await expect(page.getByText('Wand', { exact: true })).toHaveCount(30);
 });

@@ -1,4 +1,9 @@
 const A0_SIZE_PT = '3370 2384';
+const HELVETICA =
+  '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>';
+/** Is addressed by Arial's glyph ids, without embedding it. */
+const CID_ARIAL =
+  '<< /Type /Font /Subtype /Type0 /BaseFont /ArialMT /Encoding /Identity-H /DescendantFonts [<< /Type /Font /Subtype /CIDFontType2 /BaseFont /ArialMT /DW 556 /CIDToGIDMap /Identity /FontDescriptor << /Type /FontDescriptor /FontName /ArialMT /Flags 32 >> >>] >>';
 
 /** A minimal A0 PDF with one page per content stream. No password opens the protected form. */
 export function buildPlanPdf(pageContents: string[], { isProtected = false } = {}) {
@@ -7,7 +12,7 @@ export function buildPlanPdf(pageContents: string[], { isProtected = false } = {
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Kids [${pageReferences.join(' ')}] /Count ${pageContents.length} >>`,
     ...pageContents.flatMap((content, index) => [
-      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${A0_SIZE_PT}] /Contents ${4 + 2 * index} 0 R /Resources << /Font << /F << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >> >>`,
+      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${A0_SIZE_PT}] /Contents ${4 + 2 * index} 0 R /Resources << /Font << /F ${HELVETICA} /Cid ${CID_ARIAL} >> >> >>`,
       `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
     ]),
   ];
