@@ -7,7 +7,10 @@ config.resolver.assetExts.push('wasm', 'woff', 'woff2', 'pfb');
 config.cacheVersion = __dirname;
 // The default is one worker on two cores.
 config.maxWorkers = availableParallelism();
-// Terser's compression takes a third of the build time, and saves only 3% after gzip.
-config.transformer.minifierConfig.compress = false;
+config.transformerPath = require.resolve('./scripts/metro-transformer.cjs');
+// Terser, the default, would take over a quarter of the build time.
+config.transformer.minifierPath = require.resolve('./scripts/metro-minifier.cjs');
+// Skips a Babel pass that shortens the parameters of each module, as the minifier does anyway.
+config.transformer.optimizationSizeLimit = 0;
 
 module.exports = config;
