@@ -28,13 +28,11 @@ function createProject(platform) {
     roots: ['<rootDir>/test/native'],
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/native/native-module-mocks.ts'],
+    // A global is slow to read in Jest's sandbox, and the sample photos are drawn pixel by pixel.
+    sandboxInjectedGlobals: ['Math'],
     transform: {
-      // React Native itself is written in Flow, so it needs Babel, like the app's own code.
-      'node_modules/(?!@?react-native(-community)?/)(?!.*node_modules).*\\.(m?js|tsx?)$': [
-        '<rootDir>/test/native/esbuild-transformer.cjs',
-        { platform },
-      ],
-      '\\.(m?js|jsx|tsx?)$': [
+      // React Native itself is written in Flow, and only Babel hoists a test's `jest.mock` calls.
+      '(node_modules/@?react-native(-community)?|test/native)/(?!.*node_modules).*\\.(js|tsx?)$': [
         'babel-jest',
         {
           presets: [babelPreset],
@@ -42,6 +40,7 @@ function createProject(platform) {
           caller: { name: 'metro', bundler: 'jest', platform },
         },
       ],
+      '\\.(m?js|jsx|tsx?)$': ['<rootDir>/test/native/esbuild-transformer.cjs', { platform }],
       '\\.(png|xml|ttf|woff2?|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [

@@ -1,7 +1,7 @@
-const { extname } = require('node:path');
+const { basename, extname } = require('node:path');
 const { transformSync } = require('esbuild');
 
-/** Converts a library to CommonJS in a fraction of Babel's time. */
+/** Converts a module to CommonJS in a fraction of Babel's time. Only own code gets a source map. */
 module.exports = {
   process: (source, path, { transformerConfig: { platform } }) =>
     transformSync(source, {
@@ -10,5 +10,6 @@ module.exports = {
       jsx: 'automatic',
       supported: { 'dynamic-import': false },
       define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+      ...(!path.includes('node_modules') && { sourcemap: true, sourcefile: basename(path) }),
     }),
 };
