@@ -1,12 +1,13 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/global-setup.ts',
+  globalSetup: ['./e2e/support/global-setup.ts', './e2e/support/browser-profiles.ts'],
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

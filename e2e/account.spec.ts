@@ -1,6 +1,6 @@
 import { createEmail, sendJson } from '@craftsman/server/test/sign-in-by-mail';
 import { fillFields, getControl, pressControl } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { expect, firstVisitTest, test } from './support/fixtures';
 import { readSignInMail } from './support/mailbox';
 import { insertMinimalFirm, seedDevice } from './support/seed-device';
 import { enterMailedCode, signInWithCode } from './support/sign-in';
@@ -30,7 +30,7 @@ async function joinNewAccount(page) {
   return email;
 }
 
-test('a signed-out app calls no API route @desktop', async ({ page }) => {
+firstVisitTest('a signed-out app calls no API route @desktop', async ({ page }) => {
   const paths = [];
   page.on('request', (request) => paths.push(new URL(request.url()).pathname));
   page.on('websocket', (socket) => paths.push(new URL(socket.url()).pathname));

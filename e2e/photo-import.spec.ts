@@ -5,9 +5,10 @@ import ExifReader from 'exifreader';
 import { chooseFiles, pressControl } from './support/actions';
 import { createCameraJpeg } from './support/camera-jpeg';
 import { getLaunchOptions } from './support/chromium';
-import { expect, test } from './support/fixtures';
+import { expect, firstVisitTest as test } from './support/fixtures';
 import { addFromGallery, getPhotoTiles, readDisplayedPhoto, seedPhotosTab } from './support/photos';
 
+// The cached profiles belong to the headless shell, which has no camera.
 const launchOptions = getLaunchOptions({ needsCamera: true });
 test.use({
   launchOptions: {

@@ -1,8 +1,8 @@
 import { listFixtureVersions, readFixture } from '../apps/app/test/stored-formats/fixture-files';
-import { expect, test } from './support/fixtures';
+import { expect, firstVisitTest } from './support/fixtures';
 
 for (const version of listFixtureVersions()) {
-  const versionTest = test.extend({
+  const versionTest = firstVisitTest.extend({
     storageState: ({ baseURL }, provide) => {
       const indexedDB = JSON.parse(readFixture(version, 'browser.json'));
       return provide({ cookies: [], origins: [{ origin: baseURL, localStorage: [], indexedDB }] });

@@ -1,9 +1,13 @@
+import { rm } from 'node:fs/promises';
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { copyProfile } from './browser-profiles';
 
 /** Collects console errors, uncaught exceptions and requests to any host but the app's own. */
 export function collectViolations(context: BrowserContext, baseURL: string) {
   const violations: string[] = [];
   context.on('console', (message) => {
+    // Chromium requests this icon for the JSON file that `seedDevice` opens. The app names another.
+    if (message.location().url.endsWith('/favicon.ico')) return;
     if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
   });
   context.on('weberror', (webError) =>
@@ -17,7 +21,11 @@ export function collectViolations(context: BrowserContext, baseURL: string) {
   return violations;
 }
 
-export const test = baseTest.extend<{ expectedErrors: RegExp | null; violationGuard: void }>({
+/** Runs in a browser that has never loaded the app. */
+export const firstVisitTest = baseTest.extend<{
+  expectedErrors: RegExp | null;
+  violationGuard: void;
+}>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   baseURL: ({}, provide) => provide(process.env.E2E_BASE_URL),
   /** Matches the console errors that a test provokes, such as the browser's report of a refused request. */
@@ -32,7 +40,19 @@ export const test = baseTest.extend<{ expectedErrors: RegExp | null; violationGu
   ],
 });
 
-/** For tests that call `goOffline`. Other tests skip the service worker's installation. */
+/** Runs in its own copy of a browser profile in which the app is cached and has no data. */
+export const test = firstVisitTest.extend({
+  context: async ({ playwright, serviceWorkers }, provide) => {
+    const profileDirectory = await copyProfile(serviceWorkers);
+    const context = await playwright.chromium.launchPersistentContext(profileDirectory);
+    await provide(context);
+    await context.close();
+    await rm(profileDirectory, { recursive: true });
+  },
+  page: ({ context }, provide) => provide(context.pages()[0]),
+});
+
+/** For tests that call `goOffline`. Other tests run without the service worker. */
 export const offlineTest = test.extend({ serviceWorkers: 'allow' });
 
 const FILE_NOT_UPLOADED = /status of 404/;

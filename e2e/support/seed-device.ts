@@ -40,7 +40,14 @@ function writeToIndexedDb(page: Page, databaseName: string, objectStoreName: str
   );
 }
 
-/** `page` must show the app, which creates the database. */
+/** Ends on the app's origin. The app is started only if it has yet to create its database. */
+async function prepareDatabase(page: Page) {
+  await page.goto('/manifest.json');
+  if ((await page.evaluate(() => indexedDB.databases())).length > 0) return;
+  await page.goto('/onboarding');
+  await page.getByRole('heading').waitFor();
+}
+
 async function copyStoreToBrowser(store: Store, page: Page) {
   for (const table of Object.values(store.database.collections)) {
     const rows = await queryRows(table, { field: 'id', bounds: { $gte: '' } });
@@ -79,8 +86,7 @@ export async function seedDevice<Value>(
   const options = { name: randomUUID(), storage: getRxStorageMemory(), multiInstance: false };
   const store = await openStore(options, createTestEnvironment({ getTime: Date.now }));
   try {
-    const [value] = await Promise.all([populateStore(store), page.goto('/onboarding')]);
-    await page.getByRole('heading').waitFor();
+    const [value] = await Promise.all([populateStore(store), prepareDatabase(page)]);
     await copyStoreToBrowser(store, page);
     return value;
   } finally {
