@@ -1,3 +1,4 @@
+const remapping = require('@jridgewell/remapping');
 const { minifySync } = require('@swc/core');
 
 module.exports = function minifyModule({ code, map, reserved }) {
@@ -7,7 +8,8 @@ module.exports = function minifyModule({ code, map, reserved }) {
     // The same names in every module compress better than each module's most frequent letters.
     mangle: { reserved, disableCharFreq: true },
     format: { asciiOnly: true, comments: false },
-    sourceMap: { content: JSON.stringify(map) },
+    sourceMap: true,
   });
-  return { code: result.code, map: JSON.parse(result.map) };
+  // swc can merge the two maps itself, but that yields positions beyond the end of the code.
+  return { code: result.code, map: remapping([result.map, map], () => null) };
 };
