@@ -1,5 +1,7 @@
 import { listFixtureVersions, readFixture } from '../apps/app/test/stored-formats/fixture-files';
-import { expect, firstVisitTest } from './support/fixtures';
+import { getField } from './support/actions';
+import { expect, firstVisitTest, test } from './support/fixtures';
+import { insertMinimalFirm, seedDevice } from './support/seed-device';
 
 for (const version of listFixtureVersions()) {
   const versionTest = firstVisitTest.extend({
@@ -23,3 +25,12 @@ for (const version of listFixtureVersions()) {
     },
   );
 }
+
+test('unsaved input that version 0.1.0 stored is restored @desktop', async ({ page }) => {
+  await seedDevice(page, insertMinimalFirm);
+  await page.evaluate(() =>
+    localStorage.setItem('draft/craftsman/customers/new', '{"name":"Urs"}'),
+  );
+  await page.goto('/customers/new');
+  await expect(getField(page, 'Name')).toHaveValue('Urs');
+});
