@@ -8,6 +8,7 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { releaseCanvas } from './release-canvas.dom';
+import { runAfterTyping } from './run-after-typing.dom';
 import type { PdfCondition, ViewerDocument, ViewerPage } from './viewer-types';
 
 /** Shared by all documents. A document that starts its own worker also ends it when it closes. */
@@ -35,6 +36,8 @@ function createViewerPage(page: PDFPageProxy): ViewerPage {
       const scale = pageWidth / size.width;
       const viewport = page.getViewport({ scale, offsetX: -left, offsetY: -top });
       const task = page.render({ canvas, viewport });
+      // pdf.js draws in slices of 15 ms, and each would delay a keystroke in the editor beside it.
+      task.onContinue = runAfterTyping;
       signal?.addEventListener('abort', () => task.cancel());
       await task.promise.catch((error) => {
         releaseCanvas(canvas);
